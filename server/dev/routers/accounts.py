@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from dev.factories import build_driver, build_fleet, build_vehicle
+from dev.seeds.accounts import DEMO_PASSWORD
+from mileward.auth.passwords import hash_password
+from mileward.dependencies import SessionDep
+from mileward.fleets.api_keys import generate_api_key
+from mileward.fleets.models import EntitlementName
+from mileward.schemas import ApiModel
+
+router = APIRouter()
+
+
+class AccountRequest(ApiModel):
+    entitlements: list[EntitlementName]
+
+
+class AccountResponse(ApiModel):
+    driver_id: UUID
+    driver_external_id: str
+    email: str
+    password: str
+    api_key: str
+
+
+@router.post("/accounts")
+async def create_account(body: AccountRequest, session: SessionDep) -> AccountResponse:
+    """Create a fleet with one driver and one vehicle, so that each end-to-end test is isolated."""
+    api_key = generate_api_key()
+    fleet = build_fleet(api_key)
+    session.add(fleet)
+    await session.flush()
+    driver = build_driver(
+        fleet, body.entitlements, password_hash=await hash_password(DEMO_PASSWORD)
+    )
+    session.add_all([driver, build_vehicle(fleet)])
+    return AccountResponse(
+        driver_id=driver.id,
+        driver_external_id=driver.external_id,
+        email=driver.email,
+        password=DEMO_PASSWORD,
+        api_key=api_key,
+    )

@@ -1,0 +1,12 @@
+"""Crashes, hazards, road conditions, flags and disclaimer acceptances."""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass

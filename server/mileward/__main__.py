@@ -1,0 +1,3 @@
+from mileward.cli import cli
+
+cli(prog_name="python -m mileward")

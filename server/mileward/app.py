@@ -1,0 +1,36 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from mileward.adapters import Adapters
+from mileward.config import Settings
+from mileward.database import create_pooled_engine
+from mileward.errors import add_error_handlers
+from mileward.routes import router
+
+API_TITLE = "Mileward API"
+MAX_BODY_BYTES = 1024 * 1024
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
+        engine = create_pooled_engine(settings)
+        yield {"settings": settings, "adapters": adapters, "engine": engine}
+        await engine.dispose()
+
+    app = FastAPI(title=API_TITLE, lifespan=lifespan, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    add_error_handlers(app)
+    app.include_router(router)
+    return app
+
+
+def build_openapi_document() -> dict[str, Any]:
+    """Describe the API without reading settings or connecting to a service."""
+    app = FastAPI(title=API_TITLE)
+    app.include_router(router)
+    return app.openapi()

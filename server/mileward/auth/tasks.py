@@ -1,0 +1,3 @@
+from mileward.jobs import PeriodicJob
+
+AUTH_JOBS: list[PeriodicJob] = []

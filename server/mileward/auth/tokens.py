@@ -1,0 +1,42 @@
+"""Session tokens: signed JWTs that name an `AuthSession` row."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mileward.auth.models import AuthSession
+from mileward.config import Settings
+from mileward.errors import UnauthorizedError
+
+TOKEN_LIFETIME = timedelta(days=30)
+TOKEN_ALGORITHM = "HS256"
+
+
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def issue_token(session: AsyncSession, settings: Settings, driver_id: UUID) -> str:
+    auth_session = AuthSession(driver_id=driver_id, expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
+    session.add(auth_session)
+    return encode_token(settings, auth_session)
+
+
+def encode_token(settings: Settings, auth_session: AuthSession) -> str:
+    claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_session_id(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token,
+            load_signing_key(settings),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("the bearer token is invalid or expired") from error
+    return UUID(claims["sid"])

@@ -1,0 +1,95 @@
+"""The API's error hierarchy and its `{code, detail}` responses."""
+
+from collections.abc import Mapping, Sequence
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from mileward.schemas import ApiModel
+
+MAX_REPORTED_ERROR_COUNT = 5
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    detail: str
+
+
+class ApiError(Exception):
+    status_code: int
+    code: str
+
+    def __init__(self, detail: str, headers: Mapping[str, str] | None = None) -> None:
+        super().__init__(detail)
+        self.detail = detail
+        self.headers = headers
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+    code = "unauthorized"
+
+
+class NotEntitledError(ApiError):
+    """The only 403: the app locks a tool when it receives one."""
+
+    status_code = 403
+    code = "not_entitled"
+
+
+class NotFoundError(ApiError):
+    """Also raised for a record of another driver or fleet, so that its existence stays hidden."""
+
+    status_code = 404
+    code = "not_found"
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    code = "conflict"
+
+
+class ContentTooLargeError(ApiError):
+    status_code = 413
+    code = "content_too_large"
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+    code = "invalid_input"
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"
+
+
+def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
+    """Name each invalid field and the cause. Input values are omitted: they can be passwords."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
+        for error in errors[:MAX_REPORTED_ERROR_COUNT]
+    )
+
+
+def add_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        body = ErrorResponse(code=error.code, detail=error.detail)
+        return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(
+        request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        detail = describe_validation_errors(error.errors())
+        return await handle_api_error(request, InvalidInputError(detail))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), detail=error.detail)
+        return JSONResponse(body.model_dump(), error.status_code, error.headers)

@@ -1,0 +1,3 @@
+from mileward.jobs import PeriodicJob
+
+EVENT_JOBS: list[PeriodicJob] = []

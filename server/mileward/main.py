@@ -1,0 +1,8 @@
+"""Production API: `uvicorn mileward.main:app`."""
+
+from mileward.adapters import create_adapters
+from mileward.app import create_app
+from mileward.config import Settings, load_settings
+
+settings = load_settings(Settings)
+app = create_app(settings, create_adapters(settings))

@@ -1,0 +1,28 @@
+from typing import Literal
+from uuid import UUID
+
+from mileward.schemas import ApiModel
+
+Topic = Literal[
+    "driver", "flags", "vehicles", "logs", "transfers", "inspections", "events", "scores"
+]
+
+
+class PushNotification(ApiModel):
+    title: str
+    body: str
+    event_id: UUID
+
+
+class LiveUpdate(ApiModel):
+    """Tells the app which data to fetch again."""
+
+    topic: Topic
+    notification: PushNotification | None = None
+
+
+class AddressedUpdate(ApiModel):
+    """The NOTIFY payload. A `driver_id` of None addresses every driver."""
+
+    driver_id: UUID | None
+    update: LiveUpdate

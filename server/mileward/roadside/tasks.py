@@ -1,0 +1,3 @@
+from mileward.jobs import PeriodicJob
+
+ROADSIDE_JOBS: list[PeriodicJob] = []

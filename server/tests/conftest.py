@@ -1,0 +1,166 @@
+"""Shared fixtures: real PostgreSQL built by the migrations, and loopback S3 and SMTP servers."""
+
+import asyncio
+import socket
+from datetime import UTC, datetime
+
+import httpx2
+import pytest
+from fastapi.testclient import TestClient
+from moto.server import ThreadedMotoServer
+from sqlalchemy import create_engine
+from sqlmodel import Session, SQLModel
+from typer.testing import CliRunner
+
+from dev.databases import create_temporary_database
+from dev.factories import build_driver, build_fleet, build_vehicle
+from dev.settings import build_settings
+from dev.smtp_server import Mailbox, run_smtp_server
+from mileward.adapters import create_adapters
+from mileward.app import create_app
+from mileward.auth.models import AuthSession
+from mileward.auth.tokens import TOKEN_LIFETIME, encode_token
+from mileward.cli import cli
+from mileward.database import build_engine_url, create_unpooled_engine
+from mileward.jobs import JobContext
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_engine(build_engine_url(database_url), pool_pre_ping=True)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def session(engine):
+    """A synchronous session for arranging and asserting. Every table is emptied afterwards."""
+    with Session(engine, expire_on_commit=False) as session:
+        yield session
+    with engine.begin() as connection:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            connection.execute(table.delete())
+
+
+@pytest.fixture(scope="session")
+def s3_endpoint_url():
+    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
+    server.start()
+    url = "http://{}:{}".format(*server.get_host_and_port())
+    httpx2.put(f"{url}/mileward").raise_for_status()
+    yield url
+    server.stop()
+
+
+@pytest.fixture(scope="session")
+def smtp_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+@pytest.fixture
+def mailbox(smtp_port):
+    mailbox = Mailbox()
+    with run_smtp_server(mailbox, smtp_port):
+        yield mailbox
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, s3_endpoint_url, smtp_port):
+    return build_settings(database_url, s3_endpoint_url, smtp_port)
+
+
+@pytest.fixture
+def adapters(settings):
+    return create_adapters(settings)
+
+
+@pytest.fixture
+def client(settings, adapters, session):
+    with TestClient(create_app(settings, adapters)) as client:
+        yield client
+
+
+@pytest.fixture
+def run_job(settings, adapters, session):
+    context = JobContext(settings, adapters, create_unpooled_engine(settings))
+    return lambda job: asyncio.run(job(context))
+
+
+@pytest.fixture
+def run_command(database_url, session):
+    runner = CliRunner(env={"DATABASE_URL": database_url, "COLUMNS": "200"})
+    return lambda *arguments: runner.invoke(cli, [str(argument) for argument in arguments])
+
+
+@pytest.fixture
+def save_row(session):
+    def save_row(row):
+        session.add(row)
+        session.commit()
+        return row
+
+    return save_row
+
+
+@pytest.fixture
+def create_driver_headers(settings, save_row):
+    def create_driver_headers(driver, **overrides):
+        defaults = {"driver_id": driver.id, "expires_at": datetime.now(UTC) + TOKEN_LIFETIME}
+        auth_session = save_row(AuthSession(**defaults | overrides))
+        return {"Authorization": f"Bearer {encode_token(settings, auth_session)}"}
+
+    return create_driver_headers
+
+
+@pytest.fixture
+def fleet(save_row):
+    return save_row(build_fleet("mw_fleet"))
+
+
+@pytest.fixture
+def fleet_headers(fleet):
+    return {"X-API-Key": "mw_fleet"}
+
+
+@pytest.fixture
+def other_fleet(save_row):
+    return save_row(build_fleet("mw_other_fleet"))
+
+
+@pytest.fixture
+def other_fleet_headers(other_fleet):
+    return {"X-API-Key": "mw_other_fleet"}
+
+
+@pytest.fixture
+def vehicle(fleet, save_row):
+    return save_row(build_vehicle(fleet))
+
+
+@pytest.fixture
+def driver(fleet, save_row):
+    """A driver who holds both entitlements."""
+    return save_row(build_driver(fleet))
+
+
+@pytest.fixture
+def driver_headers(driver, create_driver_headers):
+    return create_driver_headers(driver)
+
+
+@pytest.fixture
+def other_driver(fleet, save_row):
+    """A second driver of the same fleet."""
+    return save_row(build_driver(fleet))
+
+
+@pytest.fixture
+def other_driver_headers(other_driver, create_driver_headers):
+    return create_driver_headers(other_driver)
