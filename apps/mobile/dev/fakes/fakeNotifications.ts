@@ -1,0 +1,54 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { LocalNotification, Notifications } from '../../src/platform/notifications';
+import { createPersistentStore, type FakeEnvironment } from './environment';
+
+interface NotificationsState {
+  isPermitted: boolean;
+  notifications: (LocalNotification & { showAtMs: number })[];
+}
+
+export interface FakeNotifications extends Notifications {
+  store: StoreApi<NotificationsState>;
+  /** The system shows a scheduled notification on time, even while no JavaScript runs. */
+  getShownNotifications(): LocalNotification[];
+  pressNotification(id: string): void;
+}
+
+export function createFakeNotifications({ storage, clock }: FakeEnvironment): FakeNotifications {
+  const store = createPersistentStore<NotificationsState>(storage, 'notifications', {
+    isPermitted: true,
+    notifications: [],
+  });
+  const pressListeners = new Set<(id: string) => void>();
+
+  function listOtherNotifications(id: string): NotificationsState['notifications'] {
+    return store.getState().notifications.filter((notification) => notification.id !== id);
+  }
+
+  return {
+    store,
+    hasPermission: async () => store.getState().isPermitted,
+    requestPermission: async () => store.getState().isPermitted,
+    getShownNotifications: () =>
+      store.getState().notifications.filter(({ showAtMs }) => showAtMs <= clock.getMonotonicMs()),
+    pressNotification: (id) => pressListeners.forEach((listener) => listener(id)),
+
+    async schedule(notification) {
+      if (!store.getState().isPermitted) return;
+      const showAtMs = clock.getMonotonicMs() + (notification.delayMs ?? 0);
+      store.setState({
+        notifications: [...listOtherNotifications(notification.id), { ...notification, showAtMs }],
+      });
+    },
+
+    async cancel(id) {
+      store.setState({ notifications: listOtherNotifications(id) });
+    },
+
+    onPress(listener) {
+      pressListeners.add(listener);
+      return () => pressListeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import { App } from '../App';
+import { createAppRuntime } from '../src/application/runtime';
+import { ExpoVideoPlayer } from '../src/components/native/adapters/ExpoVideoPlayer';
+import { createDatabase } from '../src/db/database';
+import { openExpoSqliteConnection } from '../src/db/expoSqliteConnection';
+import { createFakes, createFakeServices } from './fakes';
+import { PanelHost } from './panel/PanelHost';
+import { getDevApiUrl } from './ports';
+import { startSimulation } from './simulation';
+import { FakeMapView } from './views/FakeMapView';
+import { FakeSignaturePad } from './views/FakeSignaturePad';
+import { FakeTimePicker } from './views/FakeTimePicker';
+
+const fakes = createFakes({
+  storage: localStorage,
+  getBaseMs: Date.now,
+  sendRequest: (request, init) => fetch(request, init),
+});
+const runtime = createAppRuntime(
+  createFakeServices(fakes, {
+    apiUrl: getDevApiUrl(location.host),
+    appVersion: `${Constants.expoConfig?.version}`,
+    database: createDatabase(openExpoSqliteConnection),
+    generateId: randomUUID,
+    logError: console.error,
+  }),
+);
+const nativeComponents = {
+  MapView: FakeMapView,
+  SignaturePad: FakeSignaturePad,
+  TimePicker: FakeTimePicker,
+  VideoPlayer: ExpoVideoPlayer,
+};
+
+startSimulation(fakes);
+window.mileward = { runtime, fakes };
+
+registerRootComponent(() => (
+  <>
+    <App runtime={runtime} nativeComponents={nativeComponents} />
+    <PanelHost runtime={runtime} fakes={fakes} />
+  </>
+));

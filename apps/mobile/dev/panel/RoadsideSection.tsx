@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import type { DevControls } from '../controls';
+
+export function RoadsideSection(_controls: DevControls): ReactNode {
+  return null;
+}

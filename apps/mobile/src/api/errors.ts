@@ -1,0 +1,28 @@
+/** The server answered with a status other than 2xx or 304. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly detail: string,
+  ) {
+    super(`HTTP ${status} (${code}): ${detail}`);
+  }
+}
+
+/** No answer arrived. */
+export class NetworkError extends Error {
+  constructor(
+    readonly isTimeout: boolean,
+    options?: ErrorOptions,
+  ) {
+    super(isTimeout ? 'The request timed out' : 'The server is unreachable', options);
+  }
+}
+
+export function hasStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function isRequestError(error: unknown): error is ApiError | NetworkError {
+  return error instanceof ApiError || error instanceof NetworkError;
+}

@@ -1,0 +1,83 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/metrics';
+import { useColors } from '../theme/ThemeContext';
+
+/** The `contentContainerStyle` of a list that scrolls by itself. */
+export const SCREEN_CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: SPACING.gap,
+  paddingHorizontal: SPACING.screenMargin,
+  paddingBottom: SPACING.screenMargin,
+};
+
+type Props = Readonly<{
+  header?: ReactNode;
+  /** Stays below the scrolling content, for the main action. */
+  footer?: ReactNode;
+  /** False when `children` is a virtualized list or fills the screen. */
+  isScrollable?: boolean;
+  /** Lifts the width limit, for a two-column layout. */
+  isFullWidth?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}>;
+
+/** The frame of a screen: safe areas, width limit, scrolling and keyboard avoidance. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isFullWidth = false,
+  refreshControl,
+  scrollRef,
+  children,
+}: Props): ReactNode {
+  const colors = useColors();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <SafeAreaView
+      edges={hasTabBar ? ['top', 'left', 'right'] : undefined}
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <View style={[styles.fill, !isFullWidth && styles.column]}>
+        {header}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={96}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={SCREEN_CONTENT_STYLE}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  footer: {
+    gap: 8,
+    paddingHorizontal: SPACING.screenMargin,
+    paddingTop: 8,
+    paddingBottom: SPACING.gap,
+  },
+});

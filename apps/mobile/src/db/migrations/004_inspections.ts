@@ -1,0 +1,1 @@
+export const INSPECTIONS_MIGRATION = `SELECT 1;`;

@@ -1,0 +1,1 @@
+export const ROADSIDE_ROUTES = {};

@@ -1,0 +1,5 @@
+import type { RecorderTransport } from '../recorderTransport';
+
+export function createBleRecorderTransport(): RecorderTransport {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceAuthentication } from '../deviceAuthentication';
+
+export function createExpoDeviceAuthentication(): DeviceAuthentication {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoStorage } from '../photoStorage';
+
+export function createExpoPhotoStorage(): PhotoStorage {
+  return {};
+}

@@ -1,0 +1,109 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+} from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+
+import type { SpeechOutcome, TextToSpeech, Utterance } from '../textToSpeech';
+import { resolveWithin } from '../timeout';
+import { systemClock } from './systemClock';
+
+const ENGINE_START_TIMEOUT_MS = 3000;
+const UTTERANCE_TIMEOUT_MS = 10_000;
+// Speech follows the chime, which also gives a Bluetooth link time to wake up.
+const CHIME_DURATION_MS = 600;
+
+// Omitted fields reset to their defaults, so every call passes the whole mode.
+function setAudioMode(interruptionMode: 'duckOthers' | 'mixWithOthers'): Promise<void> {
+  return setAudioModeAsync({
+    interruptionMode,
+    shouldPlayInBackground: true,
+    playsInSilentMode: true,
+  });
+}
+
+async function deactivateAudio(): Promise<void> {
+  // iOS refuses while audio is still draining, so a failure is retried once.
+  await setIsAudioActiveAsync(false).catch(() => setIsAudioActiveAsync(false));
+  // iOS reactivates the session after a phone call, and it must not duck then.
+  if (Platform.OS === 'ios') await setAudioMode('mixWithOthers');
+}
+
+/** The engine can omit every callback, so timeouts decide that it failed. */
+function speakAfterChime({ text, volume, signal }: Utterance): Promise<SpeechOutcome> {
+  let cancelTimer: () => void;
+  return new Promise<SpeechOutcome>((resolve) => {
+    function failAfter(timeoutMs: number): void {
+      cancelTimer();
+      cancelTimer = systemClock.startTimer(() => resolve('failed'), timeoutMs);
+    }
+
+    cancelTimer = systemClock.startTimer(() => {
+      failAfter(ENGINE_START_TIMEOUT_MS);
+      Speech.speak(text, {
+        volume,
+        // Android does not parse a tag with a region.
+        language: Platform.OS === 'ios' ? 'en-US' : 'en',
+        useApplicationAudioSession: true,
+        onStart: () => failAfter(UTTERANCE_TIMEOUT_MS),
+        onDone: () => resolve('spoken'),
+        onStopped: () => resolve('stopped'),
+        onError: () => resolve('failed'),
+      });
+    }, CHIME_DURATION_MS);
+
+    if (signal.aborted) resolve('stopped');
+    signal.addEventListener('abort', () => resolve('stopped'));
+  }).finally(() => cancelTimer());
+}
+
+export function createExpoTextToSpeech(): TextToSpeech {
+  let chimePlayer: AudioPlayer | undefined;
+
+  // Speech requests no audio focus on Android; a playing clip does. The clip is a chime and then
+  // silence, 12 s in all and not looped, so that focus is released even if JavaScript stalls.
+  async function getChimePlayer(): Promise<AudioPlayer> {
+    if (!chimePlayer) await setAudioMode(Platform.OS === 'ios' ? 'mixWithOthers' : 'duckOthers');
+    chimePlayer ??= createAudioPlayer(require('../../../assets/chime.m4a'), {
+      keepAudioSessionActive: true,
+    });
+    return chimePlayer;
+  }
+
+  return {
+    async prepareEngine() {
+      await getChimePlayer();
+      const voices = await resolveWithin(
+        systemClock,
+        ENGINE_START_TIMEOUT_MS,
+        Speech.getAvailableVoicesAsync(),
+      );
+      return voices !== null && voices.length > 0;
+    },
+
+    async speak(utterance) {
+      const player = await getChimePlayer();
+      try {
+        // expo-video clears the ducking option on iOS.
+        if (Platform.OS === 'ios') await setAudioMode('duckOthers');
+        await setIsAudioActiveAsync(true);
+        player.volume = utterance.volume;
+        await player.seekTo(0);
+        player.play();
+        const outcome = await speakAfterChime(utterance);
+        if (outcome !== 'spoken') await Speech.stop();
+        return outcome;
+      } finally {
+        player.pause();
+        await deactivateAudio();
+      }
+    },
+
+    async releaseAudio() {
+      if (Platform.OS === 'android') await setIsAudioActiveAsync(false);
+    },
+  };
+}

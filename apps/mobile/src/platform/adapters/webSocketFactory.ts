@@ -1,0 +1,5 @@
+import type { SocketFactory } from '../socket';
+
+export function createWebSocketFactory(): SocketFactory {
+  return {};
+}

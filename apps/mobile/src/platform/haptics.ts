@@ -1,0 +1,4 @@
+export interface Haptics {
+  playSuccess(): Promise<void>;
+  playWarning(): Promise<void>;
+}

@@ -1,0 +1,20 @@
+export interface LocalNotification {
+  /** Scheduling an `id` again replaces the pending notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** `alerts` sounds and interrupts; `updates` is silent. */
+  channel: 'alerts' | 'updates';
+  /** Omitted, the notification is shown at once. */
+  delayMs?: number;
+}
+
+export interface Notifications {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  schedule(notification: LocalNotification): Promise<void>;
+  /** Cancels the pending notification and dismisses the shown one. */
+  cancel(id: string): Promise<void>;
+  /** Calls `listener` with the `id` of a tapped notification. Returns the unsubscriber. */
+  onPress(listener: (id: string) => void): () => void;
+}

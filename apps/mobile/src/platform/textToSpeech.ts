@@ -1,0 +1,21 @@
+export interface Utterance {
+  text: string;
+  /** From 0 to 1. */
+  volume: number;
+  /** Aborting stops the speech. */
+  signal: AbortSignal;
+}
+
+export type SpeechOutcome = 'spoken' | 'stopped' | 'failed';
+
+export interface TextToSpeech {
+  /** Starts the speech engine. Resolves to false when it has no voice. */
+  prepareEngine(): Promise<boolean>;
+  /**
+   * Ducks other audio, plays a chime, speaks, and releases the audio whatever the outcome.
+   * The chime sounds even when the engine does not start. Calls must not overlap.
+   */
+  speak(utterance: Utterance): Promise<SpeechOutcome>;
+  /** Releases audio focus that Android granted late, for example after a phone call. */
+  releaseAudio(): Promise<void>;
+}

@@ -1,0 +1,57 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildDriver } from '../../../test-utils/builders';
+import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { createTestApp } from '../../../test-utils/testApp';
+
+async function submitCredentials() {
+  await userEvent.paste(screen.getByLabelText('Email'), 'driver@example.com');
+  await userEvent.paste(screen.getByLabelText('Password'), 'secret');
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+it('opens Home after signing in', async () => {
+  const app = await createTestApp();
+  app.server.route('POST /auth/login', () => ({ token: 'token', driver: buildDriver() }));
+  await renderApp(app);
+
+  await submitCredentials();
+
+  expect(await screen.findByText('Good afternoon')).toBeOnTheScreen();
+});
+
+it('says that the email or password is incorrect on a 401', async () => {
+  const app = await createTestApp();
+  app.server.route('POST /auth/login', () => buildErrorResponse(401));
+  await renderApp(app);
+
+  await submitCredentials();
+
+  expect(await screen.findByText('Email or password is incorrect')).toBeOnTheScreen();
+});
+
+it('asks for a missing email at the field', async () => {
+  await renderApp(await createTestApp());
+
+  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+  expect(await screen.findByText('Enter your email')).toBeOnTheScreen();
+});
+
+it('offers a retry when the call times out after 15 seconds', async () => {
+  const app = await createTestApp();
+  const timeout = new AbortController();
+  const createTimeoutSignal = jest
+    .spyOn(AbortSignal, 'timeout')
+    .mockReturnValueOnce(timeout.signal);
+  app.fakes.network.store.setState({ mode: 'stalled' });
+  await renderApp(app);
+  await submitCredentials();
+
+  await runAndSettle(() => timeout.abort());
+
+  expect(createTimeoutSignal).toHaveBeenCalledWith(15_000);
+  expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

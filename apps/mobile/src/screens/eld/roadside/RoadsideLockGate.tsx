@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RoadsideLockGate({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  return children;
+}

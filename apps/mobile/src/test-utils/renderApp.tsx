@@ -1,0 +1,33 @@
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '../../App';
+import { FakeSignaturePad } from '../../dev/views/FakeSignaturePad';
+import { FakeTimePicker } from '../../dev/views/FakeTimePicker';
+import type { NativeComponents } from '../components/native/NativeComponents';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
+import { ListMapView } from './ListMapView';
+import { flushAsyncWork, type TestApp } from './testApp';
+
+/** Renders the whole app, so a test reaches a screen the way a driver does. */
+export async function renderApp(
+  app: TestApp,
+  overrides: Partial<NativeComponents> = {},
+): Promise<void> {
+  const nativeComponents = {
+    MapView: ListMapView,
+    SignaturePad: FakeSignaturePad,
+    TimePicker: FakeTimePicker,
+    VideoPlayer: FakeVideoPlayer,
+    ...overrides,
+  };
+  await render(<App runtime={app.runtime} nativeComponents={nativeComponents} />);
+  await act(flushAsyncWork);
+}
+
+/** Runs `operation` on the fakes or the runtime while the app is rendered. */
+export async function runAndSettle(operation: () => unknown): Promise<void> {
+  await act(async () => {
+    await operation();
+    await flushAsyncWork();
+  });
+}

@@ -1,0 +1,15 @@
+import { captureScreen } from '../support/captureScreen';
+import { DEMO_CREDENTIALS, pressButton, setNetworkMode, signIn, test } from '../support/fixtures';
+
+test('Home with every tool', async ({ page }) => {
+  await signIn(page, DEMO_CREDENTIALS);
+  await captureScreen(page, 'home', { isMainScreen: true });
+});
+
+test('Home offline with locked tools', async ({ page, createAccount }) => {
+  await signIn(page, await createAccount([]));
+  await setNetworkMode(page, 'offline');
+  await captureScreen(page, 'home-offline-locked');
+  await pressButton(page, /^Check-in/);
+  await captureScreen(page, 'home-tool-locked');
+});
