@@ -1,1 +1,6 @@
-export const RECORDER_ROUTES = {};
+import { SelectVehicleScreen } from '../../screens/eld/recorder/SelectVehicleScreen';
+import { EldLayout, MODAL_OPTIONS } from '../options';
+
+export const RECORDER_ROUTES = {
+  SelectVehicle: { screen: SelectVehicleScreen, layout: EldLayout, options: MODAL_OPTIONS },
+};
