@@ -1,7 +1,7 @@
 import { DrivingModeScreen } from '../../screens/route-risk/driving/DrivingModeScreen';
-import { FeedbackScreen } from '../../screens/route-risk/FeedbackScreen';
-import { HazardMapScreen } from '../../screens/route-risk/HazardMapScreen';
-import { RoadConditionsScreen } from '../../screens/route-risk/RoadConditionsScreen';
+import { FeedbackScreen } from '../../screens/route-risk/feedback/FeedbackScreen';
+import { HazardMapScreen } from '../../screens/route-risk/map/HazardMapScreen';
+import { RoadConditionsScreen } from '../../screens/route-risk/road-conditions/RoadConditionsScreen';
 import { MODAL_OPTIONS, PreviewLayout } from '../options';
 
 export const ROUTE_RISK_ROUTES = {

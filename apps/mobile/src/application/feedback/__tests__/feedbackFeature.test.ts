@@ -1,0 +1,31 @@
+import { TEST_START_MS } from '../../../test-utils/builders';
+import { createTestApp, flushAsyncWork } from '../../../test-utils/testApp';
+
+const INPUT = { feature: 'route_risk', rating: 4, text: 'The ramp alert came in time.' } as const;
+
+it('uploads feedback with its ID and creation time', async () => {
+  const app = await createTestApp();
+  const receivedRecords = app.server.acceptBatches('POST /feedback');
+  await app.signIn();
+
+  const id = await app.runtime.feedback.submitFeedback(INPUT);
+  await flushAsyncWork();
+
+  expect(receivedRecords).toEqual([
+    { ...INPUT, id, createdAt: new Date(TEST_START_MS).toISOString() },
+  ]);
+});
+
+it('uploads feedback that was submitted offline before a restart', async () => {
+  const app = await createTestApp();
+  const receivedRecords = app.server.acceptBatches('POST /feedback');
+  await app.signIn();
+  app.fakes.network.store.setState({ mode: 'offline' });
+  const id = await app.runtime.feedback.submitFeedback(INPUT);
+  const restartedApp = await app.restart();
+
+  restartedApp.fakes.network.store.setState({ mode: 'online' });
+  await flushAsyncWork();
+
+  expect(receivedRecords).toMatchObject([{ id }]);
+});

@@ -1,0 +1,95 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { DiscardGuard } from '../../../components/DiscardGuard';
+import { getErrorMessage } from '../../../components/errorMessage';
+import { FormTextField } from '../../../components/FormTextField';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { feedbackSchema, type FeedbackInput } from '../../../validation/feedback';
+import { FeedbackReceipt } from './FeedbackReceipt';
+import { RatingInput } from './RatingInput';
+
+const FEATURE_QUESTION = 'Which preview is this about?';
+const FEATURE_OPTIONS = [
+  { value: 'route_risk', label: 'Route Risk' },
+  { value: 'road_conditions', label: 'Road Conditions' },
+] as const;
+
+type Props = StaticScreenProps<Pick<FeedbackInput, 'feature'> | undefined>;
+
+export function FeedbackScreen({ route }: Props): ReactNode {
+  const { feedback, reportError, services } = useRuntime();
+  const submission = useMutation({
+    mutationFn: feedback.submitFeedback,
+    onSuccess: () => void services.haptics.playSuccess().catch(reportError),
+  });
+  const { control, formState, handleSubmit } = useForm({
+    resolver: valibotResolver(feedbackSchema),
+    defaultValues: { feature: route.params?.feature, text: '' },
+  });
+  const feature = useController({ control, name: 'feature' });
+  const rating = useController({ control, name: 'rating' });
+  const featureOption = FEATURE_OPTIONS.find(({ value }) => value === feature.field.value);
+  const header = <ScreenHeader title="Feedback" isModal />;
+
+  if (submission.isSuccess) {
+    return (
+      <Screen header={header}>
+        <FeedbackReceipt feedbackId={submission.data} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header}>
+      {!route.params && (
+        <>
+          <AppText variant="label" color="textMuted">
+            {FEATURE_QUESTION}
+          </AppText>
+          <ChipGroup
+            label={FEATURE_QUESTION}
+            options={FEATURE_OPTIONS}
+            value={feature.field.value}
+            onChange={feature.field.onChange}
+          />
+          {feature.fieldState.error && (
+            <AppText role="alert" variant="label" color="danger">
+              {feature.fieldState.error.message}
+            </AppText>
+          )}
+        </>
+      )}
+      <RatingInput
+        question={`How useful is ${featureOption?.label ?? 'it'}?`}
+        value={rating.field.value}
+        error={rating.fieldState.error?.message}
+        onChange={rating.field.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        label="Comment (optional)"
+        placeholder="What helped, and what was wrong or missing?"
+        hint="Sent with your account, without your location."
+        multiline
+      />
+      {submission.isError && <Banner tone="danger" title={getErrorMessage(submission.error)} />}
+      <Button
+        label="Send feedback"
+        onPress={handleSubmit((input) => submission.mutate(input))}
+        isBusy={formState.isSubmitting || submission.isPending}
+      />
+      <DiscardGuard hasUnsavedInput={formState.dirtyFields.text === true} />
+    </Screen>
+  );
+}
