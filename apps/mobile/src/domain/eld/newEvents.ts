@@ -1,0 +1,148 @@
+import { isAutomaticDriving } from './automaticDriving';
+import { getEventLocation, type PositionContext } from './eventLocation';
+import {
+  filterEvents,
+  type EventBase,
+  type EventDetails,
+  type LogEvent,
+  type StatusDetails,
+} from './events';
+import { resolveLog, type ResolvedLog } from './log';
+import type { TimelineEntry } from './timeline';
+import { EMPTY_READING } from './vehicleState';
+
+const SEQUENCE_ID_COUNT = 0x10000;
+
+type AssignedField =
+  'id' | 'driverId' | 'deviceId' | 'sequenceId' | 'serverSequence' | 'recordedAt' | 'eldUsername';
+
+/**
+ * A new event. By default it takes place now, with the origin `auto`, the current position and the
+ * vehicle's latest reading. `locationText` alone is a typed location, used without a position.
+ */
+export type EventDraft = Partial<Omit<EventBase, AssignedField>> &
+  (
+    | (Pick<StatusDetails, 'type' | 'status'> & Partial<StatusDetails>)
+    | { type: 'intermediate'; drivingId?: string | null }
+    | Exclude<EventDetails, { type: 'status' | 'intermediate' }>
+  ) & {
+    /** For a draft that a later draft of the same call refers to. */
+    newId?: string;
+  };
+
+export interface RecordingContext extends PositionContext {
+  driverId: string | null;
+  eldUsername: string;
+  deviceId: string;
+  /** The number of events that this device has recorded. */
+  eventCount: number;
+  generateId(): string;
+}
+
+/** Where and in which vehicle `event` took place, for a draft that restates it. */
+export function getCircumstances(event: LogEvent): Omit<EventBase, AssignedField> {
+  return {
+    startAt: event.startAt,
+    origin: event.origin,
+    lat: event.lat,
+    lon: event.lon,
+    locationText: event.locationText,
+    locationSource: event.locationSource,
+    milesSinceFix: event.milesSinceFix,
+    isReducedPrecision: event.isReducedPrecision,
+    vehicle: event.vehicle,
+    odometer: event.odometer,
+    engineHours: event.engineHours,
+    milesSincePowerUp: event.milesSincePowerUp,
+    engineHoursSincePowerUp: event.engineHoursSincePowerUp,
+    hasMalfunction: event.hasMalfunction,
+    hasDiagnostic: event.hasDiagnostic,
+    note: event.note,
+  };
+}
+
+function createEvent(
+  { newId, ...draft }: EventDraft,
+  currentEntry: TimelineEntry | undefined,
+  context: RecordingContext,
+): LogEvent {
+  const { vehicleState, nowMs } = context;
+  const isPersonal = (draft.type === 'status' ? draft : currentEntry)?.specialCategory === 'PC';
+  const reading = isPersonal && draft.type !== 'engine' ? null : vehicleState.reading;
+  const location = getEventLocation(context, isPersonal, draft.locationText);
+  const base: EventBase = {
+    id: newId ?? context.generateId(),
+    driverId: context.driverId,
+    deviceId: context.deviceId,
+    sequenceId: context.eventCount % SEQUENCE_ID_COUNT,
+    serverSequence: null,
+    startAt: nowMs,
+    recordedAt: nowMs,
+    origin: 'auto',
+    eldUsername: context.eldUsername,
+    vehicle: vehicleState.vehicle,
+    hasMalfunction: vehicleState.malfunctionCodes.length > 0,
+    hasDiagnostic: vehicleState.diagnosticCodes.length > 0,
+    note: '',
+    ...(reading ?? EMPTY_READING),
+    ...location,
+  };
+  const event = { ...base, ...draft, ...(draft.locationSource ? {} : location) };
+  const currentRecord = currentEntry?.record;
+  const drivingId = currentRecord && isAutomaticDriving(currentRecord) ? currentRecord.id : null;
+  if (event.type === 'intermediate') return { drivingId, ...event };
+  if (event.type !== 'status') return event;
+
+  const record = { specialCategory: null, editedFrom: null, proposedBy: null, ...event };
+  if (record.isBackdated) return { drivingId: null, ...record, isBackdated: true };
+  // A status change follows the current status even when the phone's clock was set back.
+  return {
+    ...record,
+    drivingId,
+    isBackdated: false,
+    startAt: Math.max(record.startAt, currentEntry?.startAt ?? 0),
+    recordedAt: Math.max(nowMs, (currentRecord?.recordedAt ?? 0) + 1),
+  };
+}
+
+/** The special category events that are missing where `log` differs from `previousLog`. */
+function draftCategoryChanges(previousLog: ResolvedLog, log: ResolvedLog): EventDraft[] {
+  const findChanges = ({ timeline }: ResolvedLog): TimelineEntry[] =>
+    timeline.filter(
+      (entry, index) => entry.specialCategory !== (timeline[index - 1]?.specialCategory ?? null),
+    );
+  const knownRecordIds = new Set([
+    ...findChanges(previousLog).map(({ record }) => record.id),
+    ...filterEvents(log.events, 'specialCategory').map(({ statusRecordId }) => statusRecordId),
+  ]);
+  return findChanges(log)
+    .filter(({ record }) => !knownRecordIds.has(record.id))
+    .map(({ record, specialCategory }) => ({
+      ...getCircumstances(record),
+      origin: record.origin === 'auto' ? 'auto' : 'driver',
+      type: 'specialCategory',
+      specialCategory,
+      statusRecordId: record.id,
+    }));
+}
+
+/** Completes `drafts` in order, and adds the special category events that they imply. */
+export function createEvents(
+  previousLog: ResolvedLog,
+  drafts: readonly EventDraft[],
+  context: RecordingContext,
+): { events: LogEvent[]; log: ResolvedLog } {
+  const events: LogEvent[] = [];
+  let log = previousLog;
+
+  function addEvent(draft: EventDraft): void {
+    const eventCount = context.eventCount + events.length;
+    const event = createEvent(draft, log.timeline.at(-1), { ...context, eventCount });
+    events.push(event);
+    log = resolveLog([...log.events, event]);
+  }
+
+  drafts.forEach(addEvent);
+  draftCategoryChanges(previousLog, log).forEach(addEvent);
+  return { events, log };
+}

@@ -1,0 +1,72 @@
+import { isAutomaticDriving } from './automaticDriving';
+import {
+  compareEvents,
+  filterEvents,
+  type DutyRecord,
+  type LogEvent,
+  type RecordStatus,
+} from './events';
+
+/** An event that the server has not numbered yet will get a higher number than any known one. */
+function compareByServerSequence(first: LogEvent, second: LogEvent): number {
+  return (
+    (first.serverSequence ?? Number.MAX_SAFE_INTEGER) -
+      (second.serverSequence ?? Number.MAX_SAFE_INTEGER) ||
+    first.sequenceId - second.sequenceId ||
+    compareEvents(first, second)
+  );
+}
+
+function findOriginalId(record: DutyRecord, recordsById: Map<string, DutyRecord>): string {
+  if (!record.editedFrom) return record.id;
+  const parent = recordsById.get(record.editedFrom);
+  return parent ? findOriginalId(parent, recordsById) : record.editedFrom;
+}
+
+/**
+ * Maps the ID of each inactive event to its record status. Of all versions of one record, the one
+ * that reached the server last is active; an accepted proposal counts from its acceptance.
+ */
+export function findInactiveStatuses(events: readonly LogEvent[]): Map<string, RecordStatus> {
+  const statuses = new Map<string, RecordStatus>();
+  const records = filterEvents(events, 'status');
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const answersByProposalId = new Map(
+    filterEvents(events, 'proposalAnswer')
+      .sort(compareByServerSequence)
+      .map((answer) => [answer.proposalId, answer]),
+  );
+
+  const edits: { edit: DutyRecord; parentId: string; decision: LogEvent }[] = [];
+  for (const record of records) {
+    const answer = answersByProposalId.get(record.id);
+    const parent = record.editedFrom ? recordsById.get(record.editedFrom) : undefined;
+    if (parent && isAutomaticDriving(parent)) {
+      statuses.set(record.id, 'rejected');
+    } else if (record.origin === 'fleet' && !answer?.isAccepted) {
+      statuses.set(record.id, answer ? 'rejected' : 'requested');
+    } else if (record.editedFrom) {
+      edits.push({ edit: record, parentId: record.editedFrom, decision: answer ?? record });
+    }
+  }
+
+  for (const { parentId } of edits) statuses.set(parentId, 'changed');
+  const latestEdits = edits
+    .filter(({ edit }) => !statuses.has(edit.id))
+    .sort((first, second) => compareByServerSequence(second.decision, first.decision));
+  const editedOriginalIds = new Set<string>();
+  for (const { edit } of latestEdits) {
+    const originalId = findOriginalId(edit, recordsById);
+    if (editedOriginalIds.has(originalId)) statuses.set(edit.id, 'changed');
+    editedOriginalIds.add(originalId);
+  }
+
+  for (const { recordIds, isAccepted } of filterEvents(events, 'claim')) {
+    if (isAccepted) recordIds.forEach((id) => statuses.set(id, 'changed'));
+  }
+  for (const { id, statusRecordId } of filterEvents(events, 'specialCategory')) {
+    const recordStatus = statuses.get(statusRecordId);
+    if (recordStatus) statuses.set(id, recordStatus);
+  }
+  return statuses;
+}

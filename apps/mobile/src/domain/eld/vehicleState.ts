@@ -1,0 +1,27 @@
+import type { DiagnosticCode, EngineReading, LogVehicle, MalfunctionCode } from './events';
+
+/** What the vehicle unit last reported. Each new event stores its part of it. */
+export interface VehicleState {
+  vehicle: LogVehicle | null;
+  /** Null while the vehicle unit is disconnected. */
+  reading: EngineReading | null;
+  /** Miles driven since the newest location fix. When null, the fix's age decides its validity. */
+  milesSinceFix: number | null;
+  malfunctionCodes: readonly MalfunctionCode[];
+  diagnosticCodes: readonly DiagnosticCode[];
+}
+
+export const EMPTY_VEHICLE_STATE: VehicleState = {
+  vehicle: null,
+  reading: null,
+  milesSinceFix: null,
+  malfunctionCodes: [],
+  diagnosticCodes: [],
+};
+
+export const EMPTY_READING: EngineReading = {
+  odometer: null,
+  engineHours: null,
+  milesSincePowerUp: null,
+  engineHoursSincePowerUp: null,
+};
