@@ -1,4 +1,4 @@
-"""Fleets, drivers, vehicles and sign-in sessions."""
+"""Fleets, drivers, vehicles, sign-in sessions, password resets and rate limits."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -42,9 +42,11 @@ def upgrade() -> None:
             ["fleet.id"],
         ),
         sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("email"),
-        sa.UniqueConstraint("fleet_id", "eld_username"),
+        sa.UniqueConstraint("fleet_id", "eld_username", name="uq_driver_eld_username"),
         sa.UniqueConstraint("fleet_id", "external_id"),
+    )
+    op.create_index(
+        "uq_driver_email", "driver", ["email"], unique=True, postgresql_where=sa.text("is_active")
     )
     op.create_table(
         "vehicle",
@@ -54,12 +56,20 @@ def upgrade() -> None:
         sa.Column("unit_number", sa.String(), nullable=False),
         sa.Column("vin", sa.String(), nullable=False),
         sa.Column("recorder_id", sa.String(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["fleet_id"],
             ["fleet.id"],
         ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("fleet_id", "external_id"),
+    )
+    op.create_index(
+        "uq_vehicle_recorder_id",
+        "vehicle",
+        ["fleet_id", "recorder_id"],
+        unique=True,
+        postgresql_where=sa.text("is_active"),
     )
     op.create_table(
         "auth_session",
@@ -85,9 +95,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("driver_id", "name"),
     )
+    op.create_table(
+        "password_reset",
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("nonce", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("email"),
+    )
+    op.create_table(
+        "attempt_counter",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("attempt_counter")
+    op.drop_table("password_reset")
     op.drop_table("entitlement")
     op.drop_index(op.f("ix_auth_session_driver_id"), table_name="auth_session")
     op.drop_table("auth_session")

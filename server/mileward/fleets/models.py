@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlmodel import AutoString, Field, Relationship, SQLModel, UniqueConstraint
+from sqlmodel import AutoString, Field, Index, Relationship, SQLModel, UniqueConstraint, text
 
 CycleRule = Literal["70/8", "60/7"]
 EntitlementName = Literal["checkin", "eld"]
@@ -35,13 +35,15 @@ class Driver(SQLModel, table=True):
 
     __table_args__ = (
         UniqueConstraint("fleet_id", "external_id"),
-        UniqueConstraint("fleet_id", "eld_username"),
+        UniqueConstraint("fleet_id", "eld_username", name="uq_driver_eld_username"),
+        # A deactivated driver's address is free for their account at another fleet.
+        Index("uq_driver_email", "email", unique=True, postgresql_where=text("is_active")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     fleet_id: UUID = Field(foreign_key="fleet.id")
     external_id: str
-    email: str = Field(unique=True)
+    email: str
     password_hash: str | None = None
     first_name: str
     last_name: str
@@ -58,7 +60,16 @@ class Driver(SQLModel, table=True):
 
 
 class Vehicle(SQLModel, table=True):
-    __table_args__ = (UniqueConstraint("fleet_id", "external_id"),)
+    __table_args__ = (
+        UniqueConstraint("fleet_id", "external_id"),
+        Index(
+            "uq_vehicle_recorder_id",
+            "fleet_id",
+            "recorder_id",
+            unique=True,
+            postgresql_where=text("is_active"),
+        ),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     fleet_id: UUID = Field(foreign_key="fleet.id")
@@ -66,3 +77,4 @@ class Vehicle(SQLModel, table=True):
     unit_number: str
     vin: str
     recorder_id: str
+    is_active: bool = True

@@ -10,5 +10,13 @@ NOTIFY_CHANNEL = "live_updates"
 
 async def publish_update(session: AsyncSession, driver_id: UUID | None, update: LiveUpdate) -> None:
     """Send `update` to the open apps of `driver_id` when the transaction of `session` commits."""
-    payload = AddressedUpdate(driver_id=driver_id, update=update).model_dump_json()
-    await session.exec(select(func.pg_notify(NOTIFY_CHANNEL, payload)))
+    await notify_listeners(session, AddressedUpdate(driver_id=driver_id, update=update))
+
+
+async def publish_fleet_update(session: AsyncSession, fleet_id: UUID, update: LiveUpdate) -> None:
+    """Like `publish_update`, for every driver of `fleet_id`."""
+    await notify_listeners(session, AddressedUpdate(fleet_id=fleet_id, update=update))
+
+
+async def notify_listeners(session: AsyncSession, payload: AddressedUpdate) -> None:
+    await session.exec(select(func.pg_notify(NOTIFY_CHANNEL, payload.model_dump_json())))

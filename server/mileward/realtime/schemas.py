@@ -22,7 +22,8 @@ class LiveUpdate(ApiModel):
 
 
 class AddressedUpdate(ApiModel):
-    """The NOTIFY payload. A `driver_id` of None addresses every driver."""
+    """The NOTIFY payload. With neither `driver_id` nor `fleet_id`, it addresses every driver."""
 
-    driver_id: UUID | None
+    driver_id: UUID | None = None
+    fleet_id: UUID | None = None
     update: LiveUpdate
