@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+
+import { DUTY_STATUSES } from '../dutyStatus';
+import { calculateHoursOfService } from '../hoursOfService';
+import hoursCases from './hoursCases.json';
+
+const instantSchema = v.pipe(v.string(), v.transform(Date.parse));
+const caseSchema = v.object({
+  name: v.string(),
+  timezone: v.string(),
+  cycleRule: v.picklist(['70/8', '60/7']),
+  records: v.array(v.object({ status: v.picklist(DUTY_STATUSES), startAt: instantSchema })),
+  evaluateAt: instantSchema,
+  expected: v.looseObject({
+    violations: v.array(v.object({ rule: v.string(), startAt: instantSchema })),
+  }),
+});
+
+// Each case names its source. Expected values that the source does not state are model-derived.
+it.each(v.parse(v.array(caseSchema), hoursCases))(
+  'calculates the timers and violations of $name',
+  ({ records, evaluateAt, timezone, cycleRule, expected }) => {
+    const hours = calculateHoursOfService({
+      dutyRecords: records,
+      nowMs: evaluateAt,
+      timezone,
+      cycleRule,
+    });
+
+    expect({
+      driveRemainingMin: hours.driveRemainingMs / 60_000,
+      windowRemainingMin: hours.windowRemainingMs / 60_000,
+      cycleRemainingMin: hours.cycleRemainingMs / 60_000,
+      breakRemainingMin: hours.breakRemainingMs / 60_000,
+      violations: hours.violations.map(({ rule, startAt }) => ({ rule, startAt })),
+    }).toEqual(expected);
+  },
+);

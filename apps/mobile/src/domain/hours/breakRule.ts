@@ -1,0 +1,32 @@
+import { BREAK_MS, DRIVING_BEFORE_BREAK_MS } from './limits';
+import { findViolations, type Violation } from './violation';
+import type { WorkPeriod } from './workPeriods';
+
+export interface BreakState {
+  /** Driving since the last 30 consecutive minutes without driving. */
+  drivingMs: number;
+  /** When that driving ended. Undefined while `drivingMs` is 0. */
+  drivingEndMs?: number;
+  violations: Violation[];
+}
+
+export const INITIAL_BREAK_STATE: BreakState = { drivingMs: 0, violations: [] };
+
+/** The rest before a work period is itself a break, so only the violations carry over. */
+export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState {
+  const violations = [...state.violations];
+  let drivingMs = 0;
+  let drivingEndMs: number | undefined;
+  for (const span of period.spans) {
+    if (span.status === 'D') {
+      violations.push(...findViolations('BREAK_30', span, DRIVING_BEFORE_BREAK_MS - drivingMs));
+      drivingMs += span.endMs - span.startMs;
+      drivingEndMs = span.endMs;
+    } else if (drivingEndMs !== undefined && span.endMs - drivingEndMs >= BREAK_MS) {
+      // 49 CFR 395.3(a)(3)(ii): any mix of non-driving statuses counts toward the break.
+      drivingMs = 0;
+      drivingEndMs = undefined;
+    }
+  }
+  return { drivingMs, drivingEndMs, violations };
+}

@@ -1,0 +1,149 @@
+import { advanceBreak, INITIAL_BREAK_STATE, type BreakState } from './breakRule';
+import {
+  advanceCycle,
+  INITIAL_CYCLE_STATE,
+  rollCycleDays,
+  type CycleDays,
+  type CycleState,
+} from './cycleRule';
+import type { DutyHistory } from './dutyStatus';
+import {
+  CYCLES,
+  DRIVE_LIMIT_MS,
+  DRIVING_BEFORE_BREAK_MS,
+  WINDOW_LIMIT_MS,
+  type HoursRule,
+} from './limits';
+import { advanceShift, INITIAL_SHIFT_STATE, type ShiftState } from './shiftRules';
+import {
+  markProvisionalViolations,
+  removeDominatedShifts,
+  selectBestShift,
+} from './shiftSelection';
+import type { Violation } from './violation';
+import { buildWorkPeriods, type Rest, type WorkPeriod } from './workPeriods';
+
+export interface HoursTimer {
+  limitMs: number;
+  usedMs: number;
+  /** Floored at 0, and not clamped by another limit. */
+  remainingMs: number;
+}
+
+export interface HoursOfService {
+  nowMs: number;
+  driveRemainingMs: number;
+  windowRemainingMs: number;
+  cycleRemainingMs: number;
+  breakRemainingMs: number;
+  /** From the first record to `nowMs`, sorted by `startAt`, then by `rule`. */
+  violations: Violation[];
+  timers: Record<HoursRule, HoursTimer>;
+  shift: Pick<ShiftState, 'startMs' | 'isSplit' | 'extensionMs'>;
+  cycleDays: CycleDays;
+  /** When the driving that counts toward the break ended. Undefined if there is none. */
+  drivingEndMs: number | undefined;
+  /** Undefined if the log holds no work. */
+  latestPeriod: WorkPeriod | undefined;
+  /** Earlier rests with which the rest of `latestPeriod` could form a split. */
+  pairableRests: Rest[];
+}
+
+export type HoursCalculator = (nowMs: number) => HoursOfService;
+
+interface RuleStates {
+  break: BreakState;
+  cycle: CycleState;
+  shifts: ShiftState[];
+  previousShifts: ShiftState[];
+  latestPeriod?: WorkPeriod;
+}
+
+const INITIAL_RULE_STATES: RuleStates = {
+  break: INITIAL_BREAK_STATE,
+  cycle: INITIAL_CYCLE_STATE,
+  shifts: [INITIAL_SHIFT_STATE],
+  previousShifts: [],
+};
+
+/** Applies 49 CFR 395.3 at `nowMs`. Records that start after `nowMs` are ignored. */
+export function calculateHoursOfService(input: DutyHistory & { nowMs: number }): HoursOfService {
+  const dutyRecords = input.dutyRecords.filter((record) => record.startAt <= input.nowMs);
+  const periods = buildWorkPeriods(sortRecords(dutyRecords), input.nowMs);
+  return summarizeRules(advanceRules(INITIAL_RULE_STATES, periods, input), input.nowMs, input);
+}
+
+/**
+ * Reads `history` once. The returned function gives the result of `calculateHoursOfService` and
+ * reads only the latest work period, so a timer tick costs the same for any length of log.
+ */
+export function createHoursCalculator(history: DutyHistory): HoursCalculator {
+  const dutyRecords = sortRecords(history.dutyRecords);
+  const lastChangeMs = dutyRecords.at(-1)?.startAt ?? -Infinity;
+  const closedPeriods = buildWorkPeriods(dutyRecords, lastChangeMs);
+  const openStartMs = closedPeriods.pop()?.startMs ?? Infinity;
+  const closedStates = advanceRules(INITIAL_RULE_STATES, closedPeriods, history);
+  const openRecords = dutyRecords.filter((record) => record.startAt >= openStartMs);
+
+  return (nowMs) => {
+    if (nowMs < lastChangeMs) return calculateHoursOfService({ ...history, nowMs });
+    const openPeriods = buildWorkPeriods(openRecords, nowMs);
+    return summarizeRules(advanceRules(closedStates, openPeriods, history), nowMs, history);
+  };
+}
+
+function sortRecords(dutyRecords: DutyHistory['dutyRecords']): DutyHistory['dutyRecords'] {
+  return [...dutyRecords].sort((first, second) => first.startAt - second.startAt);
+}
+
+function advanceRules(
+  initial: RuleStates,
+  periods: WorkPeriod[],
+  history: DutyHistory,
+): RuleStates {
+  return periods.reduce(
+    (states, period) => ({
+      break: advanceBreak(states.break, period),
+      cycle: advanceCycle(states.cycle, period, history),
+      shifts: removeDominatedShifts(states.shifts.flatMap((shift) => advanceShift(shift, period))),
+      previousShifts: states.shifts,
+      latestPeriod: period,
+    }),
+    initial,
+  );
+}
+
+function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory): HoursOfService {
+  const shift = selectBestShift(states.shifts);
+  const cycleDays = rollCycleDays(states.cycle.days, nowMs, history);
+  const timers = {
+    DRIVE_11: createTimer(DRIVE_LIMIT_MS + shift.extensionMs, shift.driveUsedMs),
+    WINDOW_14: createTimer(WINDOW_LIMIT_MS + shift.extensionMs, shift.windowUsedMs),
+    BREAK_30: createTimer(DRIVING_BEFORE_BREAK_MS, states.break.drivingMs),
+    CYCLE: createTimer(CYCLES[history.cycleRule].limitMs, cycleDays.totalMs),
+  };
+  const violations = [
+    ...states.break.violations,
+    ...states.cycle.violations,
+    ...markProvisionalViolations(shift, states.shifts),
+  ].sort((first, second) => first.startAt - second.startAt || (first.rule < second.rule ? -1 : 1));
+
+  return {
+    nowMs,
+    driveRemainingMs: timers.DRIVE_11.remainingMs,
+    windowRemainingMs: timers.WINDOW_14.remainingMs,
+    cycleRemainingMs: timers.CYCLE.remainingMs,
+    breakRemainingMs: timers.BREAK_30.remainingMs,
+    violations,
+    timers,
+    shift: { startMs: shift.startMs, isSplit: shift.isSplit, extensionMs: shift.extensionMs },
+    cycleDays,
+    drivingEndMs: states.break.drivingEndMs,
+    latestPeriod: states.latestPeriod,
+    pairableRests: states.previousShifts.flatMap(({ firstRest }) => firstRest ?? []),
+  };
+}
+
+function createTimer(limitMs: number, usedMs: number): HoursTimer {
+  return { limitMs, usedMs, remainingMs: Math.max(limitMs - usedMs, 0) };
+}

@@ -1,0 +1,121 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+
+import { formatInstant } from '../timeZone';
+import { formatDuration, roundUpToMinute } from './durationText';
+import { isRestStatus, type DutyHistory, type DutyStatus } from './dutyStatus';
+import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
+import {
+  BREAK_MS,
+  RESET_MS,
+  RESTART_MS,
+  SPLIT_MIN_REST_MS,
+  SPLIT_MIN_SLEEPER_MS,
+  SPLIT_MIN_TOTAL_MS,
+} from './limits';
+import type { DutySpan, Rest } from './workPeriods';
+
+export type RestMilestoneKind =
+  'break' | 'shortSplitRest' | 'longSplitRest' | 'split' | 'reset' | 'restart';
+
+export interface RestMilestone {
+  kind: RestMilestoneKind;
+  completesAtMs: number;
+}
+
+export const REST_MILESTONE_NAMES: Record<RestMilestoneKind, string> = {
+  break: '30-minute break',
+  shortSplitRest: '2-hour part of a split',
+  longSplitRest: '7-hour part of a split',
+  split: '10-hour split',
+  reset: '10-hour reset',
+  restart: '34-hour restart',
+};
+
+/** Giving up a milestone that is at most this far away needs a confirmation. */
+const SHORTFALL_THRESHOLDS_MS: Record<RestMilestoneKind, number> = {
+  break: minutesToMilliseconds(10),
+  shortSplitRest: minutesToMilliseconds(15),
+  longSplitRest: minutesToMilliseconds(60),
+  split: minutesToMilliseconds(60),
+  reset: minutesToMilliseconds(60),
+  restart: minutesToMilliseconds(120),
+};
+
+/** Lists what the driver has yet to complete by staying in the current status, earliest first. */
+export function listRestMilestones(hours: HoursOfService): RestMilestone[] {
+  const { latestPeriod, drivingEndMs, pairableRests, nowMs } = hours;
+  const currentSpan = latestPeriod?.spans.at(-1);
+  if (!latestPeriod || !currentSpan || currentSpan.status === 'D') return [];
+
+  const milestones: RestMilestone[] = [];
+  if (drivingEndMs !== undefined) {
+    milestones.push({ kind: 'break', completesAtMs: drivingEndMs + BREAK_MS });
+  }
+  if (isRestStatus(currentSpan.status)) {
+    const { rest } = latestPeriod;
+    const resetAtMs = rest.startMs + RESET_MS;
+    milestones.push(
+      ...listSplitMilestones(rest, currentSpan, pairableRests).filter(
+        ({ completesAtMs }) => completesAtMs < resetAtMs,
+      ),
+      { kind: 'reset', completesAtMs: resetAtMs },
+      { kind: 'restart', completesAtMs: rest.startMs + RESTART_MS },
+    );
+  }
+  return milestones.filter(({ completesAtMs }) => completesAtMs > nowMs);
+}
+
+/** Returns the question to ask if changing to `nextStatus` gives up a nearly complete milestone. */
+export function findRestShortfall(
+  input: DutyHistory & { nowMs: number },
+  nextStatus: DutyStatus,
+): { title: string; message: string } | undefined {
+  const { nowMs, timezone } = input;
+  const dutyRecords = [...input.dutyRecords, { status: nextStatus, startAt: nowMs }];
+  const keptMilestones = listRestMilestones(calculateHoursOfService({ ...input, dutyRecords }));
+  const lostMilestone = listRestMilestones(calculateHoursOfService(input)).find(
+    ({ kind, completesAtMs }) =>
+      completesAtMs - nowMs <= SHORTFALL_THRESHOLDS_MS[kind] &&
+      !keptMilestones.some((kept) => kept.completesAtMs === completesAtMs),
+  );
+  if (!lostMilestone) return undefined;
+
+  const { kind, completesAtMs } = lostMilestone;
+  const neededText = formatDuration(roundUpToMinute(completesAtMs - nowMs));
+  const timeText = formatInstant(roundUpToMinute(completesAtMs), timezone, 'h:mm a');
+  return {
+    title: `${neededText} short of your ${REST_MILESTONE_NAMES[kind]}`,
+    message: `It completes at ${timeText}. If you change status now, it will not count.`,
+  };
+}
+
+function listSplitMilestones(
+  rest: Rest,
+  currentSpan: DutySpan,
+  pairableRests: Rest[],
+): RestMilestone[] {
+  const shortRestAtMs = rest.startMs + SPLIT_MIN_REST_MS;
+  const longRestAtMs = getSleeperCompletionMs(rest, currentSpan);
+  const splitAtMs = Math.min(
+    ...pairableRests.map((firstRest) =>
+      Math.max(
+        firstRest.longestSleeperMs >= SPLIT_MIN_SLEEPER_MS ? shortRestAtMs : longRestAtMs,
+        rest.startMs + SPLIT_MIN_TOTAL_MS - firstRest.durationMs,
+      ),
+    ),
+  );
+  const firstParts: RestMilestone[] = [
+    { kind: 'shortSplitRest', completesAtMs: shortRestAtMs },
+    { kind: 'longSplitRest', completesAtMs: longRestAtMs },
+  ];
+  return [
+    ...firstParts.filter(({ completesAtMs }) => completesAtMs < splitAtMs),
+    { kind: 'split', completesAtMs: splitAtMs },
+  ];
+}
+
+/** Returns an instant by which `rest` holds 7 consecutive hours of SB, or Infinity if it will not. */
+function getSleeperCompletionMs(rest: Rest, currentSpan: DutySpan): number {
+  if (rest.longestSleeperMs >= SPLIT_MIN_SLEEPER_MS) return currentSpan.endMs;
+  return currentSpan.status === 'SB' ? currentSpan.startMs + SPLIT_MIN_SLEEPER_MS : Infinity;
+}

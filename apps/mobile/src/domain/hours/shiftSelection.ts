@@ -1,0 +1,64 @@
+import { DRIVE_LIMIT_MS, WINDOW_LIMIT_MS } from './limits';
+import { comparePenalties } from './penalty';
+import type { ShiftState } from './shiftRules';
+import type { Violation } from './violation';
+
+/**
+ * Drops each state that no later record can make the best one. Only a few states remain, so the
+ * cost of a log is linear in its length.
+ */
+export function removeDominatedShifts(states: ShiftState[]): ShiftState[] {
+  let keptStates: ShiftState[] = [];
+  for (const state of states) {
+    if (keptStates.some((kept) => dominatesShift(kept, state))) continue;
+    keptStates = keptStates.filter((kept) => !dominatesShift(state, kept));
+    keptStates.push(state);
+  }
+  return keptStates;
+}
+
+/** FMCSA's order: the fewest and least severe violations, then the most time left. */
+export function selectBestShift(states: ShiftState[]): ShiftState {
+  return states
+    .filter((state) => !state.firstRest)
+    .reduce((best, state) => (compareShifts(state, best) < 0 ? state : best));
+}
+
+/** Returns the violations of `best`, marking those that a pending split among `states` removes. */
+export function markProvisionalViolations(best: ShiftState, states: ShiftState[]): Violation[] {
+  const betterStates = states.filter((state) => state.violations.length < best.violations.length);
+  return best.violations.map((violation) => {
+    const isProvisional = betterStates.some((state) =>
+      state.violations.every(
+        ({ rule, endAt }) => rule !== violation.rule || endAt !== violation.endAt,
+      ),
+    );
+    return isProvisional ? { ...violation, isProvisional } : violation;
+  });
+}
+
+function dominatesShift(first: ShiftState, second: ShiftState): boolean {
+  return (
+    first.firstRest === second.firstRest &&
+    first.driveUsedMs <= second.driveUsedMs &&
+    first.windowUsedMs <= second.windowUsedMs &&
+    first.extensionMs >= second.extensionMs &&
+    (comparePenalties(first.penalty, second.penalty) ||
+      first.penalty.durationMs - second.penalty.durationMs) <= 0
+  );
+}
+
+function compareShifts(first: ShiftState, second: ShiftState): number {
+  return (
+    comparePenalties(first.penalty, second.penalty) ||
+    getDrivableMs(second) - getDrivableMs(first) ||
+    first.driveUsedMs - second.driveUsedMs ||
+    first.windowUsedMs - second.windowUsedMs ||
+    first.penalty.durationMs - second.penalty.durationMs
+  );
+}
+
+function getDrivableMs({ driveUsedMs, windowUsedMs, extensionMs }: ShiftState): number {
+  const remainingMs = Math.min(DRIVE_LIMIT_MS - driveUsedMs, WINDOW_LIMIT_MS - windowUsedMs);
+  return Math.max(remainingMs + extensionMs, 0);
+}

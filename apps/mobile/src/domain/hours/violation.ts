@@ -1,0 +1,25 @@
+import type { HoursRule } from './limits';
+
+/** One unbroken run of driving beyond one limit. Instants are epoch milliseconds. */
+export interface Violation {
+  rule: HoursRule;
+  startAt: number;
+  endAt: number;
+  /** Completing a split that is under way would remove it. */
+  isProvisional: boolean;
+}
+
+/**
+ * Returns the part of `driving` that is beyond the limit, as a list of at most one violation.
+ * `remainingMs` is the time left when `driving` starts, negative if the limit is already exceeded.
+ */
+export function findViolations(
+  rule: HoursRule,
+  driving: { startMs: number; endMs: number },
+  remainingMs: number,
+): Violation[] {
+  const startAt = driving.startMs + Math.max(remainingMs, 0);
+  return startAt < driving.endMs
+    ? [{ rule, startAt, endAt: driving.endMs, isProvisional: false }]
+    : [];
+}
