@@ -4,13 +4,12 @@ import Svg, { Text } from 'react-native-svg';
 
 import { clipViolationsToDay, roundDayTotals, type DayLog } from '../domain/hours/dayLog';
 import { formatTimer } from '../domain/hours/durationText';
-import { DUTY_STATUSES } from '../domain/hours/dutyStatus';
 import type { Violation } from '../domain/hours/violation';
 import { useColors } from '../theme/ThemeContext';
 import { FONTS } from '../theme/typography';
 import { AppText } from './AppText';
 import { GridAxes } from './duty-grid/GridAxes';
-import { createGridLayout, listHourMarks, type GridSize } from './duty-grid/gridLayout';
+import { createGridLayout, GRID_ROWS, listHourMarks, type GridSize } from './duty-grid/gridLayout';
 import { describeDayLength, summarizeGrid } from './duty-grid/gridSummary';
 import { StatusLine } from './duty-grid/StatusLine';
 
@@ -49,7 +48,7 @@ export function DutyGrid({ day, violations = [], size = 'regular' }: Props): Rea
           <Svg width="100%" height={height}>
             <GridAxes layout={layout} hourMarks={hourMarks} size={size} />
             <StatusLine day={day} violations={dayViolations} layout={layout} />
-            {DUTY_STATUSES.map((status) => (
+            {GRID_ROWS.map((status) => (
               <Text
                 key={status}
                 x={width}

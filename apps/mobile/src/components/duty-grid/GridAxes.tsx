@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { G, Line, Rect, Text } from 'react-native-svg';
 
-import { DUTY_STATUSES } from '../../domain/hours/dutyStatus';
 import { useColors } from '../../theme/ThemeContext';
 import { FONTS } from '../../theme/typography';
-import type { GridLayout, GridSize, HourMark } from './gridLayout';
+import { GRID_ROWS, type GridLayout, type GridSize, type HourMark } from './gridLayout';
 
 type Props = Readonly<{ layout: GridLayout; hourMarks: HourMark[]; size: GridSize }>;
 
@@ -19,7 +18,7 @@ export function GridAxes({ layout, hourMarks, size }: Props): ReactNode {
   const { left, right, top, bottom, rowHeight, fontSize, getX, getY } = layout;
   return (
     <G>
-      {DUTY_STATUSES.map((status, index) => (
+      {GRID_ROWS.map((status, index) => (
         <G key={status}>
           <Rect
             x={left}

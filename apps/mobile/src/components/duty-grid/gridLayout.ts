@@ -1,8 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { DutyStatus } from '../../domain/eld/events';
 import type { DayLog } from '../../domain/hours/dayLog';
-import { DUTY_STATUSES, type DutyStatus } from '../../domain/hours/dutyStatus';
 import { formatInstant } from '../../domain/timeZone';
+
+export const GRID_ROWS: DutyStatus[] = ['OFF', 'SB', 'D', 'ON'];
 
 const GRID_SIZES = {
   regular: { rowHeight: 27, headerHeight: 20, labelWidth: 30, totalWidth: 40, fontSize: 11.5 },
@@ -41,11 +43,11 @@ export function createGridLayout(
     left,
     right,
     top,
-    bottom: top + rowHeight * DUTY_STATUSES.length,
+    bottom: top + rowHeight * GRID_ROWS.length,
     rowHeight,
     fontSize,
     getX: (instantMs) => left + ((instantMs - startMs) / (endMs - startMs)) * (right - left),
-    getY: (status) => top + (DUTY_STATUSES.indexOf(status) + 0.5) * rowHeight,
+    getY: (status) => top + (GRID_ROWS.indexOf(status) + 0.5) * rowHeight,
   };
 }
 

@@ -1,15 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { DUTY_STATUS_LABELS, SPECIAL_CATEGORY_LABELS } from '../../domain/eld/labels';
 import { roundDayTotals, type DayLog } from '../../domain/hours/dayLog';
 import { formatSpokenDuration } from '../../domain/hours/durationText';
-import {
-  DUTY_STATUS_LABELS,
-  DUTY_STATUSES,
-  SPECIAL_CATEGORY_LABELS,
-} from '../../domain/hours/dutyStatus';
 import { VIOLATION_TITLES } from '../../domain/hours/ruleText';
 import type { Violation } from '../../domain/hours/violation';
 import { formatIsoDate } from '../../domain/timeZone';
+import { GRID_ROWS } from './gridLayout';
 
 /** Returns undefined for a 24-hour day. */
 export function describeDayLength({ startMs, endMs }: DayLog): string | undefined {
@@ -24,7 +21,7 @@ export function summarizeGrid(day: DayLog, violations: Violation[]): string {
   const categories = new Set(day.segments.flatMap(({ specialCategory }) => specialCategory ?? []));
   const sentences = [
     `Duty graph for ${formatIsoDate(day.date, 'EEEE, MMMM d')}`,
-    ...DUTY_STATUSES.map(
+    ...GRID_ROWS.map(
       (status) => `${DUTY_STATUS_LABELS[status]} ${formatSpokenDuration(totalsMs[status])}`,
     ),
     ...[...categories].map((category) => `${SPECIAL_CATEGORY_LABELS[category]} included`),

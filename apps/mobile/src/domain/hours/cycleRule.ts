@@ -1,4 +1,4 @@
-import { isRestStatus, type DutyHistory } from './dutyStatus';
+import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { CYCLES, RESTART_MS } from './limits';
 import { getDayIndex, getDayStartMs, type DayIndex } from './logDays';
 import { findViolations, type Violation } from './violation';

@@ -1,12 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { DUTY_STATUSES, type DutyStatus, type SpecialCategory } from '../eld/events';
 import { getDayBounds, type IsoDate } from '../timeZone';
-import {
-  DUTY_STATUSES,
-  type DutyStatus,
-  type DutyStatusChange,
-  type SpecialCategory,
-} from './dutyStatus';
+import type { DutyStatusChange } from './dutyHistory';
 import type { Violation } from './violation';
 import type { DutySpan } from './workPeriods';
 

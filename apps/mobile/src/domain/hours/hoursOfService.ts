@@ -6,7 +6,7 @@ import {
   type CycleDays,
   type CycleState,
 } from './cycleRule';
-import type { DutyHistory } from './dutyStatus';
+import type { DutyHistory } from './dutyHistory';
 import {
   CYCLES,
   DRIVE_LIMIT_MS,

@@ -1,8 +1,9 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
+import type { DutyStatus } from '../eld/events';
 import { formatInstant } from '../timeZone';
 import { formatDuration, roundUpToMinute } from './durationText';
-import { isRestStatus, type DutyHistory, type DutyStatus } from './dutyStatus';
+import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
 import {
   BREAK_MS,

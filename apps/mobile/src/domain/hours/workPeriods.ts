@@ -1,4 +1,5 @@
-import { isRestStatus, type DutyStatus, type DutyStatusChange } from './dutyStatus';
+import type { DutyStatus } from '../eld/events';
+import { isRestStatus, type DutyStatusChange } from './dutyHistory';
 import { SPLIT_MIN_REST_MS } from './limits';
 
 /** Consecutive time in one status. `endMs` is exclusive. */

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { DUTY_STATUSES } from '../dutyStatus';
+import { DUTY_STATUSES } from '../../eld/events';
 import { calculateHoursOfService } from '../hoursOfService';
 import hoursCases from './hoursCases.json';
 
