@@ -21,7 +21,8 @@ async def get_current_disclaimer(session: AsyncSession) -> Disclaimer:
 async def publish_disclaimer(session: AsyncSession, disclaimer: Disclaimer) -> None:
     """Refuses a used version: its acceptances would cover text that the drivers never saw."""
     version = disclaimer.version
-    if version == FIRST_DISCLAIMER.version or await session.get(PublishedDisclaimer, version):
+    existing_disclaimer = await session.get(PublishedDisclaimer, version)
+    if existing_disclaimer or version == FIRST_DISCLAIMER.version:
         raise ConflictError(f"version {version!r} is already published; choose a new version")
     session.add(PublishedDisclaimer(**disclaimer.model_dump(), published_at=datetime.now(UTC)))
     await publish_update(session, None, LiveUpdate(topic="flags"))

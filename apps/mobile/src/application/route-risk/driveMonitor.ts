@@ -1,0 +1,176 @@
+import { storedDrive } from '../../db/repositories/routeRisk';
+import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
+import {
+  debounceOutage,
+  getAlertStatus,
+  getOutage,
+  type AlertConditions,
+  type AlertStatus,
+} from '../../domain/hazards/alertStatus';
+import { recordMovement, type Drive } from '../../domain/hazards/drive';
+import { isMovingFix } from '../../domain/hazards/fixFilter';
+import type { NextHazard } from '../../domain/hazards/nextHazard';
+import type { LocationFix } from '../../domain/location';
+import type { Core } from '../core';
+import { throttleTask } from '../throttle';
+import { VOICE_PRIORITIES } from '../voiceQueue';
+import { createHazardAlerter, type Observation } from './hazardAlerter';
+import type { HazardCache } from './hazardCache';
+import { createWatchdog } from './watchdog';
+
+const MAINTENANCE_INTERVAL_MS = 30_000;
+
+/** What Driving Mode shows. */
+export interface DriveView {
+  status: AlertStatus;
+  isMuted: boolean;
+  /** Null while there is no recent fix. */
+  speedMps: number | null;
+  nextHazard: NextHazard | null;
+}
+
+/** Runs one drive. */
+export interface DriveMonitor {
+  getDrive(): Drive;
+  /** Handles one location callback, or a timer tick without fixes. Calls may overlap. */
+  update(fixes: LocationFix[]): Promise<void>;
+  setMuted(isMuted: boolean): Promise<void>;
+  /** Silences the drive. An `update` that is still pending has no further effect. */
+  close(): Promise<void>;
+}
+
+interface Dependencies {
+  core: Core;
+  hazardCache: HazardCache;
+  onView(view: DriveView): void;
+}
+
+export async function createDriveMonitor(
+  { core, hazardCache, onView }: Dependencies,
+  initialDrive: Drive,
+): Promise<DriveMonitor> {
+  const { locationFeed, reportError, vehicleMotion, voiceQueue } = core;
+  const { appLifecycle, clock, database } = core.services;
+  const alerter = await createHazardAlerter(core, hazardCache, initialDrive.driverId);
+  const watchdog = createWatchdog(core.services);
+  let drive = initialDrive;
+  let isClosed = false;
+
+  const saveDrive = (): Promise<void> => storedDrive.write(database, DEVICE_OWNER_ID, drive);
+  const saveDriveIfDue = throttleTask(clock, MAINTENANCE_INTERVAL_MS, saveDrive);
+  const releaseAudioIfDue = throttleTask(
+    clock,
+    MAINTENANCE_INTERVAL_MS,
+    voiceQueue.releaseIdleAudio,
+  );
+  const refreshHazardsIfDue = throttleTask(
+    clock,
+    MAINTENANCE_INTERVAL_MS,
+    hazardCache.refreshAround,
+  );
+
+  function getConditions(): AlertConditions {
+    const observation = alerter.getCurrentObservation();
+    const { isVoiceAvailable, isSilenced } = voiceQueue.store.getState();
+    return {
+      hasRecentFix: observation !== null,
+      hasHazardData: observation?.hasHazardData ?? false,
+      hasBackgroundAccess: locationFeed.store.getState().access === 'background',
+      isInForeground: appLifecycle.isInForeground(),
+      isMuted: drive.isMuted || isSilenced,
+      isVoiceAvailable,
+    };
+  }
+
+  function publishView(): void {
+    const observation = alerter.getCurrentObservation();
+    vehicleMotion.reportMotion('gps', observation !== null && isMovingFix(observation.fix));
+    onView({
+      status: getAlertStatus(getConditions()),
+      isMuted: drive.isMuted,
+      speedMps: observation?.fix.speedMps ?? null,
+      nextHazard: observation?.nextHazard ?? null,
+    });
+  }
+
+  async function observeFixes(fixes: LocationFix[]): Promise<Observation[]> {
+    // Both platforms can deliver background fixes without the background permission.
+    if (getOutage(getConditions()) === 'foregroundOnly') return [];
+    const observations: Observation[] = [];
+    for (const fix of fixes) {
+      const observation = await alerter.observeFix(fix).catch(reportError);
+      if (!observation) continue;
+      observations.push(observation);
+      if (isMovingFix(observation.fix)) drive = recordMovement(drive, fix, clock.getNowMs());
+      drive = { ...drive, alertCount: drive.alertCount + observation.alertedHazards.length };
+    }
+    return observations;
+  }
+
+  async function announceOutage(): Promise<void> {
+    const conditions = getConditions();
+    // An outage that begins while muted is announced after unmuting.
+    if (conditions.isMuted) return;
+    const previousState = watchdog.hasFired()
+      ? { isOutageAnnounced: true, differsSinceMs: null }
+      : drive.outageDebounce;
+    const { state, phrase } = debounceOutage(
+      previousState,
+      getOutage(conditions),
+      clock.getNowMs(),
+    );
+    drive = { ...drive, outageDebounce: state };
+    if (!phrase) return;
+    await Promise.all([
+      saveDrive(),
+      voiceQueue.announce({
+        channel: 'status',
+        priority: VOICE_PRIORITIES.notice,
+        getText: () => phrase,
+      }),
+    ]);
+  }
+
+  function cancelSpeech(): void {
+    voiceQueue.cancelChannel('hazard');
+    voiceQueue.cancelChannel('status');
+  }
+
+  return {
+    getDrive: () => drive,
+
+    async update(fixes) {
+      const observations = await observeFixes(fixes);
+      if (isClosed) return;
+      publishView();
+
+      const alertedHazards = drive.isMuted
+        ? []
+        : observations.flatMap((observation) => observation.alertedHazards);
+      const newestFix = observations.at(-1)?.fix;
+      const tasks = [
+        ...alertedHazards.map(alerter.speakAlert),
+        announceOutage(),
+        saveDriveIfDue(),
+        releaseAudioIfDue(),
+      ];
+      if (newestFix) tasks.push(refreshHazardsIfDue(newestFix));
+      if (newestFix || appLifecycle.isInForeground()) tasks.push(watchdog.postpone());
+      await Promise.all(tasks.map((task) => task.catch(reportError)));
+    },
+
+    async setMuted(isMuted) {
+      drive = { ...drive, isMuted };
+      if (isMuted) cancelSpeech();
+      publishView();
+      await saveDrive();
+    },
+
+    async close() {
+      isClosed = true;
+      cancelSpeech();
+      vehicleMotion.reportMotion('gps', false);
+      await watchdog.cancel();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { Mutex } from 'async-mutex';
+
+import type { Services } from '../services';
+import { throttleTask } from '../throttle';
+
+const POSTPONE_INTERVAL_MS = 10_000;
+const NOTIFICATION = {
+  id: 'drive-watchdog',
+  title: 'Hazard alerts have stopped',
+  body: 'Mileward is not getting your location. Open it when it is safe.',
+  channel: 'alerts',
+  delayMs: 60_000,
+} as const;
+
+/**
+ * A notification that is kept about a minute ahead. When fixes stop, Android runs no JavaScript in
+ * the background, so only the system can then tell the driver.
+ */
+export interface Watchdog {
+  postpone(): Promise<void>;
+  cancel(): Promise<void>;
+  hasFired(): boolean;
+}
+
+export function createWatchdog({ clock, notifications }: Services): Watchdog {
+  const mutex = new Mutex();
+  let firesAtMs: number | null = null;
+  const hasFired = (): boolean => firesAtMs !== null && clock.getNowMs() >= firesAtMs;
+
+  function rescheduleNotification(): Promise<void> {
+    // The first call can find a notification that fired after an earlier process died.
+    const mayBeShown = firesAtMs === null || hasFired();
+    firesAtMs = clock.getNowMs() + NOTIFICATION.delayMs;
+    return mutex.runExclusive(async () => {
+      if (mayBeShown) await notifications.cancel(NOTIFICATION.id);
+      await notifications.schedule(NOTIFICATION);
+    });
+  }
+
+  return {
+    hasFired,
+    postpone: throttleTask(clock, POSTPONE_INTERVAL_MS, rescheduleNotification),
+    cancel: () => mutex.runExclusive(() => notifications.cancel(NOTIFICATION.id)),
+  };
+}
