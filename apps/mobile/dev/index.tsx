@@ -11,7 +11,7 @@ import { createFakes, createFakeServices } from './fakes';
 import { PanelHost } from './panel/PanelHost';
 import { getDevApiUrl } from './ports';
 import { startSimulation } from './simulation';
-import { FakeMapView } from './views/FakeMapView';
+import { createFakeMapView } from './views/FakeMapView';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 import { FakeTimePicker } from './views/FakeTimePicker';
 
@@ -30,7 +30,7 @@ const runtime = createAppRuntime(
   }),
 );
 const nativeComponents = {
-  MapView: FakeMapView,
+  MapView: createFakeMapView(fakes.mapTiles),
   SignaturePad: FakeSignaturePad,
   TimePicker: FakeTimePicker,
   VideoPlayer: ExpoVideoPlayer,

@@ -11,6 +11,7 @@ import { createFakeEntitlements, type FakeEntitlements } from './fakeEntitlement
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeImagePicker, type FakeImagePicker } from './fakeImagePicker';
 import { createFakeLocation, type FakeLocation } from './fakeLocation';
+import { createFakeMapTiles, type FakeMapTiles } from './fakeMapTiles';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
@@ -27,6 +28,7 @@ export interface Fakes extends FakeEnvironment {
   fileSharing: FakeFileSharing;
   imagePicker: FakeImagePicker;
   location: FakeLocation;
+  mapTiles: FakeMapTiles;
   notifications: FakeNotifications;
   photoStorage: FakePhotoStorage;
   push: FakePush;
@@ -58,6 +60,7 @@ export function createFakes({ storage, getBaseMs, sendRequest }: Options): Fakes
     fileSharing: createFakeFileSharing(environment),
     imagePicker: createFakeImagePicker(environment),
     location: createFakeLocation(environment),
+    mapTiles: createFakeMapTiles(environment),
     notifications: createFakeNotifications(environment),
     photoStorage: createFakePhotoStorage(environment),
     push: createFakePush(),

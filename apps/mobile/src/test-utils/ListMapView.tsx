@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
+import { Pressable, Text, View } from 'react-native';
 
-export function ListMapView(): ReactNode {
-  return null;
+import type { MapViewProps } from '../components/native/mapView';
+
+/** Renders what a map would draw as text and buttons. Its viewport is one tile wide. */
+export function ListMapView({
+  ref,
+  initialCamera,
+  hazards,
+  conditionLines,
+  shadedAreas,
+  onHazardPress,
+  onViewportChange,
+}: MapViewProps): ReactNode {
+  const [camera, setCamera] = useState(initialCamera);
+  useImperativeHandle(ref, () => ({ moveCamera: setCamera }), []);
+
+  useEffect(() => {
+    const { lat, lon } = camera.center;
+    const radiusDeg = 180 / 2 ** camera.zoom;
+    onViewportChange({
+      ...camera,
+      bounds: {
+        west: lon - radiusDeg,
+        south: lat - radiusDeg,
+        east: lon + radiusDeg,
+        north: lat + radiusDeg,
+      },
+    });
+  }, [camera, onViewportChange]);
+
+  return (
+    <View testID="map">
+      {hazards.map((hazard) => (
+        <Pressable
+          key={hazard.id}
+          role="button"
+          aria-label={`Marker ${hazard.id}`}
+          onPress={() => onHazardPress(hazard)}
+        />
+      ))}
+      {conditionLines.map(({ segmentId, condition }) => (
+        <Text key={segmentId}>{`Line ${segmentId}: ${condition}`}</Text>
+      ))}
+      {shadedAreas.length > 0 && <Text>Shaded area</Text>}
+    </View>
+  );
 }

@@ -42,6 +42,8 @@ function isKnownType(type: string): type is HazardType {
   return Object.hasOwn(TITLES_BY_TYPE, type);
 }
 
+export const HAZARD_TYPES = Object.keys(TITLES_BY_TYPE).filter(isKnownType);
+
 export function normalizeHazardType(type: string): HazardType {
   return isKnownType(type) ? type : 'general';
 }

@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { StartDrivingButton } from '../driving/StartDrivingButton';
+
 export function HazardMapScreen(): ReactNode {
-  return null;
+  return (
+    <Screen header={<ScreenHeader title="Hazard Map" />}>
+      <StartDrivingButton />
+    </Screen>
+  );
 }
