@@ -8,6 +8,11 @@ export interface FakeAppLifecycle extends AppLifecycle {
 
 export function createFakeAppLifecycle(): FakeAppLifecycle {
   const store = createStore(() => ({ isInForeground: true, settingsOpenCount: 0 }));
+
+  async function openSettings(): Promise<void> {
+    store.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 }));
+  }
+
   return {
     store,
     isInForeground: () => store.getState().isInForeground,
@@ -15,8 +20,7 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
       store.subscribe((state, previousState) => {
         if (state.isInForeground && !previousState.isInForeground) listener();
       }),
-    async openSystemSettings() {
-      store.setState(({ settingsOpenCount }) => ({ settingsOpenCount: settingsOpenCount + 1 }));
-    },
+    openSystemSettings: openSettings,
+    openLocationSettings: openSettings,
   };
 }

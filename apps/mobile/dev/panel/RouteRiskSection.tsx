@@ -1,7 +1,19 @@
 import type { ReactNode } from 'react';
 
-import type { DevControls } from '../controls';
+import { postDevRoute, type DevControls } from '../controls';
+import { Actions, Section } from './inputs';
 
-export function RouteRiskSection(_controls: DevControls): ReactNode {
-  return null;
+export function RouteRiskSection({ runtime }: DevControls): ReactNode {
+  return (
+    <Section title="Route Risk">
+      <Actions
+        label="Preview"
+        actions={{
+          Withdraw: () => postDevRoute(runtime, '/preview', { isWithdrawn: true }),
+          Restore: () => postDevRoute(runtime, '/preview', { isWithdrawn: false }),
+          'New disclaimer': () => postDevRoute(runtime, '/disclaimer-versions', {}),
+        }}
+      />
+    </Section>
+  );
 }

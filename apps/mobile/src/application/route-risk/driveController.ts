@@ -177,6 +177,15 @@ export function createDriveController({
     await stopDrive();
     store.setState({ summary: null });
   });
+  voiceQueue.store.subscribe((state, previousState) => {
+    const hasLostVoice = previousState.isVoiceAvailable && !state.isVoiceAvailable;
+    if (monitor && hasLostVoice && !appLifecycle.isInForeground()) {
+      void showNotice(
+        'Voice alerts are not working',
+        'You will hear only a chime for each hazard.',
+      );
+    }
+  });
   appLifecycle.onForeground(() => {
     if (monitor) notifications.cancel(NOTICE_ID).catch(reportError);
   });

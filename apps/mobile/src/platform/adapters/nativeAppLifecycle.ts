@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import type { AppLifecycle } from '../appLifecycle';
 
@@ -12,4 +12,8 @@ export const nativeAppLifecycle: AppLifecycle = {
     return () => subscription.remove();
   },
   openSystemSettings: () => Linking.openSettings(),
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 };
