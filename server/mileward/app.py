@@ -9,6 +9,7 @@ from mileward.adapters import Adapters
 from mileward.config import Settings
 from mileward.database import create_pooled_engine
 from mileward.errors import add_error_handlers
+from mileward.realtime.hub import run_update_hub
 from mileward.routes import router
 
 API_TITLE = "Mileward API"
@@ -19,7 +20,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
         engine = create_pooled_engine(settings)
-        yield {"settings": settings, "adapters": adapters, "engine": engine}
+        async with run_update_hub(settings.database_url) as hub:
+            yield {"settings": settings, "adapters": adapters, "engine": engine, "update_hub": hub}
         await engine.dispose()
 
     app = FastAPI(title=API_TITLE, lifespan=lifespan, max_body_size=MAX_BODY_BYTES)

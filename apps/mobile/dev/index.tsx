@@ -7,6 +7,7 @@ import { createAppRuntime } from '../src/application/runtime';
 import { ExpoVideoPlayer } from '../src/components/native/adapters/ExpoVideoPlayer';
 import { createDatabase } from '../src/db/database';
 import { openExpoSqliteConnection } from '../src/db/expoSqliteConnection';
+import { webSocketFactory } from '../src/platform/adapters/webSocketFactory';
 import { createFakes, createFakeServices } from './fakes';
 import { PanelHost } from './panel/PanelHost';
 import { getDevApiUrl } from './ports';
@@ -19,6 +20,7 @@ const fakes = createFakes({
   storage: localStorage,
   getBaseMs: Date.now,
   sendRequest: (request, init) => fetch(request, init),
+  socketTransport: webSocketFactory,
 });
 const runtime = createAppRuntime(
   createFakeServices(fakes, {

@@ -18,7 +18,7 @@ import { createExpoTextToSpeech } from './platform/adapters/expoTextToSpeech';
 import { expoWakeLock } from './platform/adapters/expoWakeLock';
 import { nativeAppLifecycle } from './platform/adapters/nativeAppLifecycle';
 import { systemClock } from './platform/adapters/systemClock';
-import { createWebSocketFactory } from './platform/adapters/webSocketFactory';
+import { webSocketFactory } from './platform/adapters/webSocketFactory';
 import { createDriverEntitlements } from './sync/entitlements';
 import { createSocketPush } from './sync/push';
 
@@ -40,7 +40,7 @@ export function createDeviceServices(apiUrl: string): Services {
     photoStorage: createExpoPhotoStorage(),
     recorderTransport: createBleRecorderTransport(),
     secureStorage: expoSecureStorage,
-    sockets: createWebSocketFactory(),
+    sockets: webSocketFactory,
     textToSpeech: createExpoTextToSpeech(),
     wakeLock: expoWakeLock,
     createEntitlements: createDriverEntitlements,

@@ -7,7 +7,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from mileward.auth.models import AuthSession
-from mileward.auth.tokens import decode_session_id
+from mileward.auth.tokens import load_auth_session
 from mileward.dependencies import SessionDep, SettingsDep
 from mileward.errors import NotEntitledError, UnauthorizedError
 from mileward.fleets.models import Driver, EntitlementName
@@ -22,11 +22,7 @@ async def get_auth_session(
 ) -> AuthSession:
     if credentials is None:
         raise UnauthorizedError("the Authorization header has no bearer token")
-    session_id = decode_session_id(settings, credentials.credentials)
-    auth_session = await session.get(AuthSession, session_id)
-    if auth_session is None:
-        raise UnauthorizedError("the bearer token is revoked")
-    return auth_session
+    return await load_auth_session(session, settings, credentials.credentials)
 
 
 CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]

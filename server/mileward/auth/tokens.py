@@ -40,3 +40,10 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("the bearer token is invalid or expired") from error
     return UUID(claims["sid"])
+
+
+async def load_auth_session(session: AsyncSession, settings: Settings, token: str) -> AuthSession:
+    auth_session = await session.get(AuthSession, decode_session_id(settings, token))
+    if auth_session is None:
+        raise UnauthorizedError("the bearer token is revoked")
+    return auth_session

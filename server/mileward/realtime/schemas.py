@@ -1,6 +1,8 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from mileward.schemas import ApiModel
 
 Topic = Literal[
@@ -27,3 +29,16 @@ class AddressedUpdate(ApiModel):
     driver_id: UUID | None = None
     fleet_id: UUID | None = None
     update: LiveUpdate
+
+
+class SocketCredentials(ApiModel):
+    """The client's first and only message."""
+
+    token: str = Field(max_length=1000)
+
+
+class SocketMessage(ApiModel):
+    """`ready` says that updates flow from now on, so the client must refetch what it missed."""
+
+    type: Literal["ready", "heartbeat", "update"]
+    update: LiveUpdate | None = None

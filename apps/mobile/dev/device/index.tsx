@@ -6,6 +6,7 @@ import { createAppRuntime } from '../../src/application/runtime';
 import { DEVICE_COMPONENTS } from '../../src/components/native/adapters';
 import { createDeviceServices } from '../../src/createDeviceServices';
 import { MPS_PER_MPH } from '../../src/domain/units';
+import { webSocketFactory } from '../../src/platform/adapters/webSocketFactory';
 import { createFakes } from '../fakes';
 import { createMemoryStorage } from '../fakes/environment';
 import { getDevApiUrl } from '../ports';
@@ -16,6 +17,7 @@ const fakes = createFakes({
   storage: createMemoryStorage(),
   getBaseMs: Date.now,
   sendRequest: fetch,
+  socketTransport: webSocketFactory,
 });
 const runtime = createAppRuntime({
   ...createDeviceServices(getDevApiUrl(`${Constants.expoConfig?.hostUri}`)),

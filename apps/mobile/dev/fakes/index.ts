@@ -1,5 +1,6 @@
 import type { Services } from '../../src/application/services';
 import type { Network } from '../../src/platform/network';
+import type { SocketFactory } from '../../src/platform/socket';
 import type { FakeEnvironment, FakeStorage } from './environment';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeClock } from './fakeClock';
@@ -17,7 +18,7 @@ import { createFakeNotifications, type FakeNotifications } from './fakeNotificat
 import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
 import { createFakePush, type FakePush } from './fakePush';
 import { createFakeRecorder, type FakeRecorder } from './fakeRecorder';
-import { createFakeSockets, type FakeSockets } from './fakeSockets';
+import { createFakeSockets } from './fakeSockets';
 import { createFakeTextToSpeech, type FakeTextToSpeech } from './fakeTextToSpeech';
 import { createFakeVehicle } from './fakeVehicle';
 import { createFakeWakeLock, type FakeWakeLock } from './fakeWakeLock';
@@ -33,7 +34,7 @@ export interface Fakes extends FakeEnvironment {
   photoStorage: FakePhotoStorage;
   push: FakePush;
   recorder: FakeRecorder;
-  sockets: FakeSockets;
+  sockets: SocketFactory;
   textToSpeech: FakeTextToSpeech;
   wakeLock: FakeWakeLock;
 }
@@ -42,9 +43,10 @@ interface Options {
   storage: FakeStorage;
   getBaseMs(): number;
   sendRequest: Network['fetch'];
+  socketTransport: SocketFactory;
 }
 
-export function createFakes({ storage, getBaseMs, sendRequest }: Options): Fakes {
+export function createFakes({ storage, getBaseMs, sendRequest, socketTransport }: Options): Fakes {
   const clock = createFakeClock(storage, getBaseMs);
   const environment: FakeEnvironment = {
     storage,
@@ -65,7 +67,7 @@ export function createFakes({ storage, getBaseMs, sendRequest }: Options): Fakes
     photoStorage: createFakePhotoStorage(environment),
     push: createFakePush(),
     recorder: createFakeRecorder(environment),
-    sockets: createFakeSockets(environment),
+    sockets: createFakeSockets(environment, socketTransport),
     textToSpeech: createFakeTextToSpeech(),
     wakeLock: createFakeWakeLock(),
   };

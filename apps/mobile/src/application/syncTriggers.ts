@@ -12,12 +12,18 @@ export function startSyncTriggers(core: Core): void {
   function synchronizeData(): void {
     synchronizedAtMs = clock.getMonotonicMs();
     outbox.retryNow().catch(reportError);
-    if (session.getDriver()) liveUpdates.catchUp();
+    if (!session.getDriver()) return;
+    // Some networks block WebSockets, so the refetch does not wait for the socket.
+    liveUpdates.catchUp();
+    liveUpdates.connect();
   }
 
   liveUpdates.subscribe('driver', () => void session.refreshDriver().catch(reportError));
   entitlements.subscribe(() => void outbox.retryNow().catch(reportError));
   session.onSignIn(async () => synchronizeData());
+  session.store.subscribe(({ driver }) => {
+    if (!driver) liveUpdates.disconnect();
+  });
   appLifecycle.onForeground(synchronizeData);
   network.onChange((isConnected) => {
     if (isConnected) synchronizeData();

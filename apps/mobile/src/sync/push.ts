@@ -18,6 +18,15 @@ export interface PushDependencies {
   notifications: Notifications;
 }
 
-export function createSocketPush(_dependencies: PushDependencies): Push {
-  return { register: async () => {}, onMessage: () => () => {} };
+/** Relays the notifications of the live update socket, so they arrive only while the app runs. */
+export function createSocketPush({ liveUpdates, notifications }: PushDependencies): Push {
+  return {
+    async register() {
+      await notifications.requestPermission();
+    },
+    onMessage: (callback) =>
+      liveUpdates.subscribe('events', ({ notification }) => {
+        if (notification) callback(notification);
+      }),
+  };
 }

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '../api/client';
+import { createFakeSocketServer, type FakeSocketServer } from './fakeSocketServer';
 
 export interface FakeRequest<Body = unknown> {
   url: URL;
@@ -8,6 +9,7 @@ export interface FakeRequest<Body = unknown> {
 }
 
 export interface FakeServer {
+  sockets: FakeSocketServer;
   /**
    * Answers a route such as `POST /events/:id/viewed`, replacing its earlier handler. `handler`
    * returns a `Response` or a JSON body, and throws to lose the response.
@@ -33,6 +35,7 @@ export function createFakeServer(): FakeServer {
   const requests: (FakeRequest & { endpoint: string })[] = [];
 
   const server: FakeServer = {
+    sockets: createFakeSocketServer(),
     route: (route, handle) => routes.set(route, { handle }),
     getRequests: (route) => requests.filter(({ endpoint }) => matchesRoute(route, endpoint)),
 

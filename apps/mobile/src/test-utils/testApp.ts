@@ -54,6 +54,7 @@ async function launchApp(phone: Phone, server: FakeServer, isHeadless: boolean):
     storage: phone.storage,
     getBaseMs: () => phone.startMs,
     sendRequest: server.sendRequest,
+    socketTransport: server.sockets,
   });
   fakes.appLifecycle.store.setState({ isInForeground: !isHeadless });
   const database = createDatabase(async () => createMemoryConnection(phone.sqlite));
@@ -86,11 +87,13 @@ async function launchApp(phone: Phone, server: FakeServer, isHeadless: boolean):
     },
 
     // The copy keeps unfinished work of the old runtime away from the new one's database.
-    restart: (options) =>
-      launchApp(
+    restart: (options) => {
+      runtime.liveUpdates.disconnect();
+      return launchApp(
         { ...phone, sqlite: new Sqlite(phone.sqlite.serialize()) },
         server,
         options?.isHeadless ?? false,
-      ),
+      );
+    },
   };
 }
