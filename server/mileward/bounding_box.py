@@ -1,6 +1,6 @@
 """The `west,south,east,north` rectangle of map queries and importers."""
 
-from typing import Annotated, NamedTuple
+from typing import Annotated, NamedTuple, Self
 
 from fastapi import Depends, Query
 from sqlalchemy import ColumnElement, func
@@ -16,6 +16,10 @@ class BoundingBox(NamedTuple):
 
     def contains_position(self, lat: float, lon: float) -> bool:
         return self.south <= lat <= self.north and self.west <= lon <= self.east
+
+    def intersects_box(self, other: Self) -> bool:
+        overlaps_in_longitude = self.west <= other.east and other.west <= self.east
+        return overlaps_in_longitude and self.south <= other.north and other.south <= self.north
 
     def build_sql_box(self) -> ColumnElement[object]:
         return func.box(func.point(self.west, self.south), func.point(self.east, self.north))

@@ -52,7 +52,7 @@ def upgrade() -> None:
         "road_condition",
         sa.Column("segment_id", sa.String(), primary_key=True),
         sa.Column("road_name", sa.String()),
-        sa.Column("condition", sa.String(), nullable=False),
+        sa.Column("condition", sa.String()),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("geometry", sa.JSON(), nullable=False),
         sa.Column("west", sa.Float(), nullable=False),

@@ -1,20 +1,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query, Response
+from fastapi import APIRouter, Depends, Header, Query, Response
 from sqlalchemy import ColumnElement, and_, func, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 
-from mileward.auth.dependencies import CurrentDriver
 from mileward.bounding_box import BoundingBoxDep
 from mileward.dependencies import SessionDep
+from mileward.feature_flags.dependencies import require_active_preview
 from mileward.hazards.models import Hazard
 from mileward.hazards.schemas import HazardPage
 
 MAX_PAGE_SIZE = 2000
 
-router = APIRouter(tags=["hazards"])
+router = APIRouter(tags=["hazards"], dependencies=[Depends(require_active_preview)])
 
 
 async def compute_etag(connection: AsyncConnection, condition: ColumnElement[bool]) -> str:
@@ -31,7 +31,6 @@ async def compute_etag(connection: AsyncConnection, condition: ColumnElement[boo
 )
 async def list_hazards(
     session: SessionDep,
-    driver: CurrentDriver,
     bounds: BoundingBoxDep,
     response: Response,
     cursor: UUID | None = None,

@@ -21,7 +21,8 @@ class RoadCondition(SQLModel, table=True):
 
     segment_id: str = Field(primary_key=True)
     road_name: str | None
-    condition: Condition = Field(sa_type=String)
+    # None when the newest report could not be mapped. Such a segment is not served.
+    condition: Condition | None = Field(sa_type=String)
     updated_at: datetime
     geometry: list[Line] = Field(sa_type=JSON)
     west: float

@@ -126,3 +126,11 @@ def test_invalid_parameter_returns_422(list_hazards, parameters):
 
 def test_request_without_a_token_returns_401(client):
     assert client.get("/hazards", params={"bbox": CELL}).status_code == 401
+
+
+def test_withdrawn_preview_returns_410_even_for_a_matching_etag(run_command, list_hazards):
+    etag = list_hazards().headers["ETag"]
+
+    run_command("set-flag", "preview-withdrawn", "true")
+
+    assert list_hazards(etag).status_code == 410

@@ -1,0 +1,162 @@
+"""Turns crash files into `CrashRecord`s and a report of the skipped rows."""
+
+import csv
+import gzip
+import io
+import zlib
+from collections import Counter
+from collections.abc import Iterator
+from dataclasses import dataclass, field, replace
+from pathlib import Path
+from typing import BinaryIO
+
+from mileward.bounding_box import BoundingBox
+from mileward.hazards.crash_formats import CrashFormat
+from mileward.hazards.crash_records import CrashRecord, reject_reused_id
+from mileward.hazards.crash_values import (
+    parse_coordinate,
+    parse_crash_date,
+    parse_id,
+    parse_road_name,
+)
+from mileward.hazards.csv_table import Header, MissingColumnsError, read_header, read_rows
+from mileward.importing.report import FileReport, ImportInputError, SkippedRecordError
+
+# FARS codes an unknown position as the longitude 777.7777, 888.8888 or 999.9999.
+MIN_SENTINEL_LONGITUDE = 777
+MAX_SENTINEL_LONGITUDE = 1000
+
+
+def restrict_format(crash_format: CrashFormat, header: Header) -> CrashFormat:
+    """Drop the attribute columns that `header` lacks."""
+    road_column = crash_format.road_column
+    return replace(
+        crash_format,
+        road_column=road_column if road_column and header.has_column(road_column) else None,
+        highway_rules=[
+            rule for rule in crash_format.highway_rules if header.has_column(rule.column)
+        ],
+        type_rules=[
+            (name, rule) for name, rule in crash_format.type_rules if header.has_column(rule.column)
+        ],
+    )
+
+
+def list_absent_columns(crash_format: CrashFormat, file_format: CrashFormat) -> list[str]:
+    columns = set(crash_format.list_attribute_columns()) - set(file_format.list_attribute_columns())
+    # The road class columns are alternatives: no FARS year has all of them.
+    if file_format.highway_rules:
+        columns -= {rule.column for rule in crash_format.highway_rules}
+    return sorted(columns)
+
+
+@dataclass
+class RowParser:
+    """Parses the rows of one file."""
+
+    crash_format: CrashFormat
+    bounds: BoundingBox
+    occurrence_counts: Counter[str] = field(default_factory=Counter)
+
+    def parse_position(self, row: dict[str, str]) -> tuple[float, float]:
+        try:
+            lat = parse_coordinate(row[self.crash_format.latitude_column])
+            lon = parse_coordinate(row[self.crash_format.longitude_column])
+        except ValueError:
+            raise SkippedRecordError("position not in decimal degrees") from None
+        if lat is None or lon is None:
+            raise SkippedRecordError("missing position")
+        if MIN_SENTINEL_LONGITUDE <= abs(lon) <= MAX_SENTINEL_LONGITUDE:
+            raise SkippedRecordError("unknown-position sentinel")
+        if lat == 0 and lon == 0:
+            raise SkippedRecordError("position 0/0")
+        if not self.bounds.contains_position(lat, lon):
+            raise SkippedRecordError("out of bounds")
+        return lat, lon
+
+    def build_record_id(self, row: dict[str, str], date_and_position: str) -> str:
+        if not self.crash_format.id_columns:
+            # The counter keeps two crashes of one day at one intersection distinct.
+            self.occurrence_counts[date_and_position] += 1
+            return f"{date_and_position}:{self.occurrence_counts[date_and_position]}"
+        id_parts = [parse_id(row[column]) for column in self.crash_format.id_columns]
+        if not all(id_parts):
+            raise SkippedRecordError("missing ID")
+        return ":".join(id_parts)
+
+    def parse_row(self, row: dict[str, str]) -> CrashRecord:
+        crash_format = self.crash_format
+        if not all(rule.matches_row(row) for rule in crash_format.row_filters):
+            raise SkippedRecordError("excluded by --where")
+        lat, lon = self.parse_position(row)
+        crash_date = None
+        if crash_format.date_column:
+            crash_date = parse_crash_date(row[crash_format.date_column], crash_format.date_format)
+        road_column, highway_rules = crash_format.road_column, crash_format.highway_rules
+        return CrashRecord(
+            record_id=self.build_record_id(row, f"{crash_date}:{lat:.5f}:{lon:.5f}"),
+            lat=lat,
+            lon=lon,
+            year=crash_date.year if crash_date else None,
+            road_name=parse_road_name(row[road_column]) if road_column else None,
+            # An unknown road class gets the longer warning distance.
+            is_highway=not highway_rules or any(rule.matches_row(row) for rule in highway_rules),
+            types=sorted({name for name, rule in crash_format.type_rules if rule.matches_row(row)}),
+        )
+
+
+@dataclass
+class CrashReader:
+    """Collects the crashes of one source's files. Of rows that share an ID, the last is kept."""
+
+    crash_format: CrashFormat
+    bounds: BoundingBox
+    encoding: str
+    crashes_by_id: dict[str, CrashRecord] = field(default_factory=dict)
+
+    def read_file(self, path: Path, file: BinaryIO) -> FileReport:
+        report = FileReport(path)
+        content = gzip.GzipFile(fileobj=file, mode="rb") if path.suffix.lower() == ".gz" else file
+        try:
+            # An undecodable byte in a column that is not read must not reject the file.
+            with io.TextIOWrapper(content, self.encoding, errors="replace", newline="") as lines:
+                self.read_lines(lines, report)
+        except MissingColumnsError as error:
+            hint = "Check the options that name columns"
+            if self.crash_format.is_fars:
+                hint = "For a file other than a FARS accident file, pass --source and its columns"
+            raise ImportInputError(f"{path}: {error}. {hint}") from None
+        except (ImportInputError, UnicodeError, OSError, EOFError, zlib.error, csv.Error) as error:
+            raise ImportInputError(f"{path}: {error}") from None
+        return report
+
+    def read_lines(self, lines: Iterator[str], report: FileReport) -> None:
+        header = read_header(lines, self.crash_format.list_required_columns())
+        file_format = restrict_format(self.crash_format, header)
+        if absent_columns := list_absent_columns(self.crash_format, file_format):
+            report.warnings.append(
+                f"no column {', '.join(absent_columns)}, so crash attributes are incomplete"
+            )
+        parser = RowParser(file_format, self.bounds)
+        columns = file_format.list_required_columns() + file_format.list_attribute_columns()
+        has_usable_row = False
+        for line_number, row in read_rows(lines, header, columns):
+            try:
+                crash = parser.parse_row(row)
+                has_usable_row = True
+                self.add_crash(crash)
+                report.accepted_count += 1
+            except SkippedRecordError as skip:
+                lat, lon = row[file_format.latitude_column], row[file_format.longitude_column]
+                report.record_skip(str(skip), f"line {line_number}, position {lat!r}, {lon!r}")
+            except ImportInputError as error:
+                raise ImportInputError(f"line {line_number}: {error}") from None
+        if not has_usable_row:
+            raise ImportInputError(f"the file has no usable row\n{report.format_summary()}")
+
+    def add_crash(self, crash: CrashRecord) -> None:
+        previous = self.crashes_by_id.get(crash.record_id)
+        self.crashes_by_id[crash.record_id] = crash
+        if previous:
+            reject_reused_id(previous, crash)
+            raise SkippedRecordError("duplicate ID")

@@ -1,0 +1,70 @@
+"""Merges imported crashes into their source and recomputes its hazards."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import delete, text
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mileward.hazards.crash_records import CrashRecord, reject_reused_id
+from mileward.hazards.hazard_rules import build_hazards, find_superseded_ids
+from mileward.hazards.models import Crash, CrashSource, Hazard
+from mileward.importing.upsert import upsert_rows
+
+
+@dataclass(frozen=True)
+class CrashImportResult:
+    added_count: int
+    updated_count: int
+    stored_count: int
+    hazards: list[Hazard]
+
+
+async def load_crashes(session: AsyncSession, source_name: str) -> dict[str, CrashRecord]:
+    columns = [getattr(Crash, name) for name in CrashRecord._fields]
+    rows = await session.exec(select(*columns).where(Crash.source_name == source_name))
+    return {crash.record_id: crash for crash in map(CrashRecord._make, rows)}
+
+
+async def replace_hazards(session: AsyncSession, source_name: str, hazards: list[Hazard]) -> None:
+    """Replace one source's hazards, and decide again which hazards of all sources are active."""
+    await session.exec(delete(Hazard).where(col(Hazard.source_name) == source_name))
+    all_hazards = [*hazards, *await session.exec(select(Hazard))]
+    superseded_ids = find_superseded_ids(all_hazards)
+    for hazard in all_hazards:
+        hazard.active = hazard.id not in superseded_ids
+    session.add_all(hazards)
+
+
+async def store_crashes(
+    session: AsyncSession,
+    source: CrashSource,
+    crashes_by_id: dict[str, CrashRecord],
+    should_replace: bool,
+) -> CrashImportResult:
+    # Serializes imports, which read each other's hazards. It does not block API reads.
+    connection = await session.connection()
+    await connection.execute(text("LOCK TABLE crash_source IN EXCLUSIVE MODE"))
+    await upsert_rows(session, CrashSource, [source.model_dump()])
+    if should_replace:
+        await session.exec(delete(Crash).where(col(Crash.source_name) == source.name))
+
+    stored_by_id = await load_crashes(session, source.name)
+    changed_crashes = [
+        crash for crash in crashes_by_id.values() if crash != stored_by_id.get(crash.record_id)
+    ]
+    updated_crashes = [crash for crash in changed_crashes if crash.record_id in stored_by_id]
+    for crash in updated_crashes:
+        reject_reused_id(stored_by_id[crash.record_id], crash)
+    rows = (crash._asdict() | {"source_name": source.name} for crash in changed_crashes)
+    await upsert_rows(session, Crash, rows)
+
+    stored_by_id.update(crashes_by_id)
+    hazards = build_hazards(source, list(stored_by_id.values()))
+    await replace_hazards(session, source.name, hazards)
+    return CrashImportResult(
+        added_count=len(changed_crashes) - len(updated_crashes),
+        updated_count=len(updated_crashes),
+        stored_count=len(stored_by_id),
+        hazards=hazards,
+    )

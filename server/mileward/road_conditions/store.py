@@ -1,0 +1,70 @@
+"""Keeps the newest report of each segment."""
+
+from collections import Counter
+from datetime import datetime
+from typing import Literal, NamedTuple
+
+from sqlalchemy import ARRAY, String, any_, literal, select, text
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mileward.bounding_box import BoundingBox
+from mileward.importing.report import ImportInputError
+from mileward.importing.upsert import upsert_rows
+from mileward.road_conditions.models import Condition, Line, RoadCondition
+
+Outcome = Literal["added", "replaced", "outdated"]
+
+
+class SegmentReport(NamedTuple):
+    segment_id: str
+    road_name: str | None
+    condition: Condition | None
+    updated_at: datetime
+    geometry: list[Line]
+
+
+class StoredSegment(NamedTuple):
+    updated_at: datetime
+    bounds: BoundingBox
+
+
+def compute_bounds(lines: list[Line]) -> BoundingBox:
+    longitudes, latitudes = zip(*(position for line in lines for position in line), strict=True)
+    return BoundingBox(min(longitudes), min(latitudes), max(longitudes), max(latitudes))
+
+
+async def lock_segments(session: AsyncSession, segment_ids: list[str]) -> dict[str, StoredSegment]:
+    """Block other imports, but not API reads, until the commit, and return the stored segments."""
+    connection = await session.connection()
+    await connection.execute(text("LOCK TABLE road_condition IN EXCLUSIVE MODE"))
+    bounds_columns = [getattr(RoadCondition, name) for name in BoundingBox._fields]
+    statement = select(
+        col(RoadCondition.segment_id), col(RoadCondition.updated_at), *bounds_columns
+    ).where(col(RoadCondition.segment_id) == any_(literal(segment_ids, ARRAY(String))))
+    return {
+        segment_id: StoredSegment(updated_at, BoundingBox(*bounds))
+        for segment_id, updated_at, *bounds in await connection.execute(statement)
+    }
+
+
+async def store_reports(session: AsyncSession, reports: list[SegmentReport]) -> Counter[Outcome]:
+    """Store each report unless its segment has a newer one. Segment IDs must be distinct."""
+    stored_by_id = await lock_segments(session, [report.segment_id for report in reports])
+    outcome_counts: Counter[Outcome] = Counter()
+    rows = []
+    for report in reports:
+        stored = stored_by_id.get(report.segment_id)
+        bounds = compute_bounds(report.geometry)
+        if stored and not stored.bounds.intersects_box(bounds):
+            raise ImportInputError(
+                f"Segment {report.segment_id!r} is stored at another location. Give each feed its "
+                "own --source, and pass an --id-property that is stable between downloads"
+            )
+        if stored and stored.updated_at > report.updated_at:
+            outcome_counts["outdated"] += 1
+            continue
+        outcome_counts["replaced" if stored else "added"] += 1
+        rows.append(report._asdict() | bounds._asdict())
+    await upsert_rows(session, RoadCondition, rows)
+    return outcome_counts
