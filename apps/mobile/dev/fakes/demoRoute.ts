@@ -1,8 +1,9 @@
 import type { Waypoint } from './fakeVehicle';
 
 /**
- * US-101 south from Santa Clara, then SR-87 to downtown San Jose. The positions were read from a
- * MobilityNet drive (Shankari et al., 2020, BSD-3-Clause).
+ * US-101 south from Santa Clara, then SR-87 through downtown San Jose, past seeded hazards of every
+ * severity. The positions were read from a MobilityNet drive (Shankari et al., 2020, BSD-3-Clause)
+ * and, from downtown on, from OpenStreetMap (© OpenStreetMap contributors, ODbL 1.0).
  */
 export const DEMO_ROUTE: Waypoint[] = [
   [-121.96194, 37.38133],
@@ -26,9 +27,16 @@ export const DEMO_ROUTE: Waypoint[] = [
   [-121.90424, 37.34657],
   [-121.90294, 37.34526],
   [-121.90239, 37.34447],
-  [-121.90147, 37.34259],
-  [-121.89905, 37.33887],
-  [-121.89884, 37.33814],
-  [-121.89909, 37.33728],
-  [-121.89875, 37.33647],
+  [-121.9012, 37.34233],
+  [-121.89858, 37.33858],
+  [-121.89789, 37.33735],
+  [-121.89763, 37.33651],
+  [-121.89673, 37.33127],
+  [-121.89628, 37.32995],
+  [-121.89571, 37.32886],
+  [-121.89097, 37.32162],
+  [-121.89045, 37.32039],
+  [-121.88967, 37.3177],
+  [-121.88909, 37.31648],
+  [-121.88827, 37.31534],
 ];
