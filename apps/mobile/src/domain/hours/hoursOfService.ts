@@ -1,3 +1,4 @@
+import type { DutyStatus } from '../eld/events';
 import { advanceBreak, INITIAL_BREAK_STATE, type BreakState } from './breakRule';
 import {
   advanceCycle,
@@ -32,6 +33,7 @@ export interface HoursTimer {
 
 export interface HoursOfService {
   nowMs: number;
+  status: DutyStatus;
   driveRemainingMs: number;
   windowRemainingMs: number;
   cycleRemainingMs: number;
@@ -130,6 +132,7 @@ function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory)
 
   return {
     nowMs,
+    status: states.latestPeriod?.spans.at(-1)?.status ?? 'OFF',
     driveRemainingMs: timers.DRIVE_11.remainingMs,
     windowRemainingMs: timers.WINDOW_14.remainingMs,
     cycleRemainingMs: timers.CYCLE.remainingMs,

@@ -1,7 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { DutyStatus } from '../eld/events';
-import { formatInstant } from '../timeZone';
+import { formatCompletionTime } from './clockText';
 import { formatDuration, roundUpToMinute } from './durationText';
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
@@ -21,6 +21,11 @@ export type RestMilestoneKind =
 export interface RestMilestone {
   kind: RestMilestoneKind;
   completesAtMs: number;
+}
+
+export interface RestShortfall {
+  title: string;
+  message: string;
 }
 
 export const REST_MILESTONE_NAMES: Record<RestMilestoneKind, string> = {
@@ -70,7 +75,7 @@ export function listRestMilestones(hours: HoursOfService): RestMilestone[] {
 export function findRestShortfall(
   input: DutyHistory & { nowMs: number },
   nextStatus: DutyStatus,
-): { title: string; message: string } | undefined {
+): RestShortfall | undefined {
   const { nowMs, timezone } = input;
   const dutyRecords = [...input.dutyRecords, { status: nextStatus, startAt: nowMs }];
   const keptMilestones = listRestMilestones(calculateHoursOfService({ ...input, dutyRecords }));
@@ -83,7 +88,7 @@ export function findRestShortfall(
 
   const { kind, completesAtMs } = lostMilestone;
   const neededText = formatDuration(roundUpToMinute(completesAtMs - nowMs));
-  const timeText = formatInstant(roundUpToMinute(completesAtMs), timezone, 'h:mm a');
+  const timeText = formatCompletionTime(completesAtMs, nowMs, timezone);
   return {
     title: `${neededText} short of your ${REST_MILESTONE_NAMES[kind]}`,
     message: `It completes at ${timeText}. If you change status now, it will not count.`,

@@ -1,4 +1,13 @@
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+
 import type { HoursRule } from './limits';
+
+export const TIMER_LABELS: Record<HoursRule, string> = {
+  DRIVE_11: 'Drive left',
+  WINDOW_14: 'Window left',
+  BREAK_30: 'Break due in',
+  CYCLE: 'Cycle left',
+};
 
 export const VIOLATION_TITLES: Record<HoursRule, string> = {
   DRIVE_11: 'Drove past the driving limit',
@@ -6,3 +15,12 @@ export const VIOLATION_TITLES: Record<HoursRule, string> = {
   BREAK_30: 'Drove without a 30-minute break',
   CYCLE: 'Drove past the cycle limit',
 };
+
+const LIMIT_NOUNS = { DRIVE_11: 'limit', WINDOW_14: 'window', CYCLE: 'cycle' };
+
+/** For example "11-hour limit", or "13-hour limit" in adverse driving conditions. */
+export function getLimitName({ rule, limitMs }: { rule: HoursRule; limitMs: number }): string {
+  return rule === 'BREAK_30'
+    ? '30-minute break'
+    : `${millisecondsToHours(limitMs)}-hour ${LIMIT_NOUNS[rule]}`;
+}

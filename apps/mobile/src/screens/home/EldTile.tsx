@@ -1,7 +1,31 @@
 import type { ReactNode } from 'react';
 
+import { StatRow } from '../../components/StatRow';
+import { getStatusLabel } from '../../domain/eld/labels';
+import { formatClockTime } from '../../domain/hours/clockText';
+import { useDutyLog } from '../../hooks/useDutyLog';
+import { useHours } from '../../hooks/useHours';
+import { UncertifiedDaysNotice } from '../eld/certify/UncertifiedDaysNotice';
+import { getTimerStat, MAIN_RULES } from '../eld/hours/timerStyle';
 import { ToolTile } from './ToolTile';
 
 export function EldTile({ onPress }: Readonly<{ onPress: () => void }>): ReactNode {
-  return <ToolTile tool="eld" subtitle="Hours, inspections and roadside" onPress={onPress} />;
+  const { log, history } = useDutyLog();
+  const snapshot = useHours();
+  if (!snapshot) {
+    const subtitle =
+      history === 'unknown' ? 'Hours unknown until your log downloads' : 'Downloading your log…';
+    return <ToolTile tool="eld" subtitle={subtitle} onPress={onPress} />;
+  }
+
+  const { hours, timezone } = snapshot;
+  const entry = log.timeline.at(-1);
+  const subtitle = entry
+    ? `${getStatusLabel(entry)} since ${formatClockTime(entry.startAt, hours.nowMs, timezone)}`
+    : 'No records yet';
+  return (
+    <ToolTile tool="eld" subtitle={subtitle} onPress={onPress} footer={<UncertifiedDaysNotice />}>
+      <StatRow stats={MAIN_RULES.map((rule) => getTimerStat(hours, rule))} />
+    </ToolTile>
+  );
 }

@@ -1,5 +1,75 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { getIsoDate } from '../../../domain/timeZone';
+import { useDriver } from '../../../hooks/useDriver';
+import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useHours } from '../../../hooks/useHours';
+import { useIsMoving } from '../../../hooks/useIsMoving';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { SPACING } from '../../../theme/metrics';
+import { DayRecordList } from '../log/DayRecordList';
+import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
+import { TripDetailsCard } from '../log/TripDetailsCard';
+import { RecorderBanners } from '../recorder/RecorderBanners';
+import { UnidentifiedDrivingBanner } from '../recorder/UnidentifiedDrivingBanner';
+import { VehicleConnectionBadge } from '../recorder/VehicleConnectionBadge';
+import { DayLogSection } from './DayLogSection';
+import { GlanceView } from './GlanceView';
+import { LogRestoreCard } from './LogRestoreCard';
+import { TimersCard } from './TimersCard';
 
 export function HoursScreen(): ReactNode {
-  return null;
+  const isMoving = useIsMoving();
+  const isWide = useIsWideLayout();
+  return (
+    <Screen
+      isFullWidth={isWide}
+      header={<ScreenHeader title="Hours of Service" trailing={<VehicleConnectionBadge />} />}
+    >
+      <RecorderBanners />
+      {isMoving ? <MovingContent /> : <StationaryContent isWide={isWide} />}
+    </Screen>
+  );
 }
+
+function MovingContent(): ReactNode {
+  const snapshot = useHours();
+  return snapshot ? <GlanceView snapshot={snapshot} /> : <LogRestoreCard />;
+}
+
+function StationaryContent({ isWide }: Readonly<{ isWide: boolean }>): ReactNode {
+  const snapshot = useHours();
+  const columnStyle = [styles.stack, isWide && styles.column];
+  return (
+    <>
+      <UnidentifiedDrivingBanner />
+      <ProposedEditsBanner />
+      <View style={[styles.stack, isWide && styles.columns]}>
+        <View style={columnStyle}>
+          {snapshot ? <TimersCard snapshot={snapshot} /> : <LogRestoreCard />}
+          {isWide && <TripDetailsCard />}
+        </View>
+        <View style={columnStyle}>
+          {snapshot ? <DayLogSection snapshot={snapshot} /> : <LatestRecords />}
+          {!isWide && <TripDetailsCard />}
+        </View>
+      </View>
+    </>
+  );
+}
+
+/** A partial log has no grid, because the grid would draw its missing part as off duty. */
+function LatestRecords(): ReactNode {
+  const { timezone } = useDriver();
+  const latestEntry = useDutyLog().log.timeline.at(-1);
+  return latestEntry && <DayRecordList date={getIsoDate(latestEntry.startAt, timezone)} />;
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.gap },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { formatClockTime } from './clockText';
+import { formatDuration, roundUpToMinute } from './durationText';
+import { findFirstLimit } from './firstLimit';
+import type { HoursOfService, HoursTimer } from './hoursOfService';
+import type { HoursRule } from './limits';
+import type { RestMilestoneKind } from './restMilestones';
+
+/** States what each timer has counted, from when, and what restores it. */
+export function explainTimers(hours: HoursOfService, timezone: string): Record<HoursRule, string> {
+  const { timers, cycleDays } = hours;
+  const dayCount = cycleDays.previousDaysMs.length + 1;
+  return {
+    ...explainShiftTimers(hours, timezone),
+    CYCLE: `${formatUsedTime(timers.CYCLE)} of work counts in your last ${dayCount} days. 34 hours of rest in a row restart the cycle.`,
+    BREAK_30: `You have driven ${formatUsedTime(timers.BREAK_30)} since your last break. After 8 hours you need 30 minutes in a row without driving.`,
+  };
+}
+
+/** States the hours that a rest gives. `completedHours` is calculated at its completion. */
+export function explainMilestone(kind: RestMilestoneKind, completedHours: HoursOfService): string {
+  if (kind === 'shortSplitRest') return 'Counts once you add 8 h in the sleeper';
+  if (kind === 'longSplitRest') return 'Counts once you add a 3 h rest';
+  if (kind === 'restart')
+    return `${formatDuration(completedHours.cycleRemainingMs)} in a new cycle`;
+
+  const { remainingMs } = findFirstLimit(completedHours, ['CYCLE', 'DRIVE_11', 'WINDOW_14']);
+  if (remainingMs === 0) return 'Gives no driving time yet';
+  const driveText = `${formatDuration(remainingMs)} to drive`;
+  return kind === 'break'
+    ? driveText
+    : `${driveText}, ${formatDuration(completedHours.windowRemainingMs)} window`;
+}
+
+function explainShiftTimers(
+  { shift, timers, nowMs }: HoursOfService,
+  timezone: string,
+): Record<'DRIVE_11' | 'WINDOW_14', string> {
+  if (shift.startMs === undefined) {
+    return {
+      DRIVE_11: 'You are fully rested. This timer runs only while you drive.',
+      WINDOW_14: 'Your window opens when you go on duty or drive.',
+    };
+  }
+  const drivenText = `You have driven ${formatUsedTime(timers.DRIVE_11)}`;
+  const startText = formatClockTime(shift.startMs, nowMs, timezone);
+  if (shift.isSplit) {
+    return {
+      DRIVE_11: `${drivenText} since ${startText}, when the first rest of your split ended.`,
+      WINDOW_14: `Your split moved the start to ${startText}. Its second rest does not count.`,
+    };
+  }
+  const endText = formatClockTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
+  return {
+    DRIVE_11: `${drivenText} since ${startText}. 10 hours of rest in a row reset it.`,
+    WINDOW_14: `Your window is ${startText} to ${endText}. Stops do not pause it. After it you may work, but not drive.`,
+  };
+}
+
+/** Rounds up, so that the time used and the displayed time left add up to the limit. */
+function formatUsedTime({ usedMs }: HoursTimer): string {
+  return formatDuration(roundUpToMinute(usedMs));
+}

@@ -1,0 +1,78 @@
+import { tzName } from '@date-fns/tz';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { DUTY_STATUS_LABELS, getStatusLabel } from '../../../domain/eld/labels';
+import { formatClockTime } from '../../../domain/hours/clockText';
+import { useDriver } from '../../../hooks/useDriver';
+import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useIsMoving } from '../../../hooks/useIsMoving';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import { useColors } from '../../../theme/ThemeContext';
+
+const EMPTY_LOG_STATUS = { code: 'OFF', title: DUTY_STATUS_LABELS.OFF, subtitle: 'No records yet' };
+const UNKNOWN_STATUS = { code: '?', title: 'Status unknown', subtitle: 'Log not downloaded' };
+
+function useStatusText(): typeof UNKNOWN_STATUS {
+  const { timezone } = useDriver();
+  const { log, history } = useDutyLog();
+  const nowMs = useNowMs(60_000);
+  const entry = log.timeline.at(-1);
+  if (!entry) return history === 'restored' ? EMPTY_LOG_STATUS : UNKNOWN_STATUS;
+
+  const zoneName = tzName(timezone, new Date(entry.startAt), 'short');
+  return {
+    code: entry.specialCategory ?? entry.status,
+    title: getStatusLabel(entry),
+    subtitle: `Since ${formatClockTime(entry.startAt, nowMs, timezone)} ${zoneName}`,
+  };
+}
+
+/** The duty status, with the button that changes it while the vehicle is stationary. */
+export function CurrentStatus(): ReactNode {
+  const colors = useColors();
+  const navigation = useNavigation();
+  const isMoving = useIsMoving();
+  const { code, title, subtitle } = useStatusText();
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={[styles.code, { backgroundColor: colors.accent }]}>
+        <AppText variant="overline" color="onAccent" maxFontSizeMultiplier={1.2}>
+          {code}
+        </AppText>
+      </View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="header">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {subtitle}
+        </AppText>
+      </View>
+      {!isMoving && (
+        <Button
+          label="Change"
+          accessibilityLabel="Change status"
+          size="compact"
+          onPress={() => navigation.navigate('StatusChange')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  code: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+  },
+  text: { flex: 1 },
+});
