@@ -1,5 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-export function UncertifiedDaysNotice(): ReactNode {
-  return null;
+import { Banner } from '../../../components/Banner';
+import { formatCount } from '../../../domain/text';
+import { useUncertifiedDays } from '../../../hooks/useCertification';
+
+type Props = Readonly<{
+  /** Adds an action that opens Certify Logs, and is called just before it does. */
+  onOpen?: () => void;
+}>;
+
+export function UncertifiedDaysNotice({ onOpen }: Props): ReactNode {
+  const navigation = useNavigation();
+  const dayCount = useUncertifiedDays().length;
+  if (dayCount === 0) return null;
+
+  function openCertifyLogs(): void {
+    onOpen?.();
+    navigation.navigate('Eld', { screen: 'Certify' });
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      icon="draw"
+      title={`${formatCount(dayCount, 'day')} to certify`}
+      action={onOpen && { label: 'Sign now', onPress: openCertifyLogs }}
+    />
+  );
 }

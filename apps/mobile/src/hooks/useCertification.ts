@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { listCertificationDays, type CertificationDay } from '../domain/eld/certification';
+import { getDayIndex } from '../domain/hours/logDays';
+import { useDriver } from './useDriver';
+import { useDutyLog } from './useDutyLog';
+import { useEntitlement } from './useEntitlement';
+import { useNowMs } from './useNowMs';
+
+/** Oldest first, ending with today. Empty while the log may be incomplete or the tool is locked. */
+export function useCertificationDays(): CertificationDay[] {
+  const { timezone } = useDriver();
+  const { log, history } = useDutyLog();
+  const canCertify = useEntitlement('eld') && history === 'restored';
+  const todayIndex = getDayIndex(useNowMs(60_000), timezone);
+  return useMemo(
+    () => (canCertify ? listCertificationDays(log, todayIndex, timezone) : []),
+    [canCertify, log, todayIndex, timezone],
+  );
+}
+
+/** The finished days that await a signature, oldest first. */
+export function useUncertifiedDays(): CertificationDay[] {
+  return useCertificationDays().filter((day) => !day.isToday && day.status !== 'certified');
+}
