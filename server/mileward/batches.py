@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any, Generic, Literal, TypeVar
 from uuid import UUID
 
-from pydantic import Field, SkipValidation, ValidationError
+from pydantic import Field, SkipValidation, TypeAdapter, ValidationError
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field as Column
 from sqlmodel import SQLModel, col, select
@@ -49,14 +49,15 @@ def reject_record(record_id: UUID, detail: str) -> RecordResult:
 
 
 def validate_batch(
-    batch: Batch[RecordT], schema: type[RecordT]
+    batch: Batch[RecordT], schema: type[RecordT] | TypeAdapter[RecordT]
 ) -> tuple[list[RecordT], list[RecordResult]]:
     """Return the valid records of `batch`, and a rejection for each invalid one."""
+    adapter = schema if isinstance(schema, TypeAdapter) else TypeAdapter(schema)
     valid_records: list[RecordT] = []
     rejections: list[RecordResult] = []
     for record_id, raw_record in zip(read_record_ids(batch), batch.records, strict=True):
         try:
-            valid_records.append(schema.model_validate(raw_record))
+            valid_records.append(adapter.validate_python(raw_record))
         except ValidationError as error:
             rejections.append(reject_record(record_id, describe_validation_errors(error.errors())))
     return valid_records, rejections

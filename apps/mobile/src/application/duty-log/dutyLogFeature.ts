@@ -1,13 +1,16 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { deleteSyncedEventsBefore } from '../../db/repositories/logEvents';
 import { hasHeldEntitlement, type Driver } from '../../domain/driver';
 import { draftClaim, type ClaimAnswer } from '../../domain/eld/claims';
 import type { DutyStatus, LogEvent, SpecialCategory } from '../../domain/eld/events';
 import type { ResolvedLog } from '../../domain/eld/log';
 import type { VehicleState } from '../../domain/eld/vehicleState';
 import type { Core, Feature } from '../core';
+import { createLogDownloader } from './logDownload';
 import {
   createLogStorage,
+  LOADED_HISTORY_MS,
   type AppendHook,
   type DraftSource,
   type DutyLogState,
@@ -61,7 +64,13 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
     readLog,
     readDeviceLog,
     start: storage.load,
-    download: storage.load,
+    download: createLogDownloader(core, storage),
+
+    // The timers and a roadside inspection need the recent log (49 CFR 395.8(k)(2)), so it stays.
+    async deleteLocalData(driverId) {
+      const fromMs = services.clock.getNowMs() - LOADED_HISTORY_MS;
+      await deleteSyncedEventsBefore(services.database, driverId, fromMs);
+    },
 
     async changeStatus(change) {
       await append(session.requireDriver(), [{ ...change, type: 'status', origin: 'driver' }]);

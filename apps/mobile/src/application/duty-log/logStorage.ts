@@ -11,14 +11,15 @@ import {
 } from '../../db/repositories/logEvents';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import type { Driver } from '../../domain/driver';
+import { draftDriveContinuation } from '../../domain/eld/driveContinuation';
 import { UNIDENTIFIED_USERNAME, type LogEvent } from '../../domain/eld/events';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
-import { createEvents, type EventDraft } from '../../domain/eld/newEvents';
+import { createEvents, type EventDraft, type RecordingContext } from '../../domain/eld/newEvents';
 import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicleState';
-import { LOG_EVENT_UPLOADER } from '../../sync/logEvents';
+import { LOG_EVENT_UPLOADER, type LogPage } from '../../sync/logEvents';
 import type { Core } from '../core';
 
-const LOADED_HISTORY_MS = 30 * 24 * 3_600_000;
+export const LOADED_HISTORY_MS = 30 * 24 * 3_600_000;
 
 export interface DutyLogState {
   /** Whose log this is. Null while nobody is signed in, and until the log is read. */
@@ -40,18 +41,22 @@ export type DraftSource =
   | readonly EventDraft[]
   | ((log: ResolvedLog) => readonly EventDraft[] | Promise<readonly EventDraft[]>);
 
+type EventContext = Omit<RecordingContext, 'deviceId' | 'eventCount'>;
+
 /** Serializes all changes to the log, and keeps `store` equal to what SQLite holds. */
 export interface LogStorage {
   store: StoreApi<DutyLogState>;
   vehicleStore: StoreApi<VehicleState>;
   load(): Promise<void>;
+  storePage(driver: Driver, page: LogPage): Promise<void>;
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
   readLog(driverId: string, fromMs: number): Promise<ResolvedLog>;
   readDeviceLog(fleetId: string, fromMs?: number): Promise<ResolvedLog>;
 }
 
-export function createLogStorage({ services, session, outbox, locationFeed }: Core): LogStorage {
-  const { clock, database, generateId } = services;
+export function createLogStorage(core: Core): LogStorage {
+  const { session, outbox, locationFeed, reportError } = core;
+  const { clock, database, generateId } = core.services;
   const store = createStore<DutyLogState>(() => ({
     driverId: null,
     log: resolveLog([]),
@@ -76,14 +81,9 @@ export function createLogStorage({ services, session, outbox, locationFeed }: Co
     return driverId === profile.id ? log : readLog(profile.id, getHistoryStartMs());
   }
 
-  async function appendEvents(
-    profile: LogProfile,
-    drafts: DraftSource,
-    onStored?: AppendHook,
-  ): Promise<LogEvent[]> {
+  function captureContext(profile: LogProfile): EventContext {
     const driver = 'id' in profile ? profile : null;
-    // Read before waiting for the lock, so that the events describe the moment of the call.
-    const context = {
+    return {
       driverId: driver?.id ?? null,
       eldUsername: driver?.eldProfile.eldUsername ?? UNIDENTIFIED_USERNAME,
       nowMs: Math.floor(clock.getNowMs()),
@@ -91,34 +91,41 @@ export function createLogStorage({ services, session, outbox, locationFeed }: Co
       vehicleState: vehicleStore.getState(),
       generateId,
     };
-    return mutex.runExclusive(async () => {
-      const previousLog = await getProfileLog(profile);
-      const device = (await storedEldDevice.read(database, DEVICE_OWNER_ID)) ?? {
-        deviceId: generateId(),
-        eventCount: 0,
-      };
-      const { events, log } = createEvents(
-        previousLog,
-        typeof drafts === 'function' ? await drafts(previousLog) : drafts,
-        { ...context, ...device },
-      );
-      await database.runTransaction(async (transaction) => {
-        const eventCount = device.eventCount + events.length;
-        await storedEldDevice.write(transaction, DEVICE_OWNER_ID, { ...device, eventCount });
-        await upsertLogEvents(transaction, profile.fleetId, events);
-        for (const event of events) {
-          await queue.enqueue(transaction, {
-            id: event.id,
-            owner: driver ? { driverId: driver.id } : { fleetId: profile.fleetId },
-            payload: event,
-            parentId: event.type === 'status' ? event.editedFrom : null,
-          });
-        }
-        await onStored?.(transaction, events);
-      });
-      if (driver?.id === store.getState().driverId) store.setState({ log });
-      return events;
+  }
+
+  async function appendEvents(
+    profile: LogProfile,
+    context: EventContext,
+    drafts: DraftSource,
+    onStored?: AppendHook,
+  ): Promise<LogEvent[]> {
+    const { driverId } = context;
+    const previousLog = await getProfileLog(profile);
+    const device = (await storedEldDevice.read(database, DEVICE_OWNER_ID)) ?? {
+      deviceId: generateId(),
+      eventCount: 0,
+    };
+    const { events, log } = createEvents(
+      previousLog,
+      typeof drafts === 'function' ? await drafts(previousLog) : drafts,
+      { ...context, ...device },
+    );
+    await database.runTransaction(async (transaction) => {
+      const eventCount = device.eventCount + events.length;
+      await storedEldDevice.write(transaction, DEVICE_OWNER_ID, { ...device, eventCount });
+      await upsertLogEvents(transaction, profile.fleetId, events);
+      for (const event of events) {
+        await queue.enqueue(transaction, {
+          id: event.id,
+          owner: driverId ? { driverId } : { fleetId: profile.fleetId },
+          payload: event,
+          parentId: event.type === 'status' ? event.editedFrom : null,
+        });
+      }
+      await onStored?.(transaction, events);
     });
+    if (driverId && driverId === store.getState().driverId) store.setState({ log });
+    return events;
   }
 
   async function loadLog(): Promise<void> {
@@ -127,11 +134,43 @@ export function createLogStorage({ services, session, outbox, locationFeed }: Co
     const log = await readLog(driverId, getHistoryStartMs());
     const download = await storedLogDownload.read(database, driverId);
     if (session.getDriver()?.id !== driverId) return;
-    store.setState({ driverId, log, history: download?.isComplete ? 'restored' : 'downloading' });
+    store.setState({ driverId, log, ...(download?.isComplete && { history: 'restored' }) });
   }
 
-  session.store.subscribe(({ driver }, previousState) => {
-    if (driver?.id !== previousState.driver?.id) store.setState(store.getInitialState());
+  async function storePage(driver: Driver, page: LogPage): Promise<void> {
+    const device = await storedEldDevice.read(database, DEVICE_OWNER_ID);
+    const { driverId, log, history } = store.getState();
+    if (page.events.length === 0 && history === 'restored') return;
+
+    const context = captureContext(driver);
+    const drafts =
+      device && driverId === driver.id
+        ? draftDriveContinuation(log, page.events, { ...context, ...device })
+        : [];
+    if (drafts.length > 0) await appendEvents(driver, context, drafts);
+    await database.runTransaction(async (transaction) => {
+      await upsertLogEvents(transaction, driver.fleetId, page.events);
+      await storedLogDownload.write(transaction, driver.id, {
+        serverSequence: page.lastSequence,
+        isComplete: !page.hasMore && session.getDriver()?.id === driver.id,
+      });
+    });
+    if (!page.hasMore) await loadLog();
+    else if (driverId === driver.id) store.setState({ history: 'downloading' });
+  }
+
+  async function markIncomplete(driverId: string): Promise<void> {
+    const download = await storedLogDownload.read(database, driverId);
+    if (download)
+      await storedLogDownload.write(database, driverId, { ...download, isComplete: false });
+  }
+
+  session.store.subscribe(({ driver }, { driver: previousDriver }) => {
+    if (driver?.id === previousDriver?.id) return;
+    store.setState(store.getInitialState());
+    // The driver can work on another phone before the next sign-in on this one.
+    if (previousDriver)
+      mutex.runExclusive(() => markIncomplete(previousDriver.id)).catch(reportError);
   });
 
   return {
@@ -139,7 +178,12 @@ export function createLogStorage({ services, session, outbox, locationFeed }: Co
     vehicleStore,
     readLog,
     readDeviceLog,
-    append: appendEvents,
+    append(profile, drafts, onStored) {
+      // Captured before waiting for the lock, so that the events describe the moment of the call.
+      const context = captureContext(profile);
+      return mutex.runExclusive(() => appendEvents(profile, context, drafts, onStored));
+    },
+    storePage: (driver, page) => mutex.runExclusive(() => storePage(driver, page)),
     load: () => mutex.runExclusive(loadLog),
   };
 }

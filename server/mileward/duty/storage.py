@@ -1,0 +1,114 @@
+"""Appends to and reads from the `log_event` table."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from mileward.batches import RecordResult, insert_records
+from mileward.duty.events import CertificationEvent, DutyRecord, LogEvent
+from mileward.duty.models import StoredLogEvent
+from mileward.duty.schemas import LogPage, LogPageQuery
+from mileward.fleets.models import Driver
+from mileward.realtime.publisher import publish_update
+from mileward.realtime.schemas import LiveUpdate
+
+
+async def append_events(
+    session: AsyncSession, driver: Driver, events: Sequence[LogEvent]
+) -> list[RecordResult]:
+    """Store events of `driver` or of the unidentified profile, and notify the driver's phones."""
+    await lock_log(session, driver.id)
+    if any(event.driver_id is None for event in events):
+        await lock_log(session, driver.fleet_id)
+    rows = [build_row(driver.fleet_id, event) for event in events]
+    results = await insert_records(session, StoredLogEvent, rows)
+    if any(result.status == "stored" for result in results):
+        await publish_update(session, driver.id, LiveUpdate(topic="logs"))
+    return results
+
+
+async def lock_log(session: AsyncSession, owner_id: UUID) -> None:
+    """Serialize the writers of one log until the transaction ends.
+
+    Otherwise a lower `server_sequence` could commit after a reader has passed it.
+    """
+    lock_key = func.hashtextextended(str(owner_id), 0)
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+def build_row(fleet_id: UUID, event: LogEvent) -> dict[str, Any]:
+    content = event.model_dump(mode="json", by_alias=True, exclude={"server_sequence", "signature"})
+    return {
+        "id": event.id,
+        "fleet_id": fleet_id,
+        "driver_id": event.driver_id,
+        "type": event.type,
+        "origin": event.origin,
+        "start_at": event.start_at,
+        "content": content,
+        "signature": event.signature if isinstance(event, CertificationEvent) else None,
+    }
+
+
+async def read_log_page(
+    session: AsyncSession,
+    fleet_id: UUID,
+    driver_id: UUID | None,
+    query: LogPageQuery,
+    min_start_at: datetime | None = None,
+) -> LogPage:
+    statement = select(StoredLogEvent.server_sequence, StoredLogEvent.content).where(
+        StoredLogEvent.fleet_id == fleet_id,
+        StoredLogEvent.driver_id == driver_id,
+        StoredLogEvent.server_sequence > query.after,
+    )
+    if min_start_at:
+        statement = statement.where(StoredLogEvent.start_at >= min_start_at)
+    statement = statement.order_by(col(StoredLogEvent.server_sequence)).limit(query.limit + 1)
+    rows = (await session.exec(statement)).all()
+    events = [
+        {**content, "serverSequence": sequence, "signature": None}
+        for sequence, content in rows[: query.limit]
+    ]
+    return LogPage.model_validate(
+        {
+            "events": events,
+            "last_sequence": events[-1]["serverSequence"] if events else query.after,
+            "has_more": len(rows) > query.limit,
+        }
+    )
+
+
+async def find_duty_records(
+    session: AsyncSession, driver_id: UUID, record_ids: Collection[UUID]
+) -> dict[UUID, DutyRecord]:
+    if not record_ids:
+        return {}
+    rows = await session.exec(
+        select(StoredLogEvent).where(
+            col(StoredLogEvent.id).in_(record_ids),
+            StoredLogEvent.driver_id == driver_id,
+            StoredLogEvent.type == "status",
+        )
+    )
+    return {
+        row.id: DutyRecord.model_validate({**row.content, "serverSequence": row.server_sequence})
+        for row in rows
+    }
+
+
+async def find_last_status_change(
+    session: AsyncSession, driver_id: UUID, until: datetime
+) -> datetime | None:
+    return await session.scalar(
+        select(func.max(StoredLogEvent.start_at)).where(
+            StoredLogEvent.driver_id == driver_id,
+            StoredLogEvent.type == "status",
+            StoredLogEvent.origin != "fleet",
+            StoredLogEvent.start_at <= until,
+        )
+    )
