@@ -1,0 +1,110 @@
+import httpx2
+import pytest
+
+
+@pytest.fixture
+def upload_media(client, driver_path, fleet_headers):
+    def upload_media():
+        urls = client.post(f"{driver_path}/events/e1/upload-urls", headers=fleet_headers).json()
+        httpx2.put(urls["videoUrl"], content=b"video", headers={"Content-Type": "video/mp4"})
+        httpx2.put(urls["thumbnailUrl"], content=b"image", headers={"Content-Type": "image/jpeg"})
+
+    return upload_media
+
+
+def test_repeated_upsert_stores_one_event(put_event, event_id, get_json):
+    put_event()
+
+    assert [event["id"] for event in get_json("/events")["events"]] == [event_id]
+
+
+def test_upsert_replaces_the_fields(put_event, event_id, get_json):
+    put_event(behaviours=["speeding"])
+
+    assert get_json(f"/events/{event_id}")["behaviours"] == ["speeding"]
+
+
+def test_upsert_keeps_an_event_viewed(put_event, event_id, mark_viewed):
+    mark_viewed(event_id)
+
+    assert put_event(speedMph=70).json()["viewedAt"] is not None
+
+
+def test_spellings_of_one_behaviour_are_merged(put_event):
+    response = put_event(
+        behaviours=[" Hard Braking", "hardBraking", "HARD_BRAKING", "hard-braking"]
+    )
+
+    assert response.json()["behaviours"] == ["hard_braking"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("occurredAt", "2025-06-10T09:14:00"),
+        ("occurredAt", "2199-01-01T00:00:00Z"),
+        ("durationSec", -1),
+        ("behaviours", []),
+        ("behaviours", ["\x00"]),
+        ("behaviours", ["x" * 65]),
+        ("behaviours", ["xY" * 32]),
+        ("lat", 91),
+        ("speedMph", -1),
+    ],
+)
+def test_invalid_event_returns_422_that_names_the_field(put_event, field, value):
+    response = put_event(**{field: value})
+
+    assert response.status_code == 422
+    assert field in response.json()["detail"]
+
+
+def test_upsert_returns_404_for_a_driver_of_another_fleet(put_event, other_fleet_headers):
+    assert put_event(headers=other_fleet_headers).status_code == 404
+
+
+def test_video_uploaded_before_the_event_is_served(upload_media, put_event, get_json):
+    upload_media()
+
+    media = get_json(f"/events/{put_event().json()['id']}/media")
+
+    assert httpx2.get(media["videoUrl"]).content == b"video"
+
+
+def test_thumbnail_uploaded_after_the_event_is_served(upload_media, event_id, get_json):
+    upload_media()
+
+    [event] = get_json("/events")["events"]
+
+    assert httpx2.get(event["thumbnailUrl"]).content == b"image"
+
+
+def test_retraction_removes_the_event_from_list_and_count(event_id, retract_event, get_json):
+    retract_event()
+
+    page = get_json("/events")
+
+    assert (page["events"], page["newCount"]) == ([], 0)
+
+
+def test_retraction_deletes_the_video(upload_media, event_id, retract_event, get_json):
+    upload_media()
+    media = get_json(f"/events/{event_id}/media")
+
+    retract_event()
+
+    assert httpx2.get(media["videoUrl"]).status_code == 404
+
+
+def test_repeated_retraction_succeeds(event_id, retract_event):
+    retract_event()
+
+    assert retract_event().status_code == 204
+
+
+def test_upsert_restores_a_retracted_event(put_event, event_id, retract_event, get_json):
+    retract_event()
+
+    put_event()
+
+    assert get_json("/events")["newEventIds"] == [event_id]
