@@ -12,4 +12,6 @@ export interface EngineReading {
   isEngineOn: boolean;
   odometerMi: number;
   engineHours: number;
+  /** Changes at each engine start, which reveals a power cycle that the phone did not observe. */
+  engineStartCount: number;
 }

@@ -1,0 +1,137 @@
+import { decodeTelemetryFrame, decodeVin } from '../../domain/recorder/frames';
+import type { EngineReading } from '../../domain/recorder/vehicle';
+import type { BluetoothAccess, RecorderConnection } from '../../platform/recorderTransport';
+import { getRetryDelayMs } from '../../sync/backoff';
+import type { Services } from '../services';
+
+const CONNECT_TIMEOUT_MS = 15_000;
+// Appendix A 4.6.1.2: engine values must be available within 5 seconds.
+const FRAME_TIMEOUT_MS = 5000;
+const MAX_RECONNECT_DELAY_MS = 15_000;
+
+export type DisconnectCause =
+  | Exclude<BluetoothAccess, 'ready'>
+  | 'unreachable'
+  | 'noEngineData'
+  | 'incompatible';
+
+export interface LinkState {
+  /** `connecting` lasts from `open` to the first frame or failure; retries are `disconnected`. */
+  connection: 'idle' | 'connecting' | 'connected' | 'disconnected';
+  disconnectCause: DisconnectCause | null;
+  /** Null unless `connection` is `connected`. */
+  reading: EngineReading | null;
+  /** The VIN that the engine computer reports, if it has one. */
+  engineVin: string | null;
+}
+
+export const IDLE_LINK_STATE: LinkState = {
+  connection: 'idle',
+  disconnectCause: null,
+  reading: null,
+  engineVin: null,
+};
+
+/** Keeps one recorder connected, and decodes its frames. */
+export interface RecorderLink {
+  getState(): LinkState;
+  /** Replaces a pending or failed attempt with a new one. Does nothing unless disconnected. */
+  reconnect(): void;
+  close(): void;
+}
+
+/** `onUpdate` gets the recorder's clock when a frame causes the update. It must not reject. */
+export function openRecorderLink(
+  { clock, recorderTransport }: Services,
+  recorderId: string,
+  onUpdate: (recorderTimeMs: number | null) => Promise<void>,
+): RecorderLink {
+  let state: LinkState = { ...IDLE_LINK_STATE, connection: 'connecting' };
+  let controller = new AbortController();
+  let failureCount = 0;
+  // The connect timeout, the frame timeout or the retry delay: one applies at a time.
+  let cancelTimer = clock.startTimer(() => void reportDisconnect('unreachable'), CONNECT_TIMEOUT_MS);
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    cancelTimer();
+    cancelTimer = clock.startTimer(callback, delayMs);
+  }
+
+  function closeConnection(): void {
+    cancelTimer();
+    controller.abort();
+  }
+
+  function reportDisconnect(disconnectCause: DisconnectCause): Promise<void> {
+    state = { ...state, connection: 'disconnected', disconnectCause, reading: null };
+    return onUpdate(null);
+  }
+
+  function reportFrame(frame: Uint8Array): Promise<void> {
+    const telemetry = decodeTelemetryFrame(frame);
+    if (!telemetry?.reading) return reportDisconnect(telemetry ? 'noEngineData' : 'incompatible');
+    failureCount = 0;
+    state = { ...state, connection: 'connected', disconnectCause: null, reading: telemetry.reading };
+    return onUpdate(telemetry.recorderTimeMs);
+  }
+
+  function restartAttempt(): void {
+    closeConnection();
+    controller = new AbortController();
+    void runAttempt(controller.signal);
+  }
+
+  async function runAttempt(signal: AbortSignal): Promise<void> {
+    let connection: RecorderConnection | undefined;
+
+    function failAttempt(cause: DisconnectCause = 'unreachable'): void {
+      if (signal.aborted) return;
+      closeConnection();
+      restartTimer(restartAttempt, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
+      failureCount += 1;
+      void reportDisconnect(cause);
+    }
+
+    // Silence alone proves nothing, because the system can suspend the app. A failed read does.
+    function pollFrame(): void {
+      connection?.readFrame().then(receiveFrame, () => failAttempt());
+    }
+
+    async function receiveFrame(frame: Uint8Array): Promise<void> {
+      if (signal.aborted || !connection) return;
+      restartTimer(pollFrame, FRAME_TIMEOUT_MS);
+      await reportFrame(frame);
+    }
+
+    try {
+      const access = await recorderTransport.getAccess();
+      if (signal.aborted) return;
+      if (access !== 'ready') return failAttempt(access);
+      if (state.connection === 'disconnected') void reportDisconnect('unreachable');
+
+      const newConnection = await recorderTransport.connect({
+        recorderId,
+        signal,
+        onFrame: receiveFrame,
+        onDisconnect: failAttempt,
+      });
+      const engineVin = decodeVin(await newConnection.readVin());
+      state = { ...state, engineVin };
+      connection = newConnection;
+      pollFrame();
+    } catch {
+      // Radio errors are routine at the edge of range. The driver sees the disconnect.
+      failAttempt();
+    }
+  }
+
+  void runAttempt(controller.signal);
+
+  return {
+    getState: () => state,
+    close: closeConnection,
+    reconnect() {
+      if (state.connection === 'disconnected') restartAttempt();
+    },
+  };
+}
