@@ -25,6 +25,8 @@ interface VehicleState {
 export interface FakeVehicle {
   store: StoreApi<VehicleState>;
   getPose(): Position & { courseDeg: number };
+  /** Moves the vehicle by `elapsedMs` unobserved, as while the app is not running. */
+  move(elapsedMs: number): void;
   /** Moves the vehicle by `elapsedMs` that have passed, and waits for the `onTick` listeners. */
   tick(elapsedMs: number): Promise<void>;
   onTick(listener: () => Promise<void>): void;
@@ -54,7 +56,7 @@ export function createFakeVehicle(storage: FakeStorage, clock: FakeClock): FakeV
     return { lat, lon };
   }
 
-  async function moveVehicle(elapsedMs: number): Promise<void> {
+  function moveVehicle(elapsedMs: number): void {
     store.setState((state) => {
       const distanceM = (state.speedMph * MPS_PER_MPH * elapsedMs) / 1000;
       return {
@@ -63,12 +65,17 @@ export function createFakeVehicle(storage: FakeStorage, clock: FakeClock): FakeV
         engineTimeMs: state.engineTimeMs + (state.isEngineOn ? elapsedMs : 0),
       };
     });
+  }
+
+  async function tickVehicle(elapsedMs: number): Promise<void> {
+    moveVehicle(elapsedMs);
     await Promise.all(tickListeners.map((listener) => listener()));
   }
 
   return {
     store,
-    tick: moveVehicle,
+    move: moveVehicle,
+    tick: tickVehicle,
     onTick: (listener) => tickListeners.push(listener),
 
     getPose() {
@@ -81,7 +88,7 @@ export function createFakeVehicle(storage: FakeStorage, clock: FakeClock): FakeV
       store.setState({ speedMph });
       for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += stepSec) {
         clock.advance(stepSec * 1000);
-        await moveVehicle(stepSec * 1000);
+        await tickVehicle(stepSec * 1000);
       }
     },
   };

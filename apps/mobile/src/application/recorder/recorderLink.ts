@@ -10,19 +10,18 @@ const FRAME_TIMEOUT_MS = 5000;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
 export type DisconnectCause =
-  | Exclude<BluetoothAccess, 'ready'>
-  | 'unreachable'
-  | 'noEngineData'
-  | 'incompatible';
+  Exclude<BluetoothAccess, 'ready'> | 'unreachable' | 'noEngineData' | 'incompatible';
 
 export interface LinkState {
-  /** `connecting` lasts from `open` to the first frame or failure; retries are `disconnected`. */
+  /** `connecting` lasts from `openRecorderLink` to the first frame or failure; retries are `disconnected`. */
   connection: 'idle' | 'connecting' | 'connected' | 'disconnected';
   disconnectCause: DisconnectCause | null;
   /** Null unless `connection` is `connected`. */
   reading: EngineReading | null;
   /** The VIN that the engine computer reports, if it has one. */
   engineVin: string | null;
+  /** The phone's clock minus the recorder's, at the latest frame. Null when that is unknown. */
+  clockOffsetMs: number | null;
 }
 
 export const IDLE_LINK_STATE: LinkState = {
@@ -30,6 +29,7 @@ export const IDLE_LINK_STATE: LinkState = {
   disconnectCause: null,
   reading: null,
   engineVin: null,
+  clockOffsetMs: null,
 };
 
 /** Keeps one recorder connected, and decodes its frames. */
@@ -40,17 +40,20 @@ export interface RecorderLink {
   close(): void;
 }
 
-/** `onUpdate` gets the recorder's clock when a frame causes the update. It must not reject. */
+/** `onUpdate` runs for each frame and each failure. It must not reject. */
 export function openRecorderLink(
   { clock, recorderTransport }: Services,
   recorderId: string,
-  onUpdate: (recorderTimeMs: number | null) => Promise<void>,
+  onUpdate: (state: LinkState) => Promise<void>,
 ): RecorderLink {
   let state: LinkState = { ...IDLE_LINK_STATE, connection: 'connecting' };
   let controller = new AbortController();
   let failureCount = 0;
   // The connect timeout, the frame timeout or the retry delay: one applies at a time.
-  let cancelTimer = clock.startTimer(() => void reportDisconnect('unreachable'), CONNECT_TIMEOUT_MS);
+  let cancelTimer = clock.startTimer(
+    () => void reportDisconnect('unreachable'),
+    CONNECT_TIMEOUT_MS,
+  );
 
   function restartTimer(callback: () => void, delayMs: number): void {
     cancelTimer();
@@ -63,16 +66,24 @@ export function openRecorderLink(
   }
 
   function reportDisconnect(disconnectCause: DisconnectCause): Promise<void> {
-    state = { ...state, connection: 'disconnected', disconnectCause, reading: null };
-    return onUpdate(null);
+    state = {
+      ...state,
+      connection: 'disconnected',
+      disconnectCause,
+      reading: null,
+      clockOffsetMs: null,
+    };
+    return onUpdate(state);
   }
 
   function reportFrame(frame: Uint8Array): Promise<void> {
     const telemetry = decodeTelemetryFrame(frame);
     if (!telemetry?.reading) return reportDisconnect(telemetry ? 'noEngineData' : 'incompatible');
     failureCount = 0;
-    state = { ...state, connection: 'connected', disconnectCause: null, reading: telemetry.reading };
-    return onUpdate(telemetry.recorderTimeMs);
+    const { reading, recorderTimeMs } = telemetry;
+    const clockOffsetMs = recorderTimeMs === null ? null : clock.getNowMs() - recorderTimeMs;
+    state = { ...state, connection: 'connected', disconnectCause: null, reading, clockOffsetMs };
+    return onUpdate(state);
   }
 
   function restartAttempt(): void {
@@ -87,7 +98,9 @@ export function openRecorderLink(
     function failAttempt(cause: DisconnectCause = 'unreachable'): void {
       if (signal.aborted) return;
       closeConnection();
-      restartTimer(restartAttempt, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
+      // The first retry uses no timer, which Android would suspend in the background.
+      if (state.connection === 'connected') restartAttempt();
+      else restartTimer(restartAttempt, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
       failureCount += 1;
       void reportDisconnect(cause);
     }

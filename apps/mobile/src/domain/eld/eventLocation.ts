@@ -5,8 +5,8 @@ import type { EventLocation } from './events';
 import type { VehicleState } from './vehicleState';
 
 // 49 CFR 395 subpart B, appendix A, 4.3.1.6 and 4.6.1.4.
-const MAX_FIX_ERROR_M = METERS_PER_MILE / 2;
-const MAX_MILES_SINCE_FIX = 5;
+export const MAX_FIX_ERROR_M = METERS_PER_MILE / 2;
+export const MAX_MILES_SINCE_FIX = 5;
 // Without an odometer: the time that 5 miles take at 75 mph.
 const MAX_FIX_AGE_MS = 4 * 60_000;
 

@@ -1,5 +1,5 @@
-export type MalfunctionCode = 'P' | 'E' | 'T' | 'L' | 'R' | 'S' | 'O';
-export type DiagnosticCode = '1' | '2' | '3' | '4' | '5' | '6';
+import type { DiagnosticCode, MalfunctionCode } from '../eld/events';
+
 export type FaultCode = MalfunctionCode | DiagnosticCode;
 
 /** The subject of each code, as Appendix A, table 4 names it. */
@@ -17,4 +17,21 @@ export const FAULT_NAMES: Record<FaultCode, string> = {
   4: 'Data transfer',
   5: 'Unidentified driving',
   6: 'Other',
+};
+
+/** What happened, in the driver's words. It is also the note of the event that sets the code. */
+export const FAULT_SUMMARIES: Record<FaultCode, string> = {
+  P: 'Driving was not recorded',
+  E: 'Disconnected for over 30 minutes',
+  T: 'Phone clock is wrong',
+  L: 'No GPS for over an hour of driving',
+  R: 'Phone could not save records',
+  S: 'Logs cannot be sent to an officer',
+  O: 'Other malfunction',
+  1: 'Engine ran without Mileward',
+  2: 'Vehicle unit disconnected',
+  3: 'A record has no location',
+  4: 'Log transfer check failed',
+  5: 'Driving with nobody signed in',
+  6: 'Other diagnostic',
 };

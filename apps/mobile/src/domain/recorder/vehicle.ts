@@ -15,3 +15,8 @@ export interface EngineReading {
   /** Changes at each engine start, which reveals a power cycle that the phone did not observe. */
   engineStartCount: number;
 }
+
+export interface VehicleSelection {
+  fleetId: string;
+  vehicle: Vehicle;
+}

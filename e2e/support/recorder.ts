@@ -1,0 +1,19 @@
+import { expect, type Page } from '@playwright/test';
+
+import { controlApp } from './fixtures';
+
+export function waitForRecorderConnection(page: Page) {
+  return expect
+    .poll(() => controlApp(page, ({ runtime }) => runtime.recorder.store.getState().connection))
+    .toBe('connected');
+}
+
+/** Selects vehicle "214" for the signed-in driver from any screen, and waits for the connection. */
+export async function connectVehicle(page: Page) {
+  await controlApp(page, async ({ runtime: { locationFeed, recorder, session } }) => {
+    const { data } = await session.getApiClient(session.requireDriver().id).GET('/vehicles');
+    await locationFeed.getCurrentFix();
+    await recorder.selectVehicle(data?.find(({ unitNumber }) => unitNumber === '214') ?? null);
+  });
+  await waitForRecorderConnection(page);
+}
