@@ -4,6 +4,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { getDistanceM } from './geometry';
 import type { Position } from './location';
+import { isNearby, sortByDistance } from './proximity';
 import { formatCount } from './text';
 
 export const MAX_REPORT_AGE_HOURS = 2;
@@ -19,8 +20,11 @@ export interface RoadSegment {
   condition: RoadCondition;
   updatedAt: string;
   /** Lines of `[lon, lat]` positions. */
-  geometry: [number, number][][];
+  geometry: number[][][];
 }
+
+/** A segment with the position of its point that is nearest to an origin. */
+export type NearbySegment = RoadSegment & Position;
 
 export const CONDITION_LABELS: Record<DisplayedCondition, string> = {
   dry: 'Dry',
@@ -52,14 +56,23 @@ export function formatReportAge(segment: RoadSegment, nowMs: number): string {
 }
 
 /** Returns the point of `segment` that is nearest to `origin`. It can lie between two vertices. */
-export function findNearestPoint(segment: RoadSegment, origin: Position): Position {
+function findNearestPoint(segment: RoadSegment, origin: Position): Position {
   const ruler = new CheapRuler(origin.lat);
   return segment.geometry
     .map((line) => {
-      const [lon, lat] = ruler.pointOnLine(line, [origin.lon, origin.lat]).point;
+      const points = line.map(([lon = 0, lat = 0]): [number, number] => [lon, lat]);
+      const [lon, lat] = ruler.pointOnLine(points, [origin.lon, origin.lat]).point;
       return { lat, lon };
     })
     .reduce((nearestPoint, point) =>
       getDistanceM(origin, point) < getDistanceM(origin, nearestPoint) ? point : nearestPoint,
     );
+}
+
+/** Returns the segments that pass within `NEARBY_RADIUS_M` of `origin`, nearest first. */
+export function listNearbySegments(segments: RoadSegment[], origin: Position): NearbySegment[] {
+  const nearbySegments = segments
+    .map((segment) => ({ ...segment, ...findNearestPoint(segment, origin) }))
+    .filter((segment) => isNearby(origin, segment));
+  return sortByDistance(nearbySegments, origin);
 }

@@ -1,12 +1,12 @@
 import type { GeoProjection } from 'd3-geo';
 import { curveLinear, line, type CurveFactory } from 'd3-shape';
 
-import { projectPoint, type Point } from './camera';
+import { projectPoint } from './camera';
 
 /** Returns one SVG path for `lines` of `[lon, lat]` positions. */
 export function buildPath(
   projection: GeoProjection,
-  lines: Point[][],
+  lines: number[][][],
   curve: CurveFactory = curveLinear,
 ): string {
   const drawLine = line().curve(curve);

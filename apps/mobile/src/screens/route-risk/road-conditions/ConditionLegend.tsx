@@ -1,0 +1,74 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { CONDITION_LABELS, DISPLAYED_CONDITIONS } from '../../../domain/roadConditions';
+import { CONDITION_COLORS, MAP_CONTROL_SHADOW } from '../../../theme/mapColors';
+import { ThemeContext } from '../../../theme/ThemeContext';
+import type { ConditionLayer } from './useConditionLayer';
+
+const STATUS_MESSAGES: Record<ConditionLayer['status'], string> = {
+  tooWide: 'Zoom in to see conditions',
+  loading: 'Loading reports…',
+  failed: 'Reports could not load',
+  saved: 'Offline. Showing saved reports',
+  empty: 'No reports in this area',
+  current: 'Uncolored roads have no report',
+};
+
+type Props = Readonly<{ layer: ConditionLayer; onPress: () => void }>;
+
+export function ConditionLegend({ layer, onPress }: Props): ReactNode {
+  const conditionColors = CONDITION_COLORS[use(ThemeContext)];
+  return (
+    <Card fill="background" onPress={onPress} style={styles.card}>
+      <View style={styles.entries}>
+        {DISPLAYED_CONDITIONS.map((condition) => (
+          <View key={condition} style={styles.row}>
+            <Svg width={16} height={6}>
+              <Line
+                x2={16}
+                y1={3}
+                y2={3}
+                stroke={conditionColors[condition]}
+                strokeWidth={5}
+                strokeDasharray={condition === 'unknown' ? '4 2' : undefined}
+              />
+            </Svg>
+            <AppText variant="badge">{CONDITION_LABELS[condition]}</AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.row}>
+        <AppText
+          variant="caption"
+          color={layer.status === 'failed' ? 'warning' : 'textMuted'}
+          style={styles.status}
+        >
+          {STATUS_MESSAGES[layer.status]}
+        </AppText>
+        <AppText variant="label" color="accent">
+          Reports
+        </AppText>
+        <Icon name="chevron-right" size={18} color="accent" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'center',
+    gap: 8,
+    width: '100%',
+    maxWidth: 380,
+    paddingVertical: 12,
+    boxShadow: MAP_CONTROL_SHADOW,
+  },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  status: { flex: 1 },
+});
