@@ -8,6 +8,7 @@ import { createBleRecorderTransport } from './platform/adapters/bleRecorderTrans
 import { createExpoDeviceAuthentication } from './platform/adapters/expoDeviceAuthentication';
 import { createExpoFileSharing } from './platform/adapters/expoFileSharing';
 import { expoHaptics } from './platform/adapters/expoHaptics';
+import { expoImageCache } from './platform/adapters/expoImageCache';
 import { createExpoImagePicker } from './platform/adapters/expoImagePicker';
 import { expoLocationProvider } from './platform/adapters/expoLocationProvider';
 import { expoNetwork } from './platform/adapters/expoNetwork';
@@ -33,6 +34,7 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceAuthentication: createExpoDeviceAuthentication(),
     fileSharing: createExpoFileSharing(),
     haptics: expoHaptics,
+    imageCache: expoImageCache,
     imagePicker: createExpoImagePicker(),
     location: expoLocationProvider,
     network: expoNetwork,

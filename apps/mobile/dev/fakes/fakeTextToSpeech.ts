@@ -51,6 +51,7 @@ export function createFakeTextToSpeech(): FakeTextToSpeech {
       return signal.aborted ? 'stopped' : 'spoken';
     },
 
+    restoreDucking: () => Promise.resolve(),
     releaseAudio: async () => store.setState({ isDucking: false }),
   };
 }

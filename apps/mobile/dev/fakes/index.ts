@@ -85,6 +85,7 @@ export function createFakeServices(
     createPush: push.createPush,
     recorderTransport: recorder,
     haptics: { playSuccess: () => Promise.resolve(), playWarning: () => Promise.resolve() },
+    imageCache: { clearImages: () => Promise.resolve() },
     secureStorage: {
       getItem: async (key) => storage.getItem(key),
       setItem: async (key, value) => storage.setItem(key, value),

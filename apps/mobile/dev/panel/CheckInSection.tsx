@@ -1,7 +1,38 @@
 import type { ReactNode } from 'react';
 
-import type { DevControls } from '../controls';
+import { readBody } from '../../src/api/client';
+import { postDevRoute, type DevControls } from '../controls';
+import { Actions, Section } from './inputs';
 
-export function CheckInSection(_controls: DevControls): ReactNode {
-  return null;
+export function CheckInSection({ runtime, fakes }: DevControls): ReactNode {
+  const { session } = runtime;
+
+  function createEvent(behaviour: string): Promise<unknown> {
+    return postDevRoute(runtime, '/events', { driverId: session.requireDriver().id, behaviour });
+  }
+
+  async function emitPushMessage(): Promise<void> {
+    const api = session.getApiClient(session.requireDriver().id);
+    const [event] = (await readBody(api.GET('/events'))).events;
+    if (!event) throw new Error('The driver has no event for the message to open');
+    fakes.push.emitMessage({
+      title: 'Test message',
+      body: 'Opens your latest event.',
+      eventId: event.id,
+    });
+  }
+
+  return (
+    <Section title="Check-in">
+      <Actions
+        label="Add event"
+        actions={{
+          'Hard braking': () => createEvent('hard_braking'),
+          'Lane departure': () => createEvent('lane_departure'),
+          'Unknown behaviour': () => createEvent('wideTurn'),
+        }}
+      />
+      <Actions label="Push" actions={{ 'Send test message': emitPushMessage }} />
+    </Section>
+  );
 }

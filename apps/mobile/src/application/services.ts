@@ -4,6 +4,7 @@ import type { Clock } from '../platform/clock';
 import type { DeviceAuthentication } from '../platform/deviceAuthentication';
 import type { FileSharing } from '../platform/fileSharing';
 import type { Haptics } from '../platform/haptics';
+import type { ImageCache } from '../platform/imageCache';
 import type { ImagePicker } from '../platform/imagePicker';
 import type { LocationProvider } from '../platform/location';
 import type { Network } from '../platform/network';
@@ -27,6 +28,7 @@ export interface Services {
   deviceAuthentication: DeviceAuthentication;
   fileSharing: FileSharing;
   haptics: Haptics;
+  imageCache: ImageCache;
   imagePicker: ImagePicker;
   location: LocationProvider;
   network: Network;

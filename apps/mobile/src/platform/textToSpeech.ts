@@ -16,6 +16,8 @@ export interface TextToSpeech {
    * The chime sounds even when the engine does not start. Calls must not overlap.
    */
   speak(utterance: Utterance): Promise<SpeechOutcome>;
+  /** Ducks other audio again if an utterance is in progress. A video player clears that on iOS. */
+  restoreDucking(): Promise<void>;
   /** Releases audio focus that Android granted late, for example after a phone call. */
   releaseAudio(): Promise<void>;
 }

@@ -43,6 +43,9 @@ export const SIGN_COLORS = {
   onGuide: LIGHT_COLORS.onAccent,
 };
 
+/** What is drawn over a video or thumbnail looks the same in both themes. */
+export const MEDIA_COLORS = { letterbox: '#000000', scrim: '#000000B3', onScrim: '#FFFFFF' };
+
 export type Tone = 'neutral' | 'accent' | 'warning' | 'danger';
 
 /** The color pair of a badge, banner or icon tile. */

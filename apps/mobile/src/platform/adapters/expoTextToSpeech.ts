@@ -62,6 +62,7 @@ function speakAfterChime({ text, volume, signal }: Utterance): Promise<SpeechOut
 
 export function createExpoTextToSpeech(): TextToSpeech {
   let chimePlayer: AudioPlayer | undefined;
+  let isSpeaking = false;
 
   // Speech requests no audio focus on Android; a playing clip does. The clip is a chime and then
   // silence, 12 s in all and not looped, so that focus is released even if JavaScript stalls.
@@ -86,6 +87,7 @@ export function createExpoTextToSpeech(): TextToSpeech {
 
     async speak(utterance) {
       const player = await getChimePlayer();
+      isSpeaking = true;
       try {
         // expo-video clears the ducking option on iOS.
         if (Platform.OS === 'ios') await setAudioMode('duckOthers');
@@ -97,9 +99,14 @@ export function createExpoTextToSpeech(): TextToSpeech {
         if (outcome !== 'spoken') await Speech.stop();
         return outcome;
       } finally {
+        isSpeaking = false;
         player.pause();
         await deactivateAudio();
       }
+    },
+
+    async restoreDucking() {
+      if (isSpeaking && Platform.OS === 'ios') await setAudioMode('duckOthers');
     },
 
     async releaseAudio() {

@@ -1,0 +1,56 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { readBody, type ApiSchemas } from '../../api/client';
+import type { DrivingEvent, EventFilter } from '../../domain/check-in/events';
+import { buildServerQueryKey, useApiClient } from '../useServerQuery';
+
+const EVENT_LISTS_KEY = buildServerQueryKey('events', ['list']);
+// Home, Activity and Event Detail observe one list, and live updates invalidate it.
+const STALE_TIME_MS = 60_000;
+const MAX_SAVED_PAGE_COUNT = 4;
+
+type EventPages = InfiniteData<ApiSchemas['EventPage']>;
+export type EventPagesQuery = UseInfiniteQueryResult<EventPages>;
+
+export function useEventPages({ onlyNew = false, behaviour, range }: EventFilter): EventPagesQuery {
+  const api = useApiClient();
+  return useInfiniteQuery({
+    queryKey: [...EVENT_LISTS_KEY, { onlyNew, behaviour, range }],
+    queryFn: ({ pageParam: cursor }) =>
+      readBody(api.GET('/events', { params: { query: { onlyNew, behaviour, ...range, cursor } } })),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    staleTime: STALE_TIME_MS,
+    // `range` changes daily, so saving these lists would grow the cache without bound.
+    gcTime: range ? 0 : Infinity,
+  });
+}
+
+export function findListedEvent(
+  queryClient: QueryClient,
+  eventId: string,
+): DrivingEvent | undefined {
+  return queryClient
+    .getQueriesData<EventPages>({ queryKey: EVENT_LISTS_KEY })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.events)
+    .find((event) => event.id === eventId);
+}
+
+/** A refetch requests every loaded page, so a long scroll must not outlive its screen. */
+export function trimEventLists(queryClient: QueryClient): void {
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll({ queryKey: EVENT_LISTS_KEY })) {
+    const data = queryClient.getQueryData<EventPages>(queryKey);
+    if (!data || data.pages.length <= MAX_SAVED_PAGE_COUNT) continue;
+    const pages = data.pages.slice(0, MAX_SAVED_PAGE_COUNT);
+    const pageParams = data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT);
+    queryClient.setQueryData(queryKey, { pages, pageParams }, { updatedAt: state.dataUpdatedAt });
+  }
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../components/Banner';
+import { getErrorMessage } from '../../components/errorMessage';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { useRuntime } from '../../hooks/useRuntime';
+
+type Props = Readonly<{ error: Error | null; updatedAtMs: number; onRetry: () => void }>;
+
+/** Shown above saved data while the phone is offline or the last refetch failed. */
+export function SavedDataBanner({ error, updatedAtMs, onRetry }: Props): ReactNode {
+  const isOnline = useStore(useRuntime().connectivity.store, (state) => state.isOnline);
+  if (!isOnline) return <OfflineBanner updatedAtMs={updatedAtMs} onRetry={onRetry} />;
+  if (!error) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="This may be out of date"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  openActivity,
+  pressControl,
+  renderHomeWithCheckIn,
+} from '../../../test-utils/checkInScreens';
+import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
+import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { createTestApp } from '../../../test-utils/testApp';
+
+const VIEWED_EVENT = buildEvent({
+  id: 'event-2',
+  behaviours: ['speeding'],
+  viewedAt: '2027-01-08T10:00:00-06:00',
+});
+
+it('groups events by day in the driver’s time zone', async () => {
+  const instants = ['2027-01-08T15:00:00Z', '2027-01-08T06:00:00Z', '2027-01-06T05:59:59Z'];
+
+  await openActivity({
+    events: instants.map((occurredAt) => buildEvent({ id: occurredAt, occurredAt })),
+  });
+
+  const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
+  expect(headings).toEqual(['Activity', 'Today', 'Tuesday, Jan 5']);
+});
+
+it.each(['online', 'offline'] as const)('the New filter omits viewed events %s', async (mode) => {
+  const app = await openActivity({ events: [buildEvent(), VIEWED_EVENT] });
+  await runAndSettle(() => app.fakes.network.store.setState({ mode }));
+
+  await pressControl('New · 1', 'radio');
+
+  expect(screen.getByText('Hard braking')).toBeOnTheScreen();
+  expect(screen.queryByText('Speeding')).toBeNull();
+});
+
+it('loads the next page with one request', async () => {
+  const app = await openActivity({ events: [buildEvent(), VIEWED_EVENT], pageSize: 1 });
+  const initialRequestCount = app.server.getRequests('GET /events.*').length;
+
+  await runAndSettle(() => fireEvent(screen.getByTestId('event-list'), 'endReached'));
+
+  expect(await screen.findByText('Speeding')).toBeOnTheScreen();
+  expect(app.server.getRequests('GET /events.*')).toHaveLength(initialRequestCount + 1);
+});
+
+it('refetches the list when it is pulled down', async () => {
+  const events = [buildEvent()];
+  await openActivity({ events });
+  events.push(VIEWED_EVENT);
+
+  await runAndSettle(screen.getByTestId('event-list').props.refreshControl.props.onRefresh);
+
+  expect(await screen.findByText('Speeding')).toBeOnTheScreen();
+});
+
+it('shows the saved list under a banner when offline', async () => {
+  const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
+  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+
+  await pressControl(/Check-in/);
+
+  expect(screen.getByText(/^Offline\. Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText('Hard braking')).toBeOnTheScreen();
+});
+
+it('caches a thumbnail by its storage key instead of its signed URL', async () => {
+  await openActivity({ events: [buildEvent({ thumbKey: 'events/1/thumbnail.jpg' })] });
+
+  const thumbnail = screen.getByTestId('event-thumbnail', { includeHiddenElements: true });
+  expect(thumbnail.props.source).toMatchObject([{ cacheKey: 'events/1/thumbnail.jpg' }]);
+});
+
+it('loads the list on Retry after a server error', async () => {
+  const app = await createTestApp();
+  await app.signIn();
+  await renderApp(app);
+  await pressControl(/Check-in/);
+  serveCheckIn(app.server, { events: [buildEvent()] });
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Hard braking')).toBeOnTheScreen();
+});
+
+it('updates the count on Home after a live update', async () => {
+  const events = [buildEvent()];
+  const app = await renderHomeWithCheckIn({ events });
+  events.push(buildEvent({ id: 'event-2' }));
+
+  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+
+  expect(screen.getByText('2 new')).toBeOnTheScreen();
+});

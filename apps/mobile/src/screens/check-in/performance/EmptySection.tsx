@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import type { IconName } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+
+type Props = Readonly<{ icon: IconName; title: string; message: string }>;
+
+/** The empty state of one section, on a screen whose other sections have content. */
+export function EmptySection({ icon, title, message }: Props): ReactNode {
+  return (
+    <ListCard>
+      <ListRow leading={<IconTile icon={icon} />} title={title} subtitle={message} />
+    </ListCard>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import type { WeeklyCount } from '../../../domain/check-in/behaviourStats';
+import { addDaysToIsoDate, formatIsoDate } from '../../../domain/timeZone';
+import { useToday } from '../../../hooks/check-in/useToday';
+import { useColors } from '../../../theme/ThemeContext';
+
+const MAX_BAR_HEIGHT = 100;
+const MIN_BAR_HEIGHT = 3;
+
+export function WeeklyChart({ weeks }: Readonly<{ weeks: WeeklyCount[] }>): ReactNode {
+  const colors = useColors();
+  const today = useToday();
+  const maxCount = Math.max(1, ...weeks.map(({ count }) => count));
+  const lastIndex = weeks.length - 1;
+  const labeledWeeks = weeks.filter((_week, index) =>
+    [0, Math.round(lastIndex / 2), lastIndex].includes(index),
+  );
+
+  function isCurrentWeek({ windowStart }: WeeklyCount): boolean {
+    return today < addDaysToIsoDate(windowStart, 7);
+  }
+
+  function formatWeek(week: WeeklyCount): string {
+    return isCurrentWeek(week) ? 'This week' : formatIsoDate(week.windowStart, 'MMM d');
+  }
+
+  const summary = weeks.map((week) => `${formatWeek(week)}: ${week.count}`).join(', ');
+  return (
+    <View accessible role="img" aria-label={`Events per week. ${summary}`} style={styles.chart}>
+      <View style={styles.columns}>
+        {weeks.map((week) => (
+          <View key={week.windowStart} style={styles.column}>
+            <AppText
+              variant="badge"
+              color={week.count > 0 ? 'text' : 'textMuted'}
+              isCentered
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {week.count}
+            </AppText>
+            <View
+              style={[
+                styles.bar,
+                !isCurrentWeek(week) && styles.pastBar,
+                {
+                  height: Math.max((week.count / maxCount) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT),
+                  backgroundColor: colors.accent,
+                },
+              ]}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.axis}>
+        {labeledWeeks.map((week) => (
+          <AppText
+            key={week.windowStart}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={1.5}
+          >
+            {formatWeek(week)}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 8 },
+  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  column: { flex: 1, gap: 4 },
+  bar: { marginHorizontal: '13%', borderRadius: 6 },
+  pastBar: { opacity: 0.45 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+});
