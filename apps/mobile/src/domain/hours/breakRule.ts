@@ -1,5 +1,5 @@
 import { BREAK_MS, DRIVING_BEFORE_BREAK_MS } from './limits';
-import { findViolations, type Violation } from './violation';
+import { appendViolations, findViolations, type Violation } from './violation';
 import type { WorkPeriod } from './workPeriods';
 
 export interface BreakState {
@@ -14,7 +14,7 @@ export const INITIAL_BREAK_STATE: BreakState = { drivingMs: 0, violations: [] };
 
 /** The rest before a work period is itself a break, so only the violations carry over. */
 export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState {
-  const violations = [...state.violations];
+  const violations: Violation[] = [];
   let drivingMs = 0;
   let drivingEndMs: number | undefined;
   for (const span of period.spans) {
@@ -28,5 +28,5 @@ export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState 
       drivingEndMs = undefined;
     }
   }
-  return { drivingMs, drivingEndMs, violations };
+  return { drivingMs, drivingEndMs, violations: appendViolations(state.violations, violations) };
 }

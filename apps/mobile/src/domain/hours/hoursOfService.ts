@@ -77,7 +77,7 @@ export function calculateHoursOfService(input: DutyHistory & { nowMs: number }):
 
 /**
  * Reads `history` once. The returned function gives the result of `calculateHoursOfService` and
- * reads only the latest work period, so a timer tick costs the same for any length of log.
+ * reads only the records of the latest work period, so a timer tick does not re-read the log.
  */
 export function createHoursCalculator(history: DutyHistory): HoursCalculator {
   const dutyRecords = sortRecords(history.dutyRecords);

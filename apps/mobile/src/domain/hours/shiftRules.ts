@@ -10,7 +10,7 @@ import {
   WINDOW_LIMIT_MS,
 } from './limits';
 import { addPenalty, NO_PENALTY, type Penalty } from './penalty';
-import { findViolations, type Violation } from './violation';
+import { appendViolations, findViolations, type Violation } from './violation';
 import type { Rest, WorkPeriod } from './workPeriods';
 
 /** Bounds the number of states in a log that goes for days with no reset and no split. */
@@ -75,7 +75,7 @@ function applyWork(state: ShiftState, period: WorkPeriod): ShiftState {
     extensionMs,
     firstRest: state.firstRest,
     drivingSinceFirstRestMs: state.drivingSinceFirstRestMs + drivingMs,
-    violations: state.violations.concat(newViolations),
+    violations: appendViolations(state.violations, newViolations),
     penalty: newViolations.reduce(addPenalty, state.penalty),
   };
 }

@@ -27,11 +27,13 @@ export function selectBestShift(states: ShiftState[]): ShiftState {
 /** Returns the violations of `best`, marking those that a pending split among `states` removes. */
 export function markProvisionalViolations(best: ShiftState, states: ShiftState[]): Violation[] {
   const betterStates = states.filter((state) => state.violations.length < best.violations.length);
-  return best.violations.map((violation) => {
-    const isProvisional = betterStates.some((state) =>
-      state.violations.every(
-        ({ rule, endAt }) => rule !== violation.rule || endAt !== violation.endAt,
-      ),
+  if (betterStates.length === 0) return best.violations;
+  return best.violations.map((violation, index) => {
+    const isProvisional = betterStates.some(
+      ({ violations }) =>
+        // States share the violations from before their pairings differ, which need no search.
+        violations[index] !== violation &&
+        violations.every(({ rule, endAt }) => rule !== violation.rule || endAt !== violation.endAt),
     );
     return isProvisional ? { ...violation, isProvisional } : violation;
   });

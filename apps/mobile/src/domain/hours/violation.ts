@@ -23,3 +23,8 @@ export function findViolations(
     ? [{ rule, startAt, endAt: driving.endMs, isProvisional: false }]
     : [];
 }
+
+/** Most work periods add no violation, and then `violations` is not copied. */
+export function appendViolations(violations: Violation[], newViolations: Violation[]): Violation[] {
+  return newViolations.length === 0 ? violations : violations.concat(newViolations);
+}

@@ -1,0 +1,149 @@
+import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
+import { signInWithLog } from '../../../test-utils/dutyLogServer';
+import { createAppWithSchedule } from '../../../test-utils/hoursApp';
+import { buildDutyHistory } from '../../../test-utils/logEvents';
+import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+
+const FORTY_MINUTES_LEFT = 'D 6, OFF 1, D 4:20';
+const FIRST_WARNING = '30 minutes left on your 11-hour limit.';
+
+async function advanceMinutes({ fakes }: TestApp, minuteCount: number) {
+  for (let minute = 0; minute < minuteCount; minute += 1) {
+    fakes.clock.advance(60_000);
+    await flushAsyncWork();
+  }
+}
+
+function listNotificationBodies({ fakes }: TestApp) {
+  return fakes.notifications.getShownNotifications().map(({ body }) => body);
+}
+
+function announceHazard({ runtime }: TestApp) {
+  return runtime.voiceQueue.announce({ channel: 'hazard', priority: 0, getText: () => 'Hazard' });
+}
+
+describe('spoken warnings', () => {
+  it('are given once at each threshold', async () => {
+    const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+
+    await advanceMinutes(app, 50);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      FIRST_WARNING,
+      '15 minutes left on your 11-hour limit.',
+      '5 minutes left on your 11-hour limit.',
+      'Your 11-hour limit is used up. Stop when it is safe and rest 10 hours.',
+    ]);
+  });
+
+  it.each([
+    ['D 7:25', ['Your break is due in 30 minutes.']],
+    ['ON 13:25', ['30 minutes left on your 14-hour window.']],
+    ['ON 13, OFF 0:25', []],
+  ])('cover only the limits that count down after %s', async (schedule, expected) => {
+    const app = await createAppWithSchedule(schedule);
+
+    await advanceMinutes(app, 6);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(expected);
+  });
+
+  it('are given at once when a drive starts with little time left', async () => {
+    const app = await createAppWithSchedule('D 6, OFF 1, D 4:38, ON 0:10');
+
+    await app.runtime.dutyLog.changeStatus({ status: 'D', locationText: 'Joliet, IL' });
+    await flushAsyncWork();
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      '22 minutes left on your 11-hour limit.',
+    ]);
+  });
+
+  it('finish within a location callback of a headless launch, where timers are suspended', async () => {
+    const firstLaunch = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+    const { fakes } = await firstLaunch.restart({ isHeadless: true });
+    fakes.clock.suspendTimersWhile(() => true);
+    fakes.clock.advance(10 * 60_000);
+
+    await fakes.location.emitFixes([]);
+
+    expect(fakes.textToSpeech.getSpokenTexts()).toEqual([FIRST_WARNING]);
+  });
+
+  it('follow a hazard alert that the driver mutes', async () => {
+    const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+    app.fakes.textToSpeech.store.setState({ isBlocked: true });
+    void announceHazard(app);
+    await advanceMinutes(app, 10);
+
+    app.runtime.voiceQueue.cancelChannel('hazard');
+    await flushAsyncWork();
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(['Hazard', FIRST_WARNING]);
+  });
+
+  it.each([
+    { status: 'D', hours: 7.25, expectedCount: 1 },
+    { status: 'ON', hours: 13.25, expectedCount: 0 },
+  ] as const)(
+    'number $expectedCount in $status after the entitlement expires',
+    async ({ status, hours, expectedCount }) => {
+      const app = await createTestApp();
+      const expiresAt = new Date(TEST_START_MS + 60_000).toISOString();
+      const driver = buildDriver({ entitlementExpiries: [{ name: 'eld', expiresAt }] });
+      await signInWithLog(app, buildDutyHistory([[status, hours]]), driver);
+
+      await advanceMinutes(app, 16);
+
+      const spokenTexts = app.fakes.textToSpeech.getSpokenTexts();
+      expect(spokenTexts.filter((text) => text.includes('30 minutes'))).toHaveLength(expectedCount);
+    },
+  );
+});
+
+describe('warning notifications', () => {
+  it('appear on time while no JavaScript runs', async () => {
+    const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+    app.fakes.clock.suspendTimersWhile(() => true);
+
+    app.fakes.clock.advance(10 * 60_000);
+
+    expect(listNotificationBodies(app)).toEqual([FIRST_WARNING]);
+  });
+
+  it('are canceled when the driver goes off duty', async () => {
+    const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+
+    await app.runtime.dutyLog.changeStatus({ status: 'OFF', locationText: 'Joliet, IL' });
+    await advanceMinutes(app, 45);
+
+    expect(listNotificationBodies(app)).toEqual([]);
+  });
+});
+
+it.each([
+  { schedule: 'D 5, SB 1', isMoving: false, expected: 'dropped' },
+  { schedule: 'D 5, SB 1', isMoving: true, expected: 'spoken' },
+  { schedule: 'D 5, OFF 1', isMoving: false, expected: 'spoken' },
+])(
+  'has an alert $expected after $schedule when isMoving is $isMoving',
+  async ({ schedule, isMoving, expected }) => {
+    const app = await createAppWithSchedule(schedule);
+    app.runtime.vehicleMotion.reportMotion('gps', isMoving);
+
+    const outcome = await announceHazard(app);
+
+    expect(outcome).toBe(expected);
+  },
+);
+
+it('applies a changed cycle rule to the loaded log', async () => {
+  const { runtime } = await createAppWithSchedule('ON 5');
+  const driver = runtime.session.requireDriver();
+
+  runtime.session.store.setState({
+    driver: { ...driver, fleet: { ...driver.fleet, cycleRule: '60/7' } },
+  });
+
+  expect(runtime.hours.store.getState().history?.cycleRule).toBe('60/7');
+});
