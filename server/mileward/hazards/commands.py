@@ -33,6 +33,8 @@ commands = typer.Typer()
 
 
 def build_source(name: str, thresholds: str | None) -> CrashSource:
+    if not name:
+        raise ImportInputError("--source must not be empty")
     if thresholds is None and name != FARS_SOURCE_NAME:
         raise ImportInputError(f"--source {name} needs --thresholds, for example 30,45,60")
     message = f"--thresholds must be integers with 1 <= LOW <= MED <= HIGH, got {thresholds!r}"
@@ -79,7 +81,7 @@ def read_files(reader: CrashReader, paths: list[Path]) -> None:
             with progress.open(path, "rb", description=escape(path.name)) as file:
                 reports.append(reader.read_file(path, file))
     for report in reports:
-        typer.echo(report.format_summary())
+        report.print_summary()
     skipped_count = sum(report.skip_counts.total() for report in reports)
     typer.echo(f"Rows: {len(reader.crashes_by_id):,} accepted, {skipped_count:,} skipped")
 
@@ -129,7 +131,9 @@ def import_crashes(
         list[str] | None,
         Option("--type", metavar=f"TYPE:{RULE_METAVAR}", help="Rows of a crash type."),
     ] = None,
-    encoding: Annotated[str, Option(callback=validate_encoding)] = "utf-8-sig",
+    encoding: Annotated[
+        str, Option(callback=validate_encoding, help="Text encoding.")
+    ] = "utf-8-sig",
     should_replace: Annotated[
         bool, Option("--replace", help="Delete the source's stored crashes first.")
     ] = False,

@@ -4,8 +4,8 @@ import fnmatch
 import re
 from dataclasses import dataclass, field
 
+from mileward.hazards.crash_values import parse_code
 from mileward.importing.report import ImportInputError
-from mileward.importing.text import clean_code
 
 # In order of precedence: a hazard takes the first type that most of its crashes have.
 CRASH_TYPES = (
@@ -26,7 +26,7 @@ class ColumnRule:
     pattern: re.Pattern[str]
 
     def matches_row(self, row: dict[str, str]) -> bool:
-        return self.pattern.match(clean_code(row[self.column])) is not None
+        return self.pattern.match(parse_code(row[self.column])) is not None
 
 
 def parse_column_rule(text: str) -> ColumnRule:
@@ -34,7 +34,7 @@ def parse_column_rule(text: str) -> ColumnRule:
     column, separator, values = text.partition("=")
     if not (column and separator):
         raise ImportInputError(f"Expected COLUMN=VALUE[,VALUE...], got {text!r}")
-    pattern = "|".join(fnmatch.translate(clean_code(value)) for value in values.split(","))
+    pattern = "|".join(fnmatch.translate(parse_code(value)) for value in values.split(","))
     return ColumnRule(column, re.compile(pattern, re.IGNORECASE))
 
 

@@ -7,6 +7,7 @@ import zlib
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
+from datetime import date
 from pathlib import Path
 from typing import BinaryIO
 
@@ -18,6 +19,7 @@ from mileward.hazards.crash_values import (
     parse_crash_date,
     parse_id,
     parse_road_name,
+    reject_ambiguous_day_and_month,
 )
 from mileward.hazards.csv_table import Header, MissingColumnsError, read_header, read_rows
 from mileward.importing.report import FileReport, ImportInputError, SkippedRecordError
@@ -74,6 +76,15 @@ class RowParser:
             raise SkippedRecordError("out of bounds")
         return lat, lon
 
+    def parse_date(self, row: dict[str, str]) -> date | None:
+        if not self.crash_format.date_column:
+            return None
+        value = row[self.crash_format.date_column]
+        # Hazards use only the year, but without an ID column the whole date identifies a crash.
+        if not (self.crash_format.id_columns or self.crash_format.date_format):
+            reject_ambiguous_day_and_month(value)
+        return parse_crash_date(value, self.crash_format.date_format)
+
     def build_record_id(self, row: dict[str, str], date_and_position: str) -> str:
         if not self.crash_format.id_columns:
             # The counter keeps two crashes of one day at one intersection distinct.
@@ -89,9 +100,7 @@ class RowParser:
         if not all(rule.matches_row(row) for rule in crash_format.row_filters):
             raise SkippedRecordError("excluded by --where")
         lat, lon = self.parse_position(row)
-        crash_date = None
-        if crash_format.date_column:
-            crash_date = parse_crash_date(row[crash_format.date_column], crash_format.date_format)
+        crash_date = self.parse_date(row)
         road_column, highway_rules = crash_format.road_column, crash_format.highway_rules
         return CrashRecord(
             record_id=self.build_record_id(row, f"{crash_date}:{lat:.5f}:{lon:.5f}"),
@@ -152,7 +161,8 @@ class CrashReader:
             except ImportInputError as error:
                 raise ImportInputError(f"line {line_number}: {error}") from None
         if not has_usable_row:
-            raise ImportInputError(f"the file has no usable row\n{report.format_summary()}")
+            cause = report.describe_skips() or "there is only a header"
+            raise ImportInputError(f"no usable row: {cause}")
 
     def add_crash(self, crash: CrashRecord) -> None:
         previous = self.crashes_by_id.get(crash.record_id)

@@ -13,6 +13,10 @@ MIN_YEAR = 1900
 # dateutil takes absent fields from this default, so a date without a year fails the range check.
 DEFAULT_DATE = datetime(1, 1, 1, tzinfo=UTC)
 TIME_OF_DAY = re.compile(r"[T ]\d\d?:\d\d(:[\d.]+)? ?([AP]M)? ?(Z|[+-][\d:]+)?", re.IGNORECASE)
+AMBIGUOUS_DAY_AND_MONTH = re.compile(r"0?([1-9]|1[0-2])[/.-]0?(?!\1[/.-])([1-9]|1[0-2])[/.-]")
+HOUR_DIRECTIVE = re.compile(r"%[HIXc]")
+ACCOUNTING_NEGATIVE = re.compile(r"^\((.+)\)$|^(.+)-$")
+GROUPED_INTEGER = re.compile(r"\d{1,3}([,. '])\d{3}(\1\d{3})*([.,]0{1,2})?")
 EXPONENT_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 TRAVEL_DIRECTION = re.compile(r" \(?([NSEW]/?B|(NORTH|SOUTH|EAST|WEST)BOUND)\)?(?= |$)")
 UNKNOWN_ROAD_NAME = re.compile(r"UNKNOWN|NOT REPORTED|9{5,}|")
@@ -23,9 +27,17 @@ ROAD_NAME_WORD = re.compile(r"\b(?![A-Z]{2}-\d)([^\W\d]{2,}('S)?|\d+(ST|ND|RD|TH
 ROAD_NAME_ACRONYMS = frozenset({"US", "SR", "CR", "SH", "IH", "FM", "HOV", "NE", "NW", "SE", "SW"})
 
 
+@lru_cache(maxsize=4096)
+def parse_code(value: str) -> str:
+    """Clean an ID, a year or a category. Spreadsheets write the integer 10001 as 10,001."""
+    text = clean_text(value)
+    grouped_integer = GROUPED_INTEGER.fullmatch(text)
+    return clean_code(text.replace(grouped_integer[1], "") if grouped_integer else text)
+
+
 def parse_coordinate(value: str) -> float | None:
     """Parse decimal degrees. Return None for a missing value; raise ValueError for other text."""
-    text = clean_text(value).replace("\N{MINUS SIGN}", "-")
+    text = ACCOUNTING_NEGATIVE.sub(r"-\1\2", clean_text(value).replace("\N{MINUS SIGN}", "-"))
     # Degrees stay below 1,000, so a comma can only be a decimal separator.
     return float(text.replace(",", ".")) if text else None
 
@@ -38,19 +50,20 @@ def parse_calendar_date(text: str, date_format: str | None) -> date:
         date_parser.parse(text, default=DEFAULT_DATE, ignoretz=True, yearfirst=is_year_first)
         for is_year_first in (False, True)
     )
-    # Hazards use only the year, so an ambiguous order of day and month is harmless.
     if year_last.year != year_first.year:
         raise ValueError(f"the year is ambiguous: {year_last.year} or {year_first.year}")
     return year_last.date()
 
 
 def parse_crash_date(value: str, date_format: str | None) -> date | None:
-    text = clean_code(value)
+    """Parse a date whose year is certain. Its day and month can be swapped."""
+    text = parse_code(value)
     if not text:
         return None
     try:
         # Without the time of day, the rows of one day share a cache entry.
-        date_text = text if date_format else TIME_OF_DAY.sub(" ", text)
+        has_time_format = HOUR_DIRECTIVE.search(date_format or "")
+        date_text = text if has_time_format else TIME_OF_DAY.sub(" ", text).strip()
         crash_date = parse_calendar_date(date_text, date_format)
         if not MIN_YEAR <= crash_date.year <= datetime.now(UTC).year:
             raise ValueError(f"expected a year from {MIN_YEAR} to the current year")
@@ -60,13 +73,22 @@ def parse_crash_date(value: str, date_format: str | None) -> date | None:
     return crash_date
 
 
+def reject_ambiguous_day_and_month(value: str) -> None:
+    if AMBIGUOUS_DAY_AND_MONTH.match(value.strip()):
+        raise ImportInputError(
+            f"the order of day and month in {value!r} is ambiguous. "
+            "Pass --id-column, or --date-format, for example %m/%d/%Y"
+        )
+
+
 def parse_id(value: str) -> str:
-    text = clean_code(value)
+    text = parse_code(value)
     if EXPONENT_NOTATION.fullmatch(text):
         raise ImportInputError(
             f"the ID {text!r} is in exponent notation, which drops digits. Export it as text"
         )
-    return text
+    # Spreadsheets drop the leading zeros of a number.
+    return (text.lstrip("0") or "0") if text.isdecimal() else text
 
 
 @lru_cache(maxsize=16384)

@@ -59,7 +59,10 @@ def read_header(lines: Iterator[str], required_columns: list[str]) -> Header:
 def read_rows(
     lines: Iterator[str], header: Header, columns: list[str]
 ) -> Iterator[tuple[int, dict[str, str]]]:
-    """Yield the line number and the values of `columns` for each row that is not blank."""
+    """Yield the line number and the values of `columns` for each row that is not blank.
+
+    A line without a delimiter, such as a footnote, is yielded as a row of empty values.
+    """
     indexes = {column: header.get_column_index(column) for column in columns}
     field_count = len(header.normalized_names)
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
@@ -67,6 +70,8 @@ def read_rows(
         for fields in reader:
             if not any(map(str.strip, fields)):
                 continue
+            if len(fields) == 1:
+                fields = [""] * field_count
             # Such a row is truncated or has an unquoted delimiter, which shifts its values.
             if len(fields) != field_count:
                 raise csv.Error(f"expected {field_count} fields, got {len(fields)}")

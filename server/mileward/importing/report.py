@@ -6,6 +6,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 
+import typer
+
 
 class ImportInputError(ValueError):
     """An option, file or value that stops the import before anything is committed."""
@@ -35,11 +37,18 @@ class FileReport:
         self.skip_counts[reason] += 1
         self.first_skip_locations.setdefault(reason, location)
 
-    def format_summary(self) -> str:
-        totals = f"{self.accepted_count:,} accepted, {self.skip_counts.total():,} skipped"
-        skip_lines = [
-            f"  {reason}: {count:,} (first at {self.first_skip_locations[reason]})"
+    def describe_skips(self) -> str:
+        return "; ".join(
+            f"{reason}: {count:,} (first at {self.first_skip_locations[reason]})"
             for reason, count in self.skip_counts.most_common()
-        ]
-        warning_lines = [f"  warning: {warning}" for warning in self.warnings]
-        return "\n".join([f"{self.path}: {totals}", *skip_lines, *warning_lines])
+        )
+
+    def print_summary(self) -> None:
+        """Print counts to stdout, and locations, which depend on the file's layout, to stderr."""
+        skipped_count = self.skip_counts.total()
+        typer.echo(f"{self.path}: {self.accepted_count:,} accepted, {skipped_count:,} skipped")
+        for reason, count in self.skip_counts.most_common():
+            typer.echo(f"  {reason}: {count:,}")
+            typer.echo(f"    first at {self.first_skip_locations[reason]}", err=True)
+        for warning in self.warnings:
+            typer.echo(f"  warning: {warning}", err=True)

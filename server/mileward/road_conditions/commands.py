@@ -41,9 +41,9 @@ def import_road_conditions(
     id_property: Annotated[
         str | None, Option(help="Segment ID. Default: segmentId, else id.")
     ] = None,
-    road_name_property: str = "roadName",
-    condition_property: str = "condition",
-    updated_at_property: str = "updatedAt",
+    road_name_property: Annotated[str, Option(help="Road name.")] = "roadName",
+    condition_property: Annotated[str, Option(help="Condition wording.")] = "condition",
+    updated_at_property: Annotated[str, Option(help="Time of the report.")] = "updatedAt",
     mappings: Annotated[
         list[str] | None,
         Option("--map", metavar="WORDING=CONDITION", help="For example 'Packed snow=snow'."),
@@ -53,12 +53,17 @@ def import_road_conditions(
         str | None, Option(help="strptime format. Default: ISO 8601 or Unix time.")
     ] = None,
     timezone: Annotated[str | None, Option(help="Zone of times without a UTC offset.")] = None,
+    should_replace: Annotated[
+        bool, Option("--replace", help="Delete the stored segments of --source first.")
+    ] = False,
     is_dry_run: Annotated[
         bool, Option("--dry-run", help="Report on the file without a database.")
     ] = False,
 ) -> None:
     """Import dry, wet, snow and ice reports from the line features of a GeoJSON file."""
     with exit_on_input_error():
+        if should_replace and not source:
+            raise ImportInputError("--replace needs --source")
         feed_format = FeedFormat(
             segment_id_prefix=f"{clean_text(source).casefold()}:" if source else "",
             id_property=id_property,
@@ -71,14 +76,17 @@ def import_road_conditions(
             conditions_by_wording=CONDITIONS_BY_NAME | dict(map(parse_mapping, mappings or [])),
         )
         reports, file_report = read_feed(path, feed_format)
-        typer.echo(file_report.format_summary())
+        file_report.print_summary()
         conditions = [report.condition for report in reports]
         condition_counts = [f"{conditions.count(name):,} {name}" for name in get_args(Condition)]
         typer.echo(f"Conditions: {', '.join(condition_counts)}")
         if is_dry_run:
             typer.echo("Dry run: nothing was stored.")
             return
-        outcome_counts = run_in_transaction(lambda session: store_reports(session, reports))
+        replaced_id_prefix = feed_format.segment_id_prefix if should_replace else None
+        outcome_counts = run_in_transaction(
+            lambda session: store_reports(session, reports, replaced_id_prefix)
+        )
     typer.echo(
         f"Segments: {outcome_counts['added']:,} added, {outcome_counts['replaced']:,} replaced, "
         f"{outcome_counts['outdated']:,} ignored because the stored report is newer"

@@ -133,7 +133,7 @@ def read_feed(path: Path, feed_format: FeedFormat) -> tuple[list[SegmentReport],
             file_report.accepted_count += 1
 
     if file_report.skip_counts and not file_report.accepted_count:
-        raise ImportInputError(f"The file has no usable feature\n{file_report.format_summary()}")
+        raise ImportInputError(f"{path}: no usable feature: {file_report.describe_skips()}")
     reports = list(reports_by_id.values())
     if reports and not any(report.road_name for report in reports):
         file_report.warnings.append(f"no {feed_format.road_name_property!r} (--road-name-property)")

@@ -4,7 +4,8 @@ from collections import Counter
 from datetime import datetime
 from typing import Literal, NamedTuple
 
-from sqlalchemy import ARRAY, String, any_, literal, select, text
+from sqlalchemy import ARRAY, String, any_, delete, literal, select, text
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -34,10 +35,9 @@ def compute_bounds(lines: list[Line]) -> BoundingBox:
     return BoundingBox(min(longitudes), min(latitudes), max(longitudes), max(latitudes))
 
 
-async def lock_segments(session: AsyncSession, segment_ids: list[str]) -> dict[str, StoredSegment]:
-    """Block other imports, but not API reads, until the commit, and return the stored segments."""
-    connection = await session.connection()
-    await connection.execute(text("LOCK TABLE road_condition IN EXCLUSIVE MODE"))
+async def load_segments(
+    connection: AsyncConnection, segment_ids: list[str]
+) -> dict[str, StoredSegment]:
     bounds_columns = [getattr(RoadCondition, name) for name in BoundingBox._fields]
     statement = select(
         col(RoadCondition.segment_id), col(RoadCondition.updated_at), *bounds_columns
@@ -48,9 +48,18 @@ async def lock_segments(session: AsyncSession, segment_ids: list[str]) -> dict[s
     }
 
 
-async def store_reports(session: AsyncSession, reports: list[SegmentReport]) -> Counter[Outcome]:
+async def store_reports(
+    session: AsyncSession, reports: list[SegmentReport], replaced_id_prefix: str | None = None
+) -> Counter[Outcome]:
     """Store each report unless its segment has a newer one. Segment IDs must be distinct."""
-    stored_by_id = await lock_segments(session, [report.segment_id for report in reports])
+    # Serializes imports. It does not block API reads.
+    connection = await session.connection()
+    await connection.execute(text("LOCK TABLE road_condition IN EXCLUSIVE MODE"))
+    if replaced_id_prefix:
+        is_replaced = col(RoadCondition.segment_id).startswith(replaced_id_prefix, autoescape=True)
+        await connection.execute(delete(RoadCondition).where(is_replaced))
+
+    stored_by_id = await load_segments(connection, [report.segment_id for report in reports])
     outcome_counts: Counter[Outcome] = Counter()
     rows = []
     for report in reports:
