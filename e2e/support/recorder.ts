@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import type { FakeRecorderState } from '../../apps/mobile/dev/fakes/fakeRecorder';
 import { controlApp } from './fixtures';
 
 export function waitForRecorderConnection(page: Page) {
@@ -16,4 +17,19 @@ export async function connectVehicle(page: Page) {
     await recorder.selectVehicle(data?.find(({ unitNumber }) => unitNumber === '214') ?? null);
   });
   await waitForRecorderConnection(page);
+}
+
+export function setRecorderState(page: Page, state: Partial<FakeRecorderState>) {
+  return controlApp(page, ({ fakes }, value) => fakes.recorder.store.setState(value), state);
+}
+
+export function setEngineOn(page: Page, isEngineOn: boolean) {
+  return controlApp(
+    page,
+    ({ fakes: { vehicle } }, value) => {
+      vehicle.store.setState({ isEngineOn: value });
+      return vehicle.tick(0);
+    },
+    isEngineOn,
+  );
 }

@@ -19,7 +19,7 @@ const VINS_BY_RECORDER_ID: Record<string, string> = {
   'MW-307': '1M8GDM9A1KP042789',
 };
 
-interface RecorderState {
+export interface FakeRecorderState {
   access: BluetoothAccess;
   /** False drops the connection, and keeps a new attempt pending. */
   isInRange: boolean;
@@ -29,12 +29,12 @@ interface RecorderState {
 }
 
 export interface FakeRecorder extends RecorderTransport {
-  store: StoreApi<RecorderState>;
+  store: StoreApi<FakeRecorderState>;
 }
 
 /** Sends one telemetry frame for each tick of the fake vehicle. */
 export function createFakeRecorder({ storage, clock, vehicle }: FakeEnvironment): FakeRecorder {
-  const store = createPersistentStore<RecorderState>(storage, 'recorder', {
+  const store = createPersistentStore<FakeRecorderState>(storage, 'recorder', {
     access: 'ready',
     isInRange: true,
     health: 'working',

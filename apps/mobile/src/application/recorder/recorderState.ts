@@ -22,6 +22,7 @@ export interface RecorderState extends LinkState, Faults {
   isUnidentifiedDriving: boolean;
   /** When the stop prompt is due, on the phone's clock. Null unless stopped in Driving. */
   stopPromptAtMs: number | null;
+  isStopPromptDue: boolean;
   needsConveyanceConfirmation: boolean;
 }
 
@@ -34,6 +35,7 @@ export const IDLE_RECORDER_STATE: RecorderState = {
   isDisconnectedInUse: false,
   isUnidentifiedDriving: false,
   stopPromptAtMs: null,
+  isStopPromptDue: false,
   needsConveyanceConfirmation: false,
 };
 
@@ -57,6 +59,7 @@ export function buildRecorderState(
     isDisconnectedInUse: state.isDisconnectedInUse,
     isUnidentifiedDriving: !driverId && deviceLog.timeline.at(-1)?.status === 'D',
     stopPromptAtMs: stopPromptAtMs === null ? null : stopPromptAtMs + state.clockOffsetMs,
+    isStopPromptDue: stopPromptAtMs !== null && state.observedAtMs >= stopPromptAtMs,
     needsConveyanceConfirmation: needsConveyanceConfirmation(state.status, entry),
   };
 }

@@ -16,7 +16,7 @@ import {
   type RecorderState,
 } from './recorderState';
 
-const DISCONNECTED_CHECK_INTERVAL_MS = 5000;
+const DISCONNECTED_CHECK_INTERVAL_MS = 1000;
 
 /** Keeps the link open while there is a profile to record for, and feeds it to the monitor. */
 interface Recording {

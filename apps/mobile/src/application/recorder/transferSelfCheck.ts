@@ -1,5 +1,6 @@
 import type { Mutex } from 'async-mutex';
 
+import { readBody } from '../../api/client';
 import { isRequestError } from '../../api/errors';
 import { applyTransferResult, isTransferCheckDue } from '../../domain/recorder/transferCheck';
 import type { Core } from '../core';
@@ -8,14 +9,14 @@ import type { DutyMonitor } from './dutyMonitor';
 
 const RETRY_INTERVAL_MS = 15 * 60_000;
 
-/** Checks, while recording, that the server through which logs go to an officer is reachable. */
+/** Checks, while recording, that the phone reaches the server, and the server reaches FMCSA. */
 export function startTransferSelfCheck(core: Core, monitor: DutyMonitor, mutex: Mutex): void {
   const { services, session, reportError } = core;
 
-  async function isServerReachable(driverId: string): Promise<boolean> {
+  async function canTransferLogs(driverId: string): Promise<boolean> {
     try {
-      await session.getApiClient(driverId).GET('/health');
-      return true;
+      const api = session.getApiClient(driverId);
+      return (await readBody(api.GET('/roadside/configuration'))).isOperational;
     } catch (error) {
       if (isRequestError(error)) return false;
       throw error;
@@ -23,7 +24,7 @@ export function startTransferSelfCheck(core: Core, monitor: DutyMonitor, mutex: 
   }
 
   const runCheck = throttleTask(services.clock, RETRY_INTERVAL_MS, async (driverId: string) => {
-    const isSuccess = await isServerReachable(driverId);
+    const isSuccess = await canTransferLogs(driverId);
     await mutex.runExclusive(() =>
       monitor.updateState(({ transferCheck, observedAtMs }) => ({
         transferCheck: applyTransferResult(transferCheck, isSuccess, observedAtMs),

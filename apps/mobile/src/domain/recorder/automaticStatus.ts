@@ -1,5 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { isAutomaticDriving } from '../eld/automaticDriving';
 import type { EventDraft } from '../eld/newEvents';
 import type { TimelineEntry } from '../eld/timeline';
 import type { Motion } from './motion';
@@ -13,6 +14,8 @@ const INTERMEDIATE_LOG_INTERVAL_MS = millisecondsInHour;
 /** What the monitor has observed during the current status record. */
 export interface StatusState {
   recordId: string | null;
+  /** The clock offset at the start of the status. */
+  clockOffsetMs: number;
   /** The start of the status, or the driver's last answer that they are still driving. */
   confirmedAtMs: number;
   /** The start of the status, or its last intermediate log. */
@@ -24,6 +27,7 @@ export interface StatusState {
 
 export const INITIAL_STATUS_STATE: StatusState = {
   recordId: null,
+  clockOffsetMs: 0,
   confirmedAtMs: 0,
   loggedAtMs: 0,
   hasEngineRun: false,
@@ -34,7 +38,13 @@ function startStatus({ nowMs, clockOffsetMs, entry }: Observation): StatusState 
   if (!entry) return INITIAL_STATUS_STATE;
   const startMs = Math.min(entry.startAt - clockOffsetMs, nowMs);
   const recordId = entry.record.id;
-  return { ...INITIAL_STATUS_STATE, recordId, confirmedAtMs: startMs, loggedAtMs: startMs };
+  return {
+    ...INITIAL_STATUS_STATE,
+    recordId,
+    clockOffsetMs,
+    confirmedAtMs: startMs,
+    loggedAtMs: startMs,
+  };
 }
 
 /** Runs for each reading, so a status that starts during a disconnect has no stop timer. */
@@ -91,12 +101,28 @@ export function draftStatusChange(
   { isMoving }: Motion,
   entry: TimelineEntry | undefined,
 ): EventDraft | null {
-  if (entry?.status === 'D' || (entry?.specialCategory && !hasPowerCycled)) return null;
+  // Driving that the driver picked is editable, so motion follows it with an automatic record.
+  if (entry && isAutomaticDriving(entry.record)) return null;
+  if (entry?.specialCategory && !hasPowerCycled) return null;
   if (isMoving) return { type: 'status', status: 'D' };
   if (entry?.specialCategory !== 'YM') return null;
   return { type: 'status', status: 'ON', note: 'Yard move ended by engine restart' };
 }
 
-export function isIntermediateLogDue(status: StatusState, motion: Motion, nowMs: number): boolean {
-  return motion.isMoving && nowMs - status.loggedAtMs >= INTERMEDIATE_LOG_INTERVAL_MS;
+export function draftIntermediateLog(
+  status: StatusState,
+  { isMoving, stoppedAtMs }: Motion,
+  { nowMs, clockOffsetMs, entry }: Observation,
+): EventDraft | null {
+  if (isMoving) {
+    const isDue = nowMs - status.loggedAtMs >= INTERMEDIATE_LOG_INTERVAL_MS;
+    return isDue ? { type: 'intermediate' } : null;
+  }
+  if (entry?.status !== 'D' || stoppedAtMs === null || stoppedAtMs <= status.loggedAtMs)
+    return null;
+  // A drive lasts at least until its last intermediate log, so a clock set back cannot shorten it.
+  const isClockSetBack = status.clockOffsetMs - clockOffsetMs > millisecondsInMinute;
+  return isClockSetBack
+    ? { type: 'intermediate', startAt: stoppedAtMs + status.clockOffsetMs }
+    : null;
 }

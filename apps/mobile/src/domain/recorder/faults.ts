@@ -22,7 +22,7 @@ export const FAULT_NAMES: Record<FaultCode, string> = {
 /** What happened, in the driver's words. It is also the note of the event that sets the code. */
 export const FAULT_SUMMARIES: Record<FaultCode, string> = {
   P: 'Driving was not recorded',
-  E: 'Disconnected for over 30 minutes',
+  E: 'Disconnected over 30 min',
   T: 'Phone clock is wrong',
   L: 'No GPS for over an hour of driving',
   R: 'Phone could not save records',

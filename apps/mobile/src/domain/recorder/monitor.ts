@@ -3,9 +3,9 @@ import type { ResolvedLog } from '../eld/log';
 import type { EventDraft } from '../eld/newEvents';
 import type { LocationFix } from '../location';
 import {
+  draftIntermediateLog,
   draftStatusChange,
   draftStopTimeout,
-  isIntermediateLogDue,
   trackStatus,
 } from './automaticStatus';
 import { listPowerActions } from './enginePower';
@@ -81,6 +81,7 @@ function recordMotion(previous: MonitorState, observation: Observation): Monitor
   const { reading, gap, entry, nowMs } = observation;
   const { status } = previous;
   const earlierMotion = gap ? inferMotion(previous.motion, gap) : previous.motion;
+  // A phone that moves away from a vehicle with its engine off says nothing about that vehicle.
   const isParked = !reading && !previous.lastReading?.isEngineOn;
   const motion = isParked ? earlierMotion : advanceMotion(earlierMotion, observation);
   const state = { ...previous, motion };
@@ -89,12 +90,11 @@ function recordMotion(previous: MonitorState, observation: Observation): Monitor
   const statusChange =
     reading && draftStatusChange(status, motion, stopTimeout ? undefined : entry);
   const drafts = [stopTimeout, statusChange].filter((draft) => draft !== null);
-  if (drafts.length > 0 || !reading || !isIntermediateLogDue(status, motion, nowMs)) {
-    return { state, drafts };
-  }
+  const intermediateLog = reading && draftIntermediateLog(status, motion, observation);
+  if (drafts.length > 0 || !intermediateLog) return { state, drafts };
   return {
     state: { ...state, status: { ...status, loggedAtMs: nowMs } },
-    drafts: [{ type: 'intermediate' }],
+    drafts: [intermediateLog],
   };
 }
 

@@ -20,3 +20,17 @@ export interface VehicleSelection {
   fleetId: string;
   vehicle: Vehicle;
 }
+
+/** Lists matches of the unit number, shortest first, before matches of the VIN. */
+export function searchVehicles(vehicles: readonly Vehicle[], query: string): Vehicle[] {
+  const text = query
+    .replace(/^\s*(unit\s+|#)/i, '')
+    .trim()
+    .toUpperCase();
+  const hasUnitMatch = ({ unitNumber }: Vehicle): boolean =>
+    unitNumber.toUpperCase().includes(text);
+  return [
+    ...vehicles.filter(hasUnitMatch).sort((a, b) => a.unitNumber.length - b.unitNumber.length),
+    ...vehicles.filter((vehicle) => !hasUnitMatch(vehicle) && vehicle.vin.includes(text)),
+  ];
+}

@@ -38,6 +38,15 @@ describe('motion', () => {
     });
   });
 
+  it('follows manual Driving with an automatic record', async () => {
+    const app = await createConnectedApp();
+    await app.runtime.dutyLog.changeStatus({ status: 'D' });
+
+    await driveFor(app, 1);
+
+    expect(listEvents(app, 'status').at(-1)).toMatchObject({ status: 'D', origin: 'auto' });
+  });
+
   it('starts Driving in a headless runtime', async () => {
     const app = await (await createConnectedApp()).restart({ isHeadless: true });
     await parkFor(app, 1);

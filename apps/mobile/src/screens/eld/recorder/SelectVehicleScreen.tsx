@@ -1,32 +1,82 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { getErrorMessage } from '../../../components/errorMessage';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import type { Vehicle } from '../../../domain/recorder/vehicle';
+import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useVehicles } from '../../../hooks/useVehicles';
+import { CurrentVehicleCard } from './CurrentVehicleCard';
+import { DisconnectCard } from './DisconnectCard';
+import { VehicleList } from './VehicleList';
 
 export function SelectVehicleScreen(): ReactNode {
   const navigation = useNavigation();
-  const { data: vehicles = [] } = useVehicles();
+  const { recorder, services } = useRuntime();
+  const vehicle = useRecorder((state) => state.vehicle);
+  const isMoving = useRecorder((state) => state.isMoving);
+  const [isLeaving, setIsLeaving] = useState(false);
+
   const selection = useMutation({
-    mutationFn: useRuntime().recorder.selectVehicle,
-    onSuccess: () => navigation.goBack(),
+    async mutationFn(newVehicle: Vehicle) {
+      const access = await recorder.requestPermissions();
+      await recorder.selectVehicle(newVehicle);
+      // Otherwise the screen stays, to say what Bluetooth needs.
+      if (access !== 'ready') return;
+      navigation.goBack();
+      await services.haptics.playSuccess();
+    },
   });
+  const deselection = useMutation({
+    mutationFn: () => recorder.selectVehicle(null),
+    onSettled: () => setIsLeaving(false),
+  });
+  const error = selection.error ?? deselection.error;
+
+  function selectVehicle(newVehicle: Vehicle): void {
+    if (!selection.isPending) selection.mutate(newVehicle);
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Choose your truck" isModal />}>
-      <ListCard>
-        {vehicles.map((vehicle) => (
-          <ListRow
-            key={vehicle.id}
-            title={`Unit ${vehicle.unitNumber}`}
-            onPress={() => selection.mutate(vehicle)}
-          />
-        ))}
-      </ListCard>
+    <Screen
+      header={<ScreenHeader title={vehicle ? 'Your truck' : 'Choose your truck'} isModal />}
+      footer={
+        vehicle &&
+        !isMoving && (
+          <Button label="Leave this truck" variant="outlined" onPress={() => setIsLeaving(true)} />
+        )
+      }
+    >
+      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
+      {vehicle ? (
+        <CurrentVehicleCard vehicle={vehicle} />
+      ) : (
+        <AppText color="textMuted">
+          Mileward connects to the truck over Bluetooth and uses your location to log driving, even
+          when the app is closed.
+        </AppText>
+      )}
+      <DisconnectCard />
+      {isMoving ? (
+        <Banner title="Stop the truck to switch or leave it." />
+      ) : (
+        <VehicleList selectedVehicle={vehicle} onSelect={selectVehicle} />
+      )}
+      <ConfirmSheet
+        isVisible={isLeaving && !isMoving}
+        title="Leave this truck?"
+        message="Driving won’t be recorded automatically until you choose a truck again."
+        confirmLabel="Leave truck"
+        isBusy={deselection.isPending}
+        onConfirm={deselection.mutate}
+        onCancel={() => setIsLeaving(false)}
+      />
     </Screen>
   );
 }

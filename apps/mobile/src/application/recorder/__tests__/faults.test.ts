@@ -1,0 +1,224 @@
+import {
+  createConnectedApp,
+  driveFor,
+  listEvents,
+  listStatuses,
+  parkFor,
+  restartAfter,
+  setEngineOn,
+  setRecorderInRange,
+} from '../../../test-utils/recorder';
+import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const getMalfunctions = (app: TestApp) => app.runtime.recorder.store.getState().malfunctions;
+const getDiagnostics = (app: TestApp) => app.runtime.recorder.store.getState().diagnostics;
+
+async function disconnectFor(app: TestApp, minutes: number) {
+  await setRecorderInRange(app, false);
+  await parkFor(app, minutes);
+  await setRecorderInRange(app, true);
+}
+
+async function advanceDays(app: TestApp, dayCount: number) {
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    app.fakes.clock.advance(DAY_MS);
+    await flushAsyncWork();
+  }
+}
+
+describe('engine synchronization', () => {
+  it('logs a diagnostic at a disconnect, and clears it at the reconnect', async () => {
+    const app = await createConnectedApp();
+
+    await disconnectFor(app, 1);
+
+    expect(listEvents(app, 'diagnostic')).toMatchObject([
+      { code: '2', isActive: true, note: 'Vehicle unit disconnected' },
+      { code: '2', isActive: false },
+    ]);
+  });
+
+  it.each([
+    { minutes: 10, expectedCodes: [] },
+    { minutes: 11, expectedCodes: ['E'] },
+  ])('sets $expectedCodes after 20 and $minutes minutes', async ({ minutes, expectedCodes }) => {
+    const firstApp = await createConnectedApp();
+    await disconnectFor(firstApp, 20);
+    const app = await firstApp.restart();
+
+    await disconnectFor(app, minutes);
+
+    expect(getMalfunctions(app)).toEqual(expectedCodes);
+  });
+
+  it('clears the malfunction when the disconnects are 24 hours old', async () => {
+    const app = await createConnectedApp();
+    await disconnectFor(app, 31);
+
+    await advanceDays(app, 1);
+
+    expect(listEvents(app, 'malfunction').map(({ isActive }) => isActive)).toEqual([true, false]);
+  });
+
+  it('does not count time away from a vehicle whose engine is off', async () => {
+    const app = await createConnectedApp();
+    await setEngineOn(app, false);
+
+    await disconnectFor(app, 60);
+
+    expect(getMalfunctions(app)).toEqual([]);
+  });
+
+  it('allows a manual record, without engine values', async () => {
+    const app = await createConnectedApp();
+    await setRecorderInRange(app, false);
+
+    await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
+
+    expect(listEvents(app, 'status').at(-1)).toMatchObject({
+      status: 'OFF',
+      odometer: null,
+      hasDiagnostic: true,
+    });
+  });
+});
+
+describe('power', () => {
+  it.each([
+    { minutes: 0.5, speedMph: 60, diagnostics: [], malfunctions: [] },
+    { minutes: 29, speedMph: 60, diagnostics: ['1'], malfunctions: [] },
+    { minutes: 30, speedMph: 60, diagnostics: ['1'], malfunctions: ['P'] },
+    { minutes: 60, speedMph: 0, diagnostics: ['1'], malfunctions: [] },
+  ])(
+    'sets $diagnostics and $malfunctions after $minutes missed minutes at $speedMph mph',
+    async ({ minutes, speedMph, ...expectedFaults }) => {
+      const app = await restartAfter(await createConnectedApp(), minutes, speedMph);
+
+      expect(app.runtime.recorder.store.getState()).toMatchObject(expectedFaults);
+    },
+  );
+});
+
+describe('timing', () => {
+  it.each([
+    { minutes: 10, expectedCodes: [] },
+    { minutes: 11, expectedCodes: ['T'] },
+    { minutes: -11, expectedCodes: ['T'] },
+  ])('sets $expectedCodes for a $minutes-minute shift', async ({ minutes, expectedCodes }) => {
+    const app = await createConnectedApp();
+
+    app.fakes.clock.shiftWallClock(minutes * MINUTE_MS);
+    await parkFor(app, 1);
+
+    expect(getMalfunctions(app)).toEqual(expectedCodes);
+  });
+
+  it('detects a clock that is set back during a disconnect', async () => {
+    const app = await createConnectedApp();
+    await setRecorderInRange(app, false);
+
+    app.fakes.clock.shiftWallClock(-60 * MINUTE_MS);
+    await parkFor(app, 1);
+
+    expect(getMalfunctions(app)).toEqual(['T']);
+  });
+
+  it('clears the malfunction when the clock is corrected', async () => {
+    const app = await createConnectedApp();
+    app.fakes.clock.shiftWallClock(60 * MINUTE_MS);
+    await parkFor(app, 1);
+
+    app.fakes.clock.shiftWallClock(-60 * MINUTE_MS);
+    await parkFor(app, 1);
+
+    expect(getMalfunctions(app)).toEqual([]);
+  });
+
+  it('does not let a clock that is set back shorten a drive', async () => {
+    const app = await createConnectedApp();
+    await driveFor(app, 40);
+
+    app.fakes.clock.shiftWallClock(-30 * MINUTE_MS);
+    await driveFor(app, 10);
+    await parkFor(app, 1);
+    await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
+
+    expect(listStatuses(app).at(-1)).toEqual(['OFF', 50]);
+  });
+});
+
+describe('positioning', () => {
+  // The first 5 miles, which take 5 minutes, still have a valid position.
+  it.each([
+    { minutes: 64, expectedCodes: [] },
+    { minutes: 66, expectedCodes: ['L'] },
+  ])('sets $expectedCodes after $minutes minutes', async ({ minutes, expectedCodes }) => {
+    const app = await createConnectedApp();
+    app.fakes.location.store.setState({ hasSignal: false });
+
+    await driveFor(app, minutes);
+
+    expect(getMalfunctions(app)).toEqual(expectedCodes);
+  });
+
+  it('sets the missing data diagnostic when Driving starts without a position', async () => {
+    const app = await (await createConnectedApp()).restart();
+    app.fakes.location.store.setState({ hasSignal: false });
+
+    await driveFor(app, 1);
+
+    expect(getDiagnostics(app)).toEqual(['3']);
+  });
+});
+
+describe('data recording', () => {
+  async function driveWithReadOnlyStorage() {
+    const app = await createConnectedApp();
+    await flushAsyncWork();
+    await app.database.run('PRAGMA query_only = ON');
+    await driveFor(app, 0.5);
+    return app;
+  }
+
+  it('shows the malfunction while nothing can be stored', async () => {
+    const app = await driveWithReadOnlyStorage();
+
+    expect(getMalfunctions(app)).toEqual(['R']);
+  });
+
+  it('logs the malfunction and the drive once storage works again', async () => {
+    const app = await driveWithReadOnlyStorage();
+
+    await app.database.run('PRAGMA query_only = OFF');
+    await driveFor(app, 1);
+
+    expect(listStatuses(app).at(-1)).toEqual(['D', 0.5]);
+    expect(listEvents(app, 'malfunction')).toMatchObject([
+      { code: 'R', isActive: true },
+      { code: 'R', isActive: false },
+    ]);
+  });
+});
+
+describe('data transfer', () => {
+  it.each([
+    { dayCount: 6, isOperational: false, diagnostics: [], malfunctions: [] },
+    { dayCount: 7, isOperational: false, diagnostics: ['4'], malfunctions: [] },
+    { dayCount: 10, isOperational: false, diagnostics: ['4'], malfunctions: ['S'] },
+    { dayCount: 10, isOperational: true, diagnostics: [], malfunctions: [] },
+  ])(
+    'sets $diagnostics and $malfunctions after $dayCount days of isOperational $isOperational',
+    async ({ dayCount, isOperational, ...expectedFaults }) => {
+      const app = await createConnectedApp();
+      app.server.route('GET /roadside/configuration', () => ({ isOperational }));
+
+      await advanceDays(app, dayCount);
+      await parkFor(app, 1);
+
+      expect(app.runtime.recorder.store.getState()).toMatchObject(expectedFaults);
+    },
+  );
+});

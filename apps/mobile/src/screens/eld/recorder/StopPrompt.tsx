@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Card } from '../../../components/Card';
+import { getErrorMessage } from '../../../components/errorMessage';
+import { Numeral } from '../../../components/Numeral';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Sheet } from '../../../components/Sheet';
+import type { DutyStatus } from '../../../domain/eld/events';
+import { STOP_PROMPT_TIMEOUT_MS } from '../../../domain/recorder/automaticStatus';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { useRecorder } from '../../../hooks/useRecorder';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { SPACING } from '../../../theme/metrics';
+import type { PromptProps } from './promptProps';
+
+export function StopPrompt(props: PromptProps): ReactNode {
+  const { dutyLog, recorder, services } = useRuntime();
+  const answer = useMutation({
+    mutationFn: (status: DutyStatus) =>
+      status === 'D' ? recorder.continueDriving() : dutyLog.changeStatus({ status }),
+    onSuccess: () => services.haptics.playSuccess(),
+  });
+
+  function selectStatus(status: DutyStatus): void {
+    if (props.isVisible && !answer.isPending) answer.mutate(status);
+  }
+
+  return (
+    <Sheet {...props} title="Are you still driving?" message="You’ve been stopped for 5 minutes.">
+      <Countdown />
+      {answer.error && <Banner tone="danger" title={getErrorMessage(answer.error)} />}
+      <View style={styles.answers}>
+        <ButtonRow>
+          <Button label="Off Duty" variant="tonal" onPress={() => selectStatus('OFF')} />
+          <Button label="Sleeper" variant="tonal" onPress={() => selectStatus('SB')} />
+        </ButtonRow>
+        <ButtonRow>
+          <Button label="Still driving" variant="outlined" onPress={() => selectStatus('D')} />
+          <Button label="Go On Duty" onPress={() => selectStatus('ON')} />
+        </ButtonRow>
+      </View>
+    </Sheet>
+  );
+}
+
+function Countdown(): ReactNode {
+  const nowMs = useNowMs(1000);
+  const promptAtMs = useRecorder((state) => state.stopPromptAtMs) ?? 0;
+  const elapsedMs = Math.min(Math.max(nowMs - promptAtMs, 0), STOP_PROMPT_TIMEOUT_MS);
+  const remainingMs = STOP_PROMPT_TIMEOUT_MS - elapsedMs;
+
+  return (
+    <Card fill="warningSoft">
+      <View accessible role="timer" style={styles.countdown}>
+        <AppText variant="bodyStrong" color="warning" style={styles.countdownLabel}>
+          On Duty starts in
+        </AppText>
+        <Numeral
+          value={String(Math.ceil(remainingMs / 1000))}
+          unit="sec"
+          size={40}
+          color="warning"
+        />
+      </View>
+      <ProgressBar fraction={remainingMs / STOP_PROMPT_TIMEOUT_MS} color="warning" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { gap: SPACING.gap },
+  countdown: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  countdownLabel: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export type PromptProps = Readonly<{ isVisible: boolean; onHidden: () => void }>;
