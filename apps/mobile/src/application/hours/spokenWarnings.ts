@@ -1,30 +1,9 @@
 import type { HoursOfService } from '../../domain/hours/hoursOfService';
-import {
-  describeWarning,
-  findRunningLimit,
-  findWarningThresholdMin,
-} from '../../domain/hours/hoursWarning';
+import { findDueWarning, findRunningLimit } from '../../domain/hours/hoursWarning';
 import type { Core } from '../core';
 import { VOICE_PRIORITIES } from '../voiceQueue';
 
 const CHECK_INTERVAL_MS = 15_000;
-
-interface Warning {
-  /** Equal for two warnings of which only the first is spoken. */
-  key: string;
-  text: string;
-}
-
-function findWarning(hours: HoursOfService | null): Warning | undefined {
-  const limit = hours && findRunningLimit(hours);
-  if (!limit) return undefined;
-  const thresholdMin = findWarningThresholdMin(limit.remainingMs);
-  if (thresholdMin === undefined) return undefined;
-  return {
-    key: `${hours.status} ${limit.rule} ${thresholdMin}`,
-    text: describeWarning(limit, hours.status === 'D'),
-  };
-}
 
 /**
  * Returns a function that speaks the warning that is due, once for each threshold. It calls itself
@@ -48,13 +27,14 @@ export function createWarningSpeaker(
       );
     }
 
-    const warning = findWarning(hours);
+    const warning = hours && findDueWarning(hours);
     if (warning && warning.key !== announcedKey) {
       announcement = voiceQueue.announce({
         channel: 'hours',
         priority: VOICE_PRIORITIES.hours,
         getText() {
-          const currentWarning = findWarning(getHours());
+          const currentHours = getHours();
+          const currentWarning = currentHours && findDueWarning(currentHours);
           return currentWarning?.key === warning.key ? currentWarning.text : null;
         },
       });

@@ -7,7 +7,7 @@ import { formatInstant } from '../../domain/timeZone';
 export const GRID_ROWS: DutyStatus[] = ['OFF', 'SB', 'D', 'ON'];
 
 const GRID_SIZES = {
-  regular: { rowHeight: 27, headerHeight: 20, labelWidth: 30, totalWidth: 40, fontSize: 11.5 },
+  regular: { rowHeight: 27, headerHeight: 20, labelWidth: 30, totalWidth: 44, fontSize: 11.5 },
   large: { rowHeight: 35, headerHeight: 23, labelWidth: 34, totalWidth: 47, fontSize: 14 },
 };
 

@@ -32,6 +32,14 @@ export function findFirstLimit(hours: HoursOfService, rules = RULE_PRECEDENCE): 
     .reduce((first, limit) => (limit.remainingMs < first.remainingMs ? limit : first));
 }
 
+/** Finds the first limit of a driver who is past the window, but can drive by finishing a split. */
+export function findSplitLimit(hours: HoursOfService): FirstLimit | undefined {
+  const { pendingSplit, timers, windowRemainingMs } = hours;
+  if (!pendingSplit || getTimerLevel(windowRemainingMs) !== 'expired') return undefined;
+  const limit = findFirstLimit({ ...hours, timers: { ...timers, WINDOW_14: pendingSplit.window } });
+  return getTimerLevel(limit.remainingMs) === 'expired' ? undefined : limit;
+}
+
 /** A cycle that lasts until midnight continues with the hours that return then. */
 function getCycleDrivableMs({ cycleDays, cycleRemainingMs, nowMs }: HoursOfService): number {
   const [returningMs = 0] = cycleDays.previousDaysMs;

@@ -20,6 +20,7 @@ import {
   markProvisionalViolations,
   removeDominatedShifts,
   selectBestShift,
+  selectPendingShift,
 } from './shiftSelection';
 import type { Violation } from './violation';
 import { buildWorkPeriods, type Rest, type WorkPeriod } from './workPeriods';
@@ -42,6 +43,8 @@ export interface HoursOfService {
   violations: Violation[];
   timers: Record<HoursRule, HoursTimer>;
   shift: Pick<ShiftState, 'startMs' | 'isSplit' | 'extensionMs'>;
+  /** A rest that still counts against the window, and the window if a later rest pairs with it. */
+  pendingSplit: { firstRest: Rest; window: HoursTimer } | undefined;
   cycleDays: CycleDays;
   /** When the driving that counts toward the break ended. Undefined if there is none. */
   drivingEndMs: number | undefined;
@@ -117,10 +120,11 @@ function advanceRules(
 
 function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory): HoursOfService {
   const shift = selectBestShift(states.shifts);
+  const pendingShift = selectPendingShift(shift, states.shifts);
   const cycleDays = rollCycleDays(states.cycle.days, nowMs, history);
   const timers = {
     DRIVE_11: createTimer(DRIVE_LIMIT_MS + shift.extensionMs, shift.driveUsedMs),
-    WINDOW_14: createTimer(WINDOW_LIMIT_MS + shift.extensionMs, shift.windowUsedMs),
+    WINDOW_14: createWindowTimer(shift),
     BREAK_30: createTimer(DRIVING_BEFORE_BREAK_MS, states.break.drivingMs),
     CYCLE: createTimer(CYCLES[history.cycleRule].limitMs, cycleDays.totalMs),
   };
@@ -140,11 +144,19 @@ function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory)
     violations,
     timers,
     shift: { startMs: shift.startMs, isSplit: shift.isSplit, extensionMs: shift.extensionMs },
+    pendingSplit: pendingShift?.firstRest && {
+      firstRest: pendingShift.firstRest,
+      window: createWindowTimer(pendingShift),
+    },
     cycleDays,
     drivingEndMs: states.break.drivingEndMs,
     latestPeriod: states.latestPeriod,
     pairableRests: states.previousShifts.flatMap(({ firstRest }) => firstRest ?? []),
   };
+}
+
+function createWindowTimer({ extensionMs, windowUsedMs }: ShiftState): HoursTimer {
+  return createTimer(WINDOW_LIMIT_MS + extensionMs, windowUsedMs);
 }
 
 function createTimer(limitMs: number, usedMs: number): HoursTimer {

@@ -2,7 +2,13 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { formatCompletionTime } from './clockText';
 import { formatDuration } from './durationText';
-import { findFirstLimit, getTimerLevel, type FirstLimit, type TimerLevel } from './firstLimit';
+import {
+  findFirstLimit,
+  findSplitLimit,
+  getTimerLevel,
+  type FirstLimit,
+  type TimerLevel,
+} from './firstLimit';
 import type { HoursCalculator, HoursOfService } from './hoursOfService';
 import type { HoursRule } from './limits';
 import { getDayStartMs } from './logDays';
@@ -31,7 +37,7 @@ export interface HoursSnapshot {
 
 /** States how long the driver may drive and which limit decides it, or else what to do. */
 export function summarizeHours(snapshot: HoursSnapshot): HoursSummary {
-  const { hours, timezone } = snapshot;
+  const { hours } = snapshot;
   const limit = findFirstLimit(hours);
   const level = getTimerLevel(limit.remainingMs);
   if (level !== 'expired') {
@@ -42,11 +48,21 @@ export function summarizeHours(snapshot: HoursSnapshot): HoursSummary {
     };
   }
 
-  const summary = { level, ...describeExpiredLimit(limit, hours.status === 'D') };
+  const { title, message } = describeExpiredLimit(limit, hours.status === 'D');
+  return { level, title, message: describeNextDrive(snapshot) ?? message };
+}
+
+function describeNextDrive(snapshot: HoursSnapshot): string | undefined {
+  const { hours, timezone } = snapshot;
   const resumeAtMs = findResumeTimeMs(snapshot);
-  if (resumeAtMs === undefined) return summary;
-  const timeText = formatCompletionTime(resumeAtMs, hours.nowMs, timezone);
-  return { ...summary, message: `You can drive again at ${timeText}.` };
+  if (resumeAtMs !== undefined) {
+    return `You can drive again at ${formatCompletionTime(resumeAtMs, hours.nowMs, timezone)}.`;
+  }
+  const splitLimit = findSplitLimit(hours);
+  return (
+    splitLimit &&
+    `You can drive ${formatDuration(splitLimit.remainingMs)} if you then finish a split.`
+  );
 }
 
 export function describeExpiredLimit(
@@ -54,7 +70,7 @@ export function describeExpiredLimit(
   isDriving: boolean,
 ): Omit<HoursSummary, 'level'> {
   const remedy = REMEDIES[limit.rule];
-  const message = isDriving ? `Stop when it is safe and ${remedy}.` : `To drive, ${remedy}.`;
+  const message = isDriving ? `Stop when safe and ${remedy}.` : `To drive, ${remedy}.`;
   const name = getLimitName(limit);
   const isBreak = limit.rule === 'BREAK_30';
   const excessMs = limit.usedMs - limit.limitMs;

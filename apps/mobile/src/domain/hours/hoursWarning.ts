@@ -1,8 +1,10 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
+import type { DutyStatus } from '../eld/events';
 import { formatSpokenDuration } from './durationText';
 import {
   findFirstLimit,
+  findSplitLimit,
   getTimerLevel,
   WARNING_THRESHOLD_MIN,
   type FirstLimit,
@@ -13,6 +15,12 @@ import { getLimitName } from './ruleText';
 
 const SPOKEN_THRESHOLDS_MIN = [0, 5, 15, WARNING_THRESHOLD_MIN];
 
+interface HoursWarning {
+  /** Identifies the status, limit and threshold. Of warnings with one key, only the first is spoken. */
+  key: string;
+  text: string;
+}
+
 /** Finds the first of the limits that count down in the current status. */
 export function findRunningLimit(hours: HoursOfService): FirstLimit | undefined {
   if (hours.status === 'D') return findFirstLimit(hours);
@@ -22,10 +30,28 @@ export function findRunningLimit(hours: HoursOfService): FirstLimit | undefined 
     : undefined;
 }
 
-/** Finds the lowest threshold of a spoken warning that `remainingMs` has reached. */
-export function findWarningThresholdMin(remainingMs: number): number | undefined {
-  const remainingMin = millisecondsToMinutes(remainingMs);
-  return SPOKEN_THRESHOLDS_MIN.find((thresholdMin) => remainingMin <= thresholdMin);
+/** Past the window, a driver who can finish a split is warned of the limits under that split. */
+export function findDueWarning(hours: HoursOfService): HoursWarning | undefined {
+  const limit = findRunningLimit(hours);
+  if (!limit) return undefined;
+  const splitLimit = findSplitLimit(hours);
+  if (!splitLimit) return findThresholdWarning(limit, hours.status);
+  return (
+    findThresholdWarning(splitLimit, hours.status) ?? {
+      key: `${hours.status} pendingSplit`,
+      text: `Your ${getLimitName(limit)} is used up. Drive only if you will finish a split.`,
+    }
+  );
+}
+
+function findThresholdWarning(limit: FirstLimit, status: DutyStatus): HoursWarning | undefined {
+  const remainingMin = millisecondsToMinutes(limit.remainingMs);
+  const thresholdMin = SPOKEN_THRESHOLDS_MIN.find((candidateMin) => remainingMin <= candidateMin);
+  if (thresholdMin === undefined) return undefined;
+  return {
+    key: `${status} ${limit.rule} ${thresholdMin}`,
+    text: describeWarning(limit, status === 'D'),
+  };
 }
 
 /** The text of a spoken warning or a notification. */

@@ -24,6 +24,18 @@ export function selectBestShift(states: ShiftState[]): ShiftState {
     .reduce((best, state) => (compareShifts(state, best) < 0 ? state : best));
 }
 
+/** Finds the state with an unpaired first rest that leaves the most window, if more than `best`. */
+export function selectPendingShift(best: ShiftState, states: ShiftState[]): ShiftState | undefined {
+  return states
+    .filter(
+      (state) =>
+        state.firstRest !== undefined &&
+        state.windowUsedMs < best.windowUsedMs &&
+        isNoWorseShift(state, best),
+    )
+    .sort((first, second) => first.windowUsedMs - second.windowUsedMs)[0];
+}
+
 /** Returns the violations of `best`, marking those that a pending split among `states` removes. */
 export function markProvisionalViolations(best: ShiftState, states: ShiftState[]): Violation[] {
   const betterStates = states.filter((state) => state.violations.length < best.violations.length);
@@ -40,8 +52,11 @@ export function markProvisionalViolations(best: ShiftState, states: ShiftState[]
 }
 
 function dominatesShift(first: ShiftState, second: ShiftState): boolean {
+  return first.firstRest === second.firstRest && isNoWorseShift(first, second);
+}
+
+function isNoWorseShift(first: ShiftState, second: ShiftState): boolean {
   return (
-    first.firstRest === second.firstRest &&
     first.driveUsedMs <= second.driveUsedMs &&
     first.windowUsedMs <= second.windowUsedMs &&
     first.extensionMs >= second.extensionMs &&

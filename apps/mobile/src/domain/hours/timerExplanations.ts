@@ -2,8 +2,14 @@ import { formatClockTime } from './clockText';
 import { formatDuration, roundUpToMinute } from './durationText';
 import { findFirstLimit } from './firstLimit';
 import type { HoursOfService, HoursTimer } from './hoursOfService';
-import type { HoursRule } from './limits';
+import {
+  SPLIT_MIN_REST_MS,
+  SPLIT_MIN_SLEEPER_MS,
+  SPLIT_MIN_TOTAL_MS,
+  type HoursRule,
+} from './limits';
 import type { RestMilestoneKind } from './restMilestones';
+import type { Rest } from './workPeriods';
 
 /** States what each timer has counted, from when, and what restores it. */
 export function explainTimers(hours: HoursOfService, timezone: string): Record<HoursRule, string> {
@@ -11,15 +17,17 @@ export function explainTimers(hours: HoursOfService, timezone: string): Record<H
   const dayCount = cycleDays.previousDaysMs.length + 1;
   return {
     ...explainShiftTimers(hours, timezone),
-    CYCLE: `${formatUsedTime(timers.CYCLE)} of work counts in your last ${dayCount} days. 34 hours of rest in a row restart the cycle.`,
+    CYCLE: `${formatUsedTime(timers.CYCLE)} of work in the last ${dayCount} days counts. It restarts after 34 hours of rest.`,
     BREAK_30: `You have driven ${formatUsedTime(timers.BREAK_30)} since your last break. After 8 hours you need 30 minutes in a row without driving.`,
   };
 }
 
 /** States the hours that a rest gives. `completedHours` is calculated at its completion. */
 export function explainMilestone(kind: RestMilestoneKind, completedHours: HoursOfService): string {
-  if (kind === 'shortSplitRest') return 'Counts once you add 8 h in the sleeper';
-  if (kind === 'longSplitRest') return 'Counts once you add a 3 h rest';
+  const rest = completedHours.latestPeriod?.rest;
+  if (rest && (kind === 'shortSplitRest' || kind === 'longSplitRest')) {
+    return `Counts with ${describeSecondRest(rest)} later`;
+  }
   if (kind === 'restart')
     return `${formatDuration(completedHours.cycleRemainingMs)} in a new cycle`;
 
@@ -32,7 +40,7 @@ export function explainMilestone(kind: RestMilestoneKind, completedHours: HoursO
 }
 
 function explainShiftTimers(
-  { shift, timers, nowMs }: HoursOfService,
+  { shift, timers, pendingSplit, nowMs }: HoursOfService,
   timezone: string,
 ): Record<'DRIVE_11' | 'WINDOW_14', string> {
   if (shift.startMs === undefined) {
@@ -50,10 +58,20 @@ function explainShiftTimers(
     };
   }
   const endText = formatClockTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
+  const windowRuleText = pendingSplit?.window.remainingMs
+    ? `You have ${formatDuration(pendingSplit.window.remainingMs)} left if you later finish a split with ${describeSecondRest(pendingSplit.firstRest)}.`
+    : 'Stops do not pause it. After it you may work, but not drive.';
   return {
-    DRIVE_11: `${drivenText} since ${startText}. 10 hours of rest in a row reset it.`,
-    WINDOW_14: `Your window is ${startText} to ${endText}. Stops do not pause it. After it you may work, but not drive.`,
+    DRIVE_11: `${drivenText} since ${startText}. It resets after 10 hours of rest.`,
+    WINDOW_14: `Your window is ${startText} to ${endText}. ${windowRuleText}`,
   };
+}
+
+function describeSecondRest({ durationMs, longestSleeperMs }: Rest): string {
+  const missingMs = roundUpToMinute(SPLIT_MIN_TOTAL_MS - durationMs);
+  return longestSleeperMs >= SPLIT_MIN_SLEEPER_MS
+    ? `${formatDuration(Math.max(missingMs, SPLIT_MIN_REST_MS))} of rest`
+    : `${formatDuration(Math.max(missingMs, SPLIT_MIN_SLEEPER_MS))} in the sleeper`;
 }
 
 /** Rounds up, so that the time used and the displayed time left add up to the limit. */

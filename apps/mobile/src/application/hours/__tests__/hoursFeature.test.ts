@@ -32,7 +32,7 @@ describe('spoken warnings', () => {
       FIRST_WARNING,
       '15 minutes left on your 11-hour limit.',
       '5 minutes left on your 11-hour limit.',
-      'Your 11-hour limit is used up. Stop when it is safe and rest 10 hours.',
+      'Your 11-hour limit is used up. Stop when safe and rest 10 hours.',
     ]);
   });
 

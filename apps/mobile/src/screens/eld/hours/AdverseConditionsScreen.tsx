@@ -58,10 +58,10 @@ export function AdverseConditionsScreen(): ReactNode {
       }
     >
       <Card>
-        <AppText variant="header">Drive up to 13 hours in a 16-hour window</AppText>
+        <AppText variant="header">Up to 2 more hours</AppText>
         <AppText color="textMuted">
-          Use the extra time only to finish your run or reach a safe place. Your break and cycle do
-          not change.
+          Drive up to 13 hours in a 16-hour window, only to finish your run or reach a safe place.
+          Your break and cycle do not change.
         </AppText>
         <AppText color="textMuted">
           It counts only if neither you nor dispatch could have known about the conditions before

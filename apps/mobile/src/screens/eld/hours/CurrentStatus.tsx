@@ -38,9 +38,10 @@ export function CurrentStatus(): ReactNode {
   const navigation = useNavigation();
   const isMoving = useIsMoving();
   const { code, title, subtitle } = useStatusText();
+  const fill = code === UNKNOWN_STATUS.code ? 'textMuted' : 'accent';
   return (
     <View style={styles.row}>
-      <View aria-hidden style={[styles.code, { backgroundColor: colors.accent }]}>
+      <View aria-hidden style={[styles.code, { backgroundColor: colors[fill] }]}>
         <AppText variant="overline" color="onAccent" maxFontSizeMultiplier={1.2}>
           {code}
         </AppText>

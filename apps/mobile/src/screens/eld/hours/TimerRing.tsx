@@ -29,6 +29,7 @@ export function TimerRing({ rule, timer, diameter, isProminent = false }: Props)
       color="textMuted"
       maxFontSizeMultiplier={isProminent ? 1.15 : 1.5}
       isCentered
+      style={styles.label}
     >
       {TIMER_LABELS[rule]}
     </AppText>
@@ -50,7 +51,7 @@ export function TimerRing({ rule, timer, diameter, isProminent = false }: Props)
         />
         <Numeral
           value={formatTimer(remainingMs)}
-          size={Math.round(diameter * (isProminent ? 0.36 : 0.28))}
+          size={Math.round(diameter * (isProminent ? 0.35 : 0.265))}
           color={textColor}
         />
         {isProminent && label}
@@ -62,5 +63,6 @@ export function TimerRing({ rule, timer, diameter, isProminent = false }: Props)
 
 const styles = StyleSheet.create({
   timer: { gap: 6 },
+  label: { marginHorizontal: -4 },
   ring: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -24,7 +24,7 @@ export function ViolationList({ violations, timezone }: Props): ReactNode {
           </AppText>
           <AppText variant="caption" color="textMuted">
             {`${formatTime(startAt)} to ${formatTime(endAt)}`}
-            {isProvisional && '. Clears if you finish your split.'}
+            {isProvisional && '\nClears if you finish a split'}
           </AppText>
         </View>
       </View>
