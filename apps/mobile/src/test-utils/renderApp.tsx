@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { FakeSignaturePad } from '../../dev/views/FakeSignaturePad';
@@ -30,4 +30,10 @@ export async function runAndSettle(operation: () => unknown): Promise<void> {
     await operation();
     await flushAsyncWork();
   });
+}
+
+/** Waits for the button, presses it, and lets the work that it starts finish. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await act(flushAsyncWork);
 }

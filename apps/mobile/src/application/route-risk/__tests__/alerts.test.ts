@@ -1,0 +1,190 @@
+import {
+  createDrivingApp,
+  driveDistance,
+  getDriveStatus,
+  parkVehicle,
+  resetVehiclePosition,
+  startDrive,
+} from '../../../test-utils/driving';
+import { buildHazard, buildLocationFix } from '../../../test-utils/hazards';
+import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+
+const HAZARD = buildHazard({ northM: 1000 });
+const PHRASE = 'Caution. Rear-end crash area in a quarter mile.';
+
+/** Starts a location callback one second later and leaves it pending, as the system can. */
+async function emitFixAt({ fakes }: TestApp, northM: number) {
+  fakes.clock.advance(1000);
+  void fakes.location.emitFixes([
+    buildLocationFix({ northM, timestampMs: fakes.clock.getNowMs() }),
+  ]);
+  await flushAsyncWork();
+}
+
+async function setSpeechBlocked({ fakes }: TestApp, isBlocked: boolean) {
+  fakes.textToSpeech.store.setState({ isBlocked });
+  await flushAsyncWork();
+}
+
+it('speaks one alert from the background task with no React tree', async () => {
+  const app = await createDrivingApp([HAZARD]);
+  app.fakes.appLifecycle.store.setState({ isInForeground: false });
+
+  await driveDistance(app, 2000);
+
+  expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+});
+
+it('speaks at least 15 s before a highway hazard at 65 mph', async () => {
+  const app = await createDrivingApp([HAZARD]);
+
+  await driveDistance(app, 1000 - 15 * 29);
+
+  expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+});
+
+it("uses the driver's units and volume", async () => {
+  const app = await createDrivingApp([HAZARD]);
+  await app.runtime.preferences.update({ units: 'metric', voiceVolume: 0.4 });
+
+  await driveDistance(app, 1000);
+
+  expect(app.fakes.textToSpeech.store.getState().utterances).toEqual([
+    { text: 'Caution. Rear-end crash area in 500 meters.', volume: 0.4 },
+  ]);
+});
+
+it('does not alert for a batch of fixes that arrives minutes late', async () => {
+  const app = await createDrivingApp([HAZARD]);
+  app.fakes.appLifecycle.store.setState({ isInForeground: false });
+  app.fakes.clock.advance(180_000);
+
+  await app.fakes.location.emitFixes([buildLocationFix({ northM: 600, elapsedSec: 30 })]);
+
+  expect(app.fakes.textToSpeech.getSpokenTexts()).not.toContain(PHRASE);
+});
+
+describe('repeat rule', () => {
+  it('holds across Stop and Start', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await driveDistance(app, 600);
+
+    await app.runtime.routeRisk.drive.stop();
+    await startDrive(app);
+    await driveDistance(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('holds across a process restart', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await driveDistance(app, 600);
+
+    const restartedApp = await app.restart({ isHeadless: true });
+    await driveDistance(restartedApp, 600);
+
+    expect(getDriveStatus(restartedApp)).toBe('on');
+    expect(restartedApp.fakes.textToSpeech.getSpokenTexts()).toEqual([]);
+  });
+
+  it('holds across overlapping task callbacks', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    const fixes = [3, 4].map((elapsedSec) => buildLocationFix({ northM: 600, elapsedSec }));
+
+    await Promise.all(fixes.map((fix) => app.fakes.location.emitFixes([fix])));
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('ends after 10 minutes', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await driveDistance(app, 600);
+    await parkVehicle(app, 600);
+
+    resetVehiclePosition(app);
+    await driveDistance(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE, PHRASE]);
+  });
+});
+
+describe('voice queue', () => {
+  it('speaks a waiting high severity before an earlier low one', async () => {
+    const app = await createDrivingApp([
+      buildHazard({ northM: 1000 }),
+      buildHazard({ northM: 1030, type: 'ramp', severity: 'low' }),
+      buildHazard({ northM: 1060, type: 'head_on', severity: 'high' }),
+    ]);
+    await setSpeechBlocked(app, true);
+
+    for (const northM of [510, 540, 570]) await emitFixAt(app, northM);
+    await setSpeechBlocked(app, false);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      PHRASE,
+      'Warning. Head-on crash area in a quarter mile.',
+      'Caution. Ramp crash area in a quarter mile.',
+    ]);
+  });
+
+  it('drops the waiting alerts of hazards that were passed during a long utterance', async () => {
+    const hazards = Array.from({ length: 10 }, (_, index) =>
+      buildHazard({ northM: 1000 + index * 100 }),
+    );
+    const app = await createDrivingApp(hazards);
+    await setSpeechBlocked(app, true);
+
+    for (let northM = 550; northM < 2000; northM += 100) await emitFixAt(app, northM);
+    await setSpeechBlocked(app, false);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+    expect(app.loggedErrors).toEqual([]);
+  });
+
+  it.each([
+    { action: 'Mute', interrupt: (app: TestApp) => app.runtime.routeRisk.drive.setMuted(true) },
+    { action: 'Stop', interrupt: (app: TestApp) => app.runtime.routeRisk.drive.stop() },
+  ])('releases ducking on $action during an utterance', async ({ interrupt }) => {
+    const app = await createDrivingApp([HAZARD]);
+    await setSpeechBlocked(app, true);
+    await emitFixAt(app, 600);
+    expect(app.fakes.textToSpeech.store.getState().isDucking).toBe(true);
+
+    await interrupt(app);
+    await flushAsyncWork();
+
+    expect(app.fakes.textToSpeech.store.getState().isDucking).toBe(false);
+  });
+
+  it('shows a hazard without speaking while muted', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await app.runtime.routeRisk.drive.setMuted(true);
+
+    await driveDistance(app, 600);
+
+    expect(app.runtime.routeRisk.drive.store.getState().view?.nextHazard?.isImminent).toBe(true);
+    expect(app.fakes.textToSpeech.store.getState().chimeCount).toBe(0);
+  });
+});
+
+describe('failures', () => {
+  it('speaks the alert although the disk is full', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    jest.spyOn(app.database, 'run').mockRejectedValue(new Error('database or disk is full'));
+
+    await driveDistance(app, 2000);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('keeps alerting after an error in one callback', async () => {
+    const app = await createDrivingApp([HAZARD, buildHazard({ northM: 3000 })]);
+    const error = new Error('audio session activation failed');
+    jest.spyOn(app.fakes.textToSpeech, 'speak').mockRejectedValueOnce(error);
+
+    await driveDistance(app, 3000);
+
+    expect(app.loggedErrors).toEqual([error]);
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+});

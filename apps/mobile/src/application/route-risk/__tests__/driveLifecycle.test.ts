@@ -1,0 +1,146 @@
+import {
+  createDrivingApp,
+  driveDistance,
+  getDriveStatus,
+  getNotificationTitles,
+  parkVehicle,
+} from '../../../test-utils/driving';
+import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { buildHazard, serveFlags } from '../../../test-utils/hazards';
+import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+
+const HAZARD = buildHazard({ northM: 1000 });
+const HOUR_SEC = 3600;
+
+describe('after process death', () => {
+  it('resumes headless and alerts at the saved volume', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await app.runtime.preferences.update({ voiceVolume: 0.5 });
+
+    const restartedApp = await app.restart({ isHeadless: true });
+    await driveDistance(restartedApp, 1000);
+
+    expect(restartedApp.fakes.textToSpeech.store.getState().utterances).toMatchObject([
+      { volume: 0.5 },
+    ]);
+  });
+
+  it('stays muted', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await app.runtime.routeRisk.drive.setMuted(true);
+
+    const restartedApp = await app.restart({ isHeadless: true });
+    await driveDistance(restartedApp, 1000);
+
+    expect(getDriveStatus(restartedApp)).toBe('muted');
+    expect(restartedApp.fakes.textToSpeech.getSpokenTexts()).toEqual([]);
+  });
+
+  it('asks the driver to open the app when the foreground service cannot restart', async () => {
+    const app = await createDrivingApp();
+
+    const restartedApp = await app.restart({ isHeadless: true });
+
+    expect(getNotificationTitles(restartedApp)).toEqual(['Open Mileward to keep hazard alerts on']);
+  });
+
+  it('restarts the foreground service when the driver opens the app', async () => {
+    const restartedApp = await (await createDrivingApp()).restart({ isHeadless: true });
+    const startUpdates = jest.spyOn(restartedApp.fakes.location, 'startUpdates');
+
+    restartedApp.fakes.appLifecycle.store.setState({ isInForeground: true });
+    await flushAsyncWork();
+
+    expect(startUpdates).toHaveBeenCalled();
+    expect(getNotificationTitles(restartedApp)).toEqual([]);
+  });
+
+  it('does not track again when the system relaunches the app a day later', async () => {
+    const app = await createDrivingApp();
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+    app.fakes.clock.advance(24 * HOUR_SEC * 1000);
+
+    const restartedApp = await app.restart({ isHeadless: true });
+
+    expect(restartedApp.fakes.location.store.getState().isSubscribed).toBe(false);
+    expect(getNotificationTitles(restartedApp)).toEqual(['Driving Mode has ended']);
+  });
+});
+
+describe('ending a drive', () => {
+  it.each([
+    { cause: 'Stop', endDrive: (app: TestApp) => app.runtime.routeRisk.drive.stop() },
+    { cause: 'sign-out', endDrive: (app: TestApp) => app.runtime.session.signOut() },
+    {
+      cause: '60 minutes without movement',
+      endDrive: (app: TestApp) => parkVehicle(app, HOUR_SEC),
+    },
+    {
+      cause: 'its expiry',
+      endDrive: (app: TestApp) =>
+        app.fakes.vehicle.drive({ speedMph: 30, durationSec: 16 * HOUR_SEC, stepSec: 60 }),
+    },
+  ])('releases the location subscription after $cause', async ({ endDrive }) => {
+    const app = await createDrivingApp();
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+
+    await endDrive(app);
+    await flushAsyncWork();
+
+    expect(getDriveStatus(app)).toBe('stopped');
+    expect(app.fakes.location.store.getState().isSubscribed).toBe(false);
+  });
+
+  it('keeps the subscription while the ELD needs it', async () => {
+    const app = await createDrivingApp();
+    await app.runtime.locationFeed.acquire('eld');
+
+    await app.runtime.routeRisk.drive.stop();
+
+    expect(app.fakes.location.store.getState().isSubscribed).toBe(true);
+  });
+
+  it('announces the idle timeout', async () => {
+    const app = await createDrivingApp();
+
+    await parkVehicle(app, HOUR_SEC);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      'Attention. Hazard alerts are off. Mileward saw no movement for an hour.',
+    ]);
+  });
+
+  it('does not resume a stopped drive', async () => {
+    const app = await createDrivingApp();
+    await app.runtime.routeRisk.drive.stop();
+
+    expect(getDriveStatus(await app.restart())).toBe('stopped');
+  });
+});
+
+describe('a withdrawn preview', () => {
+  it('is announced and stops a drive in the background', async () => {
+    const app = await createDrivingApp();
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+    serveFlags(app.server, { previewWithdrawn: true });
+    app.server.route('GET /hazards', () => buildErrorResponse(410));
+
+    await parkVehicle(app, 16 * 60);
+
+    expect(getDriveStatus(app)).toBe('stopped');
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      'Attention. Hazard alerts are off. The Route Risk preview has ended.',
+    ]);
+  });
+
+  it('is remembered offline', async () => {
+    const app = await createDrivingApp();
+    serveFlags(app.server, { previewWithdrawn: true });
+    await app.runtime.routeRisk.preview.refresh();
+    app.fakes.network.store.setState({ mode: 'offline' });
+
+    const restartedApp = await app.restart();
+
+    expect(await restartedApp.runtime.routeRisk.drive.start()).toBe('previewEnded');
+  });
+});

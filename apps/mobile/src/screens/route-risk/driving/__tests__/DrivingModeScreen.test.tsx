@@ -1,0 +1,130 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createDrivingApp, driveDistance, getDriveStatus } from '../../../../test-utils/driving';
+import { buildHazard, serveFlags } from '../../../../test-utils/hazards';
+import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import type { TestApp } from '../../../../test-utils/testApp';
+
+async function openDrivingMode() {
+  const app = await createDrivingApp([buildHazard({ northM: 2000 })]);
+  await renderApp(app);
+  await pressButton(/^Return to Driving Mode/);
+  return app;
+}
+
+it('shows the speed', async () => {
+  const app = await openDrivingMode();
+
+  await runAndSettle(() => driveDistance(app, 60));
+
+  expect(screen.getByLabelText('Speed 65 mph')).toBeOnTheScreen();
+});
+
+it('shows the next hazard and its distance', async () => {
+  const app = await openDrivingMode();
+
+  await runAndSettle(() => driveDistance(app, 60));
+
+  expect(screen.getByTestId('next-hazard')).toHaveTextContent(
+    /1\.2 miRear-end crash areaMedium · 14 crashes/,
+  );
+});
+
+it('shows the alert card inside the warning distance', async () => {
+  const app = await openDrivingMode();
+
+  await runAndSettle(() => driveDistance(app, 1600));
+
+  expect(screen.getByTestId('hazard-alert')).toBeOnTheScreen();
+});
+
+it('shows the muted status after Mute', async () => {
+  await openDrivingMode();
+
+  await pressButton('Mute');
+
+  expect(screen.getByText('Muted')).toBeOnTheScreen();
+});
+
+it('keeps the screen awake until Stop', async () => {
+  const app = await openDrivingMode();
+  expect(app.fakes.wakeLock.isHeld()).toBe(true);
+
+  await pressButton('Stop');
+
+  expect(app.fakes.wakeLock.isHeld()).toBe(false);
+});
+
+it('keeps the drive running after the driver leaves the screen, with a way back', async () => {
+  const app = await openDrivingMode();
+
+  await pressButton('Minimize Driving Mode');
+
+  expect(getDriveStatus(app)).toBe('on');
+  expect(
+    screen.getByRole('button', { name: 'Return to Driving Mode. Alerts on' }),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  {
+    warning: 'Alerts stop behind another app',
+    changeSetting: ({ fakes }: TestApp) => fakes.location.store.setState({ access: 'foreground' }),
+  },
+  {
+    warning: 'Alerts are off',
+    changeSetting: ({ fakes }: TestApp) => fakes.location.store.setState({ access: 'servicesOff' }),
+  },
+  {
+    warning: 'Notifications are off',
+    changeSetting: ({ fakes }: TestApp) =>
+      fakes.notifications.store.setState({ isPermitted: false }),
+  },
+])('warns "$warning" on return from Settings', async ({ warning, changeSetting }) => {
+  const app = await openDrivingMode();
+
+  await runAndSettle(() => {
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+    changeSetting(app);
+    app.fakes.appLifecycle.store.setState({ isInForeground: true });
+  });
+
+  expect(screen.getByText(warning)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('says that only a chime sounds when the voice fails', async () => {
+  const app = await openDrivingMode();
+  app.fakes.textToSpeech.store.setState({ isEngineAvailable: false });
+
+  await runAndSettle(() => driveDistance(app, 1700));
+
+  expect(screen.getByText('You will hear only a chime.')).toBeOnTheScreen();
+});
+
+it('summarizes the drive after Stop', async () => {
+  const app = await openDrivingMode();
+  await runAndSettle(() => driveDistance(app, 3250));
+
+  await pressButton('Stop');
+
+  expect(screen.getByText('2.0 mi')).toBeOnTheScreen();
+});
+
+it('offers feedback after Stop', async () => {
+  await openDrivingMode();
+  await pressButton('Stop');
+
+  await pressButton('Rate the alerts');
+
+  expect(screen.getByText('How useful is Route Risk?')).toBeOnTheScreen();
+});
+
+it('shows "This preview has ended" when the preview is withdrawn during a drive', async () => {
+  const app = await openDrivingMode();
+  serveFlags(app.server, { previewWithdrawn: true });
+
+  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'flags' }));
+
+  expect(screen.getByRole('heading', { name: 'This preview has ended' })).toBeOnTheScreen();
+});
