@@ -50,8 +50,14 @@ test('disclaimer and permissions', async ({ page, createAccount }) => {
 
   await setLocationAccess(page, 'denied');
   await pressButton(page, 'Agree');
-  for (const access of ['denied', 'approximate', 'servicesOff', 'undetermined'] as const) {
+  for (const [access, title] of [
+    ['denied', 'Location permission is off'],
+    ['approximate', 'Precise location is off'],
+    ['servicesOff', 'Location is off on this phone'],
+    ['undetermined', 'Set up alerts'],
+  ] as const) {
     await setLocationAccess(page, access);
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await captureScreen(page, `driving-permission-${access}`);
   }
 });
@@ -64,7 +70,7 @@ test('a drive', async ({ page }) => {
 
   for (const [testId, routeDistanceM] of [
     ['next-hazard', 100],
-    ['hazard-alert', 9800],
+    ['hazard-alert', 9920],
   ] as const) {
     const unpinVehicle = await pinMovingVehicle(page, routeDistanceM);
     await expect(page.getByTestId(testId)).toBeVisible();

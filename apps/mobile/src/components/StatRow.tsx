@@ -27,5 +27,5 @@ export function StatRow({ stats }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
-  stat: { flexGrow: 1 },
+  stat: { flexGrow: 1, justifyContent: 'space-between' },
 });

@@ -35,7 +35,7 @@ export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNo
       <View style={[styles.body, isWide && styles.columns]}>
         <ScrollView
           alwaysBounceVertical={false}
-          style={styles.fill}
+          style={styles.roadAheadColumn}
           contentContainerStyle={styles.roadAhead}
         >
           <DriveWarning />
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.screenMargin,
   },
   columns: { flexDirection: 'row' },
+  roadAheadColumn: { flex: 1.4 },
   roadAhead: { flexGrow: 1, gap: SPACING.gap },
   controls: { gap: SPACING.gap },
   speedArea: { justifyContent: 'center' },

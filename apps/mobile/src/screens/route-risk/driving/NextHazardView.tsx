@@ -15,13 +15,14 @@ import { SIGN_COLORS, TONES } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
 
-type Props = Readonly<{ nextHazard: NextHazard; cardSize: number }>;
+type Props = Readonly<{ nextHazard: NextHazard; cardSize: number; isCompact: boolean }>;
 
-export function NextHazardView({ nextHazard, cardSize }: Props): ReactNode {
+export function NextHazardView({ nextHazard, cardSize, isCompact }: Props): ReactNode {
   const colors = useColors();
   const { units } = usePreferences();
   const { hazard, distanceM, isImminent } = nextHazard;
   const { foreground, background } = TONES[hazard.severity === 'high' ? 'danger' : 'warning'];
+  const scaledSize = isCompact ? cardSize * 1.4 : cardSize;
 
   return (
     <View accessible testID={isImminent ? 'hazard-alert' : 'next-hazard'} style={styles.content}>
@@ -43,12 +44,14 @@ export function NextHazardView({ nextHazard, cardSize }: Props): ReactNode {
           Next hazard
         </AppText>
       )}
-      <HazardSign
-        type={hazard.type}
-        severity={hazard.severity}
-        size={cardSize * (isImminent ? 0.36 : 0.28)}
-      />
-      <Numeral {...formatDistance(distanceM, units)} size={cardSize * 0.19} />
+      <View style={[styles.signAndDistance, isCompact && styles.row]}>
+        <HazardSign
+          type={hazard.type}
+          severity={hazard.severity}
+          size={scaledSize * (isImminent ? 0.36 : 0.28)}
+        />
+        <Numeral {...formatDistance(distanceM, units)} size={scaledSize * 0.19} />
+      </View>
       <AppText
         variant="headline"
         numberOfLines={1}
@@ -72,6 +75,8 @@ export function NextHazardView({ nextHazard, cardSize }: Props): ReactNode {
 const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 8 },
   alertFrame: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: RADIUS.sheet },
+  signAndDistance: { alignItems: 'center' },
+  row: { flexDirection: 'row', gap: 12 },
   overline: { marginBottom: 10 },
   progress: { width: '72%' },
 });

@@ -10,7 +10,8 @@ import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
 import { NextHazardView } from './NextHazardView';
 
-const MIN_CARD_HEIGHT = 220;
+const MIN_CARD_HEIGHT = 150;
+const MIN_STACKED_CARD_SIZE = 240;
 
 interface Notice {
   icon: IconName;
@@ -44,7 +45,8 @@ const OUTAGE_NOTICES: Partial<Record<AlertStatus, Notice>> = {
 /** The next hazard, or why none is shown. Its content scales with the space that it gets. */
 export function RoadAheadCard({ view }: Readonly<{ view: DriveView }>): ReactNode {
   const colors = useColors();
-  const [cardSize, setCardSize] = useState(MIN_CARD_HEIGHT);
+  const [cardSize, setCardSize] = useState(MIN_STACKED_CARD_SIZE);
+  const isCompact = cardSize < MIN_STACKED_CARD_SIZE;
   const notice = OUTAGE_NOTICES[view.status] ?? NO_HAZARD_NOTICE;
 
   function measureCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
@@ -54,10 +56,10 @@ export function RoadAheadCard({ view }: Readonly<{ view: DriveView }>): ReactNod
   return (
     <View onLayout={measureCard} style={[styles.card, { backgroundColor: colors.surface }]}>
       {view.nextHazard ? (
-        <NextHazardView nextHazard={view.nextHazard} cardSize={cardSize} />
+        <NextHazardView nextHazard={view.nextHazard} cardSize={cardSize} isCompact={isCompact} />
       ) : (
         <View accessible style={styles.notice}>
-          <Icon name={notice.icon} color={notice.color} size={cardSize * 0.24} />
+          {!isCompact && <Icon name={notice.icon} color={notice.color} size={cardSize * 0.24} />}
           <AppText variant="headline" isCentered maxFontSizeMultiplier={1.15}>
             {notice.title}
           </AppText>

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDrivingApp, driveDistance, getDriveStatus } from '../../../../test-utils/driving';
 import { buildHazard, serveFlags } from '../../../../test-utils/hazards';

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../../../domain/location';
 import { createRouteRiskApp, getDriveStatus } from '../../../../test-utils/driving';
