@@ -8,6 +8,8 @@ from sqlmodel import select
 from dev.log_builder import LogBuilder
 from mileward.dependencies import SessionDep
 from mileward.duty.events import DutyStatus
+from mileward.duty.proposals import store_proposal
+from mileward.duty.schemas import EditProposal
 from mileward.duty.storage import append_events
 from mileward.fleets.models import Driver, Vehicle
 from mileward.schemas import ApiModel
@@ -37,3 +39,9 @@ async def create_duty_history(body: DutyHistoryRequest, session: SessionDep) -> 
         builder.advance_time(hours * 60, miles=hours * SPEED_MPH if status == "D" else 0)
     await append_events(session, driver, builder.build_events())
     return record_ids
+
+
+@router.post("/drivers/{driver_id}/log-proposals")
+async def create_log_proposal(driver_id: UUID, proposal: EditProposal, session: SessionDep) -> None:
+    """For the control panel, which has no fleet API key."""
+    await store_proposal(session, await session.get_one(Driver, driver_id), proposal)

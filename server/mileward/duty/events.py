@@ -14,6 +14,7 @@ from mileward.batches import ClientRecord
 from mileward.schemas import ApiModel, Instant, Latitude, Longitude, Text
 
 MAX_SEQUENCE_ID = 0xFFFF
+MAX_LOG_DAY_MS = 25 * 3_600_000
 
 DutyStatus = Literal["OFF", "SB", "ON", "D"]
 SpecialCategory = Literal["PC", "YM"]
@@ -156,6 +157,9 @@ class TripDetailsEvent(BaseLogEvent):
     trailer_numbers: list[ShortText] = Field(max_length=3)
     shipping_document: ShortText
     co_driver: LogUser | None
+    duration_ms: int | None = Field(
+        None, gt=0, le=MAX_LOG_DAY_MS, description="Null unless the details are for one past day."
+    )
 
 
 class AdverseConditionsEvent(BaseLogEvent):

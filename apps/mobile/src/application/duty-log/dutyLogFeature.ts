@@ -1,21 +1,34 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { deleteSyncedEventsBefore } from '../../db/repositories/logEvents';
 import { hasHeldEntitlement, type Driver } from '../../domain/driver';
 import { draftClaim, type ClaimAnswer } from '../../domain/eld/claims';
-import type { DutyStatus, LogEvent, SpecialCategory } from '../../domain/eld/events';
+import {
+  draftEdit,
+  draftProposalAnswer,
+  findEditRefusal,
+  listOpenProposals,
+  type RecordEdit,
+} from '../../domain/eld/edits';
+import type { DutyStatus, LogEvent, SpecialCategory, TripDetails } from '../../domain/eld/events';
 import type { ResolvedLog } from '../../domain/eld/log';
+import { canSelectStatus, getAllowedCategory } from '../../domain/eld/statusChange';
+import { draftPastTripDetails } from '../../domain/eld/tripDetails';
 import type { VehicleState } from '../../domain/eld/vehicleState';
+import { getDayBounds, getIsoDate, type IsoDate } from '../../domain/timeZone';
 import type { Core, Feature } from '../core';
 import { createLogDownloader } from './logDownload';
 import {
   createLogStorage,
-  LOADED_HISTORY_MS,
   type AppendHook,
   type DraftSource,
   type DutyLogState,
   type LogProfile,
 } from './logStorage';
+
+// The timers, a roadside inspection and a 6-month audit must work without signal.
+const RETAINED_HISTORY_MS = 190 * millisecondsInDay;
 
 export interface StatusChange {
   status: DutyStatus;
@@ -33,6 +46,12 @@ export interface DutyLogFeature extends Feature {
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
   /** Records the signed-in driver's own choice of status. */
   changeStatus(change: StatusChange): Promise<void>;
+  /** Replaces or adds a record. Rejects if `findEditRefusal` does not allow it. */
+  editRecord(edit: RecordEdit): Promise<void>;
+  /** Does nothing if the proposal is already answered. Rejects like `editRecord`. */
+  answerProposal(proposalId: string, isAccepted: boolean): Promise<void>;
+  /** Applies from now on, or only to `date` if that is a past log day. */
+  saveTripDetails(details: TripDetails, date?: IsoDate): Promise<void>;
   /** Claims or declines a drive of `readDeviceLog` for the signed-in driver. */
   answerUnidentifiedDriving(answer: ClaimAnswer): Promise<void>;
   /** Reads a driver's log from `fromMs` on, with the earlier events that lead up to `fromMs`. */
@@ -44,12 +63,17 @@ export interface DutyLogFeature extends Feature {
 }
 
 export function createDutyLogFeature(core: Core): DutyLogFeature {
-  const { session, services } = core;
+  const { session, services, vehicleMotion } = core;
   const storage = createLogStorage(core);
   const { store, vehicleStore, append, readLog, readDeviceLog } = storage;
 
   async function recordSession(driver: Driver, action: 'login' | 'logout'): Promise<void> {
     if (hasHeldEntitlement(driver, 'eld')) await append(driver, [{ type: 'session', action }]);
+  }
+
+  function requireAllowedEdit(log: ResolvedLog, edit: RecordEdit): void {
+    const refusal = findEditRefusal(log, edit, services.clock.getNowMs());
+    if (refusal) throw new Error(`The edit with startAt ${edit.startAt} is refused: ${refusal}`);
   }
 
   session.onSignIn(async (driver) => {
@@ -66,14 +90,49 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
     start: storage.load,
     download: createLogDownloader(core, storage),
 
-    // The timers and a roadside inspection need the recent log (49 CFR 395.8(k)(2)), so it stays.
     async deleteLocalData(driverId) {
-      const fromMs = services.clock.getNowMs() - LOADED_HISTORY_MS;
+      const fromMs = services.clock.getNowMs() - RETAINED_HISTORY_MS;
       await deleteSyncedEventsBefore(services.database, driverId, fromMs);
     },
 
     async changeStatus(change) {
-      await append(session.requireDriver(), [{ ...change, type: 'status', origin: 'driver' }]);
+      const driver = session.requireDriver();
+      const { status, specialCategory } = change;
+      if (specialCategory && specialCategory !== getAllowedCategory(driver, status)) {
+        throw new Error(`specialCategory ${specialCategory} is not allowed with status ${status}`);
+      }
+      await append(driver, (log) => {
+        if (!canSelectStatus(log, status, vehicleMotion.store.getState().isMoving)) {
+          throw new Error(`status ${status} cannot be selected during a drive`);
+        }
+        return [{ ...change, type: 'status', origin: 'driver' }];
+      });
+    },
+
+    async editRecord(edit) {
+      await append(session.requireDriver(), (log) => {
+        requireAllowedEdit(log, edit);
+        return draftEdit(log, edit);
+      });
+    },
+
+    async answerProposal(proposalId, isAccepted) {
+      await append(session.requireDriver(), (log) => {
+        const proposal = listOpenProposals(log).find(({ id }) => id === proposalId);
+        if (!proposal) return [];
+        if (isAccepted) requireAllowedEdit(log, proposal);
+        return draftProposalAnswer(proposalId, isAccepted);
+      });
+    },
+
+    async saveTripDetails(details, date) {
+      const driver = session.requireDriver();
+      const isPastDay = date && date < getIsoDate(services.clock.getNowMs(), driver.timezone);
+      await append(driver, (log) => [
+        isPastDay
+          ? draftPastTripDetails(log, details, getDayBounds(date, driver.timezone))
+          : { ...details, type: 'tripDetails', origin: 'driver' },
+      ]);
     },
 
     async answerUnidentifiedDriving(answer) {

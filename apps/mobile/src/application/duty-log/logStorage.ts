@@ -19,7 +19,7 @@ import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicle
 import { LOG_EVENT_UPLOADER, type LogPage } from '../../sync/logEvents';
 import type { Core } from '../core';
 
-export const LOADED_HISTORY_MS = 30 * 24 * 3_600_000;
+const LOADED_HISTORY_MS = 30 * 24 * 3_600_000;
 
 export interface DutyLogState {
   /** Whose log this is. Null while nobody is signed in, and until the log is read. */

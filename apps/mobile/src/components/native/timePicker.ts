@@ -1,1 +1,10 @@
-export type TimePickerProps = object;
+import type { ClockTime } from '../../domain/eld/editTimes';
+
+/** The picker is open for as long as it is mounted. */
+export type TimePickerProps = Readonly<{
+  label: string;
+  value: ClockTime;
+  onChange: (value: ClockTime) => void;
+  /** Called when a picker that is a dialog closes itself. */
+  onClose: () => void;
+}>;

@@ -102,7 +102,8 @@ export type EventDetails =
   | { type: 'engine'; action: 'powerUp' | 'shutDown' }
   | { type: 'malfunction'; code: MalfunctionCode; isActive: boolean }
   | { type: 'diagnostic'; code: DiagnosticCode; isActive: boolean }
-  | ({ type: 'tripDetails' } & TripDetails)
+  // `durationMs` limits details that were entered for a past day to that day.
+  | ({ type: 'tripDetails'; durationMs?: number | null } & TripDetails)
   // An inactive one withdraws the latest declaration.
   | { type: 'adverseConditions'; isActive: boolean }
   | { type: 'proposalAnswer'; proposalId: string; isAccepted: boolean }

@@ -67,6 +67,7 @@ export function getTripDetails(log: ResolvedLog, instantMs = Infinity): TripDeta
   return (
     filterEvents(log.events, 'tripDetails')
       .filter(({ startAt }) => startAt <= instantMs)
+      .filter(({ startAt, durationMs }) => !durationMs || instantMs < startAt + durationMs)
       .at(-1) ?? EMPTY_TRIP_DETAILS
   );
 }

@@ -1,5 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Banner } from '../../../components/Banner';
+import { listOpenProposals } from '../../../domain/eld/edits';
+import { formatCount } from '../../../domain/text';
+import { useDutyLog } from '../../../hooks/useDutyLog';
+
 export function ProposedEditsBanner(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const { log, history } = useDutyLog();
+  const proposalCount = listOpenProposals(log).length;
+  if (proposalCount === 0 || history !== 'restored') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="file-document-edit-outline"
+      title={`Your fleet suggests ${formatCount(proposalCount, 'edit')}`}
+      action={{ label: 'Review', onPress: () => navigation.navigate('ProposedEdits') }}
+    />
+  );
 }

@@ -1,0 +1,35 @@
+import { filterEvents, type DutyRecord } from './events';
+import type { ResolvedLog } from './log';
+
+export interface DayRecord {
+  record: DutyRecord;
+  /** Before the day for the status that continues from an earlier day. */
+  startAt: number;
+  /** Null for the current status and for a conflict. */
+  endAt: number | null;
+  /** The record starts inside automatic driving and has no effect. */
+  isConflict: boolean;
+}
+
+/** Lists the statuses in effect during a log day and the day's conflicts, newest first. */
+export function listDayRecords(
+  log: ResolvedLog,
+  { startMs, endMs }: { startMs: number; endMs: number },
+): DayRecord[] {
+  const effectiveRecords = log.timeline
+    .filter(({ startAt, endAt }) => startAt < endMs && (endAt ?? Infinity) > startMs)
+    .map(({ record, startAt, endAt }) => ({ record, startAt, endAt, isConflict: false }));
+  const conflicts = filterEvents(log.events, 'status')
+    .filter(({ id, startAt }) => log.conflictIds.has(id) && startMs <= startAt && startAt < endMs)
+    .filter(({ id }) => !log.timeline.some(({ record }) => record.id === id))
+    .map((record) => ({ record, startAt: record.startAt, endAt: null, isConflict: true }));
+  return [...conflicts, ...effectiveRecords].sort(
+    (first, second) => second.startAt - first.startAt,
+  );
+}
+
+/** The records that `record` replaced, newest first. The last one is the original. */
+export function listEarlierVersions(log: ResolvedLog, record: DutyRecord): DutyRecord[] {
+  const parent = filterEvents(log.events, 'status').find(({ id }) => id === record.editedFrom);
+  return parent ? [parent, ...listEarlierVersions(log, parent)] : [];
+}

@@ -1,0 +1,91 @@
+import { expect, type Page } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { createDutyHistory, proposeOffDuty } from '../support/dutyHistory';
+import {
+  controlApp,
+  DEMO_CREDENTIALS,
+  pressButton,
+  setNetworkMode,
+  signIn,
+  test,
+} from '../support/fixtures';
+
+/** Goes offline once the log is restored, so that no change reaches the shared demo driver. */
+async function openDemoLog(page: Page) {
+  await signIn(page, DEMO_CREDENTIALS);
+  await pressButton(page, /^ELD/);
+  await expect(page.getByRole('heading', { name: 'On Duty' })).toBeVisible();
+  await setNetworkMode(page, 'offline');
+}
+
+test('Status Change', async ({ page }) => {
+  await openDemoLog(page);
+  await pressButton(page, 'Change status');
+  await page.getByRole('radio', { name: 'Meal break' }).click();
+  await captureScreen(page, 'status-change', { isMainScreen: true });
+});
+
+test('Status Change without a position', async ({ page }) => {
+  await openDemoLog(page);
+  await controlApp(page, ({ fakes }) => {
+    fakes.location.store.setState({ hasSignal: false });
+    fakes.clock.advance(5 * 60_000);
+  });
+  await pressButton(page, 'Change status');
+  await page.getByRole('switch', { name: 'Personal conveyance' }).click();
+  await captureScreen(page, 'status-change-no-position');
+  await pressButton(page, 'Start personal conveyance');
+  await captureScreen(page, 'status-change-invalid');
+});
+
+test('Editing and adding records', async ({ page }) => {
+  await openDemoLog(page);
+  await page
+    .getByRole('button', { name: /^On Duty.*Unloading/ })
+    .first()
+    .click();
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', { name: 'Sleeper' }).click();
+  await captureScreen(page, 'edit-record', { isMainScreen: true });
+  await page.getByLabel('Reason').fill('Was in the berth while they unloaded');
+  await pressButton(page, 'Save edit');
+  const editedRecord = page.getByRole('button', { name: /^Sleeper.*Edited/ });
+  await editedRecord.evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'day-records', { isMainScreen: true });
+  await editedRecord.click();
+  await captureScreen(page, 'record-details');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Add a missing record');
+  await page.getByRole('switch', { name: 'Set an end time' }).click();
+  await captureScreen(page, 'add-record');
+});
+
+test('Trip details', async ({ page }) => {
+  await openDemoLog(page);
+  await pressButton(page, /^Trip details/);
+  await page.getByRole('switch', { name: 'Co-driver' }).click();
+  await captureScreen(page, 'trip-details');
+});
+
+test('Proposed edits', async ({ page, createAccount }) => {
+  const account = await createAccount(['eld']);
+  await createDutyHistory(account, [
+    ['SB', 10],
+    ['ON', 0.5],
+    ['D', 5],
+    ['ON', 2.5],
+  ]);
+  await proposeOffDuty(account, -60);
+  await proposeOffDuty(account);
+  await signIn(page, account);
+  await pressButton(page, /^ELD/);
+  await captureScreen(page, 'proposed-edits-banner');
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'proposed-edit-refused');
+  await pressButton(page, 'Reject');
+  await pressButton(page, 'Review next edit');
+  await captureScreen(page, 'proposed-edit');
+  await pressButton(page, 'Accept');
+  await captureScreen(page, 'proposed-edit-accepted');
+});
