@@ -61,6 +61,12 @@ test('the first event of a new account', async ({ page, createAccount }) => {
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: /^New/ }).click();
   await captureScreen(page, 'activity-caught-up');
+
+  await pressButton(page, 'Show all events');
+  await pressButton(page, /Failed to yield/);
+  await account.fleetApi.delete(`/fleet/drivers/${account.driverExternalId}/events/event-1`);
+  await expect(page.getByText('This event was removed')).toBeVisible();
+  await captureScreen(page, 'event-removed');
 });
 
 test('Performance with few scores', async ({ page, createAccount }) => {

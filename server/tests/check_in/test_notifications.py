@@ -15,10 +15,11 @@ def read_updates(engine):
     url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
     with psycopg.connect(url, autocommit=True) as connection:
         connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
+        connection.execute("LISTEN sentinel")
 
         def read_updates():
             # Messages arrive in commit order, so the empty sentinel follows every earlier one.
-            connection.execute(f"NOTIFY {NOTIFY_CHANNEL}")
+            connection.execute("NOTIFY sentinel")
             messages = takewhile(lambda message: message.payload, connection.notifies(timeout=30))
             return [AddressedUpdate.model_validate_json(message.payload) for message in messages]
 

@@ -8,6 +8,8 @@ import {
 import { formatSpeed, MPS_PER_MPH, type Measurement, type Units } from '../units';
 import type { DrivingEvent } from './events';
 
+const MAX_AGE_WITHOUT_YEAR_DAYS = 180;
+
 /** The server stores every name in snake_case, so "wide_turn" becomes "Wide turn". */
 export function formatBehaviour(behaviour: string): string {
   const words = behaviour.replace(/_/g, ' ');
@@ -34,12 +36,12 @@ export function formatEventDuration(durationSec: number): Measurement {
   return { value: formatClockDuration(totalSec), unit: totalSec < 3600 ? 'min' : 'hr' };
 }
 
-/** "Today", "Yesterday", or `date` in the date-fns `pattern`, with the year unless it is today's. */
+/** "Today", "Yesterday", or `date` in the date-fns `pattern`, with the year if it is old. */
 export function formatRelativeDay(date: IsoDate, today: IsoDate, pattern = 'MMM d'): string {
   if (date === today) return 'Today';
   if (date === addDaysToIsoDate(today, -1)) return 'Yesterday';
-  const isSameYear = formatIsoDate(date, 'yyyy') === formatIsoDate(today, 'yyyy');
-  return formatIsoDate(date, isSameYear ? pattern : `${pattern}, yyyy`);
+  const isRecent = date >= addDaysToIsoDate(today, -MAX_AGE_WITHOUT_YEAR_DAYS);
+  return formatIsoDate(date, isRecent ? pattern : `${pattern}, yyyy`);
 }
 
 export function formatTimeOfDay(instant: string, timezone: string): string {

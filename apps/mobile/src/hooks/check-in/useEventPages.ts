@@ -42,6 +42,11 @@ export function findListedEvent(
     .find((event) => event.id === eventId);
 }
 
+/** Refetches lists, counts and statistics together, so that they agree. */
+export function refetchEvents(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: buildServerQueryKey('events') });
+}
+
 /** A refetch requests every loaded page, so a long scroll must not outlive its screen. */
 export function trimEventLists(queryClient: QueryClient): void {
   for (const { queryKey, state } of queryClient

@@ -34,7 +34,7 @@ export function useEventList({ onlyNew, behaviour, range }: EventFilter): EventL
   const query = useEventPages({ onlyNew, behaviour, range });
   const unfilteredQuery = useEventPages({});
   // A filter that cannot be fetched is applied to the saved unfiltered list.
-  const { data, dataUpdatedAt } = query.isLoadingError ? unfilteredQuery : query;
+  const { data, dataUpdatedAt, hasNextPage } = query.isLoadingError ? unfilteredQuery : query;
 
   const events = useMemo(
     () =>
@@ -44,7 +44,9 @@ export function useEventList({ onlyNew, behaviour, range }: EventFilter): EventL
         .filter((event) => matchesFilter(event, { onlyNew, behaviour, range }, timezone)),
     [data, viewedMarks, onlyNew, behaviour, range, timezone],
   );
-  return { events, query, updatedAtMs: dataUpdatedAt };
+  // No match in a partial list does not prove that the server has none.
+  const isInconclusive = query.isLoadingError && hasNextPage && events?.length === 0;
+  return { events: isInconclusive ? undefined : events, query, updatedAtMs: dataUpdatedAt };
 }
 
 /** `ids` holds the newest unviewed events, and can be shorter than `count`. */

@@ -56,7 +56,6 @@ export function ActivityScreen(): ReactNode {
         }
         emptyState={emptyState}
         isGroupedByDay
-        onRefresh={list.query.refetch}
       />
     </Screen>
   );

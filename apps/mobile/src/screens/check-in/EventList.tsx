@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
@@ -8,7 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { getEventDate, type DrivingEvent } from '../../domain/check-in/events';
 import { formatRelativeDay, formatTimeOfDay } from '../../domain/check-in/eventText';
-import type { EventPagesQuery } from '../../hooks/check-in/useEventPages';
+import { refetchEvents, type EventPagesQuery } from '../../hooks/check-in/useEventPages';
 import type { EventListResult } from '../../hooks/check-in/useEvents';
 import { useToday } from '../../hooks/check-in/useToday';
 import { useDriver } from '../../hooks/useDriver';
@@ -25,20 +26,15 @@ type Props = Readonly<{
   header: ReactNode;
   emptyState: ReactNode;
   isGroupedByDay?: boolean;
-  onRefresh: () => Promise<unknown>;
 }>;
 
-export function EventList({
-  list,
-  header,
-  emptyState,
-  isGroupedByDay = false,
-  onRefresh,
-}: Props): ReactNode {
+export function EventList({ list, header, emptyState, isGroupedByDay = false }: Props): ReactNode {
   const { events, query, updatedAtMs } = list;
   const { timezone } = useDriver();
   const today = useToday();
-  const refreshControl = useRefreshControl(onRefresh);
+  const queryClient = useQueryClient();
+  const refetchData = (): Promise<void> => refetchEvents(queryClient);
+  const refreshControl = useRefreshControl(refetchData);
 
   function renderEvent({ item: event, index }: ListRenderItemInfo<DrivingEvent>): ReactElement {
     const date = getEventDate(event, timezone);
@@ -60,7 +56,9 @@ export function EventList({
   function renderPlaceholder(): ReactNode {
     if (events) return emptyState;
     if (query.isError)
-      return <ErrorState title="Can’t load your events" error={query.error} onRetry={onRefresh} />;
+      return (
+        <ErrorState title="Can’t load your events" error={query.error} onRetry={refetchData} />
+      );
     return <Skeleton heights={[ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT, ROW_HEIGHT]} />;
   }
 
@@ -81,7 +79,7 @@ export function EventList({
       ListHeaderComponent={
         <View style={styles.header}>
           {events && (
-            <SavedDataBanner error={query.error} updatedAtMs={updatedAtMs} onRetry={onRefresh} />
+            <SavedDataBanner error={query.error} updatedAtMs={updatedAtMs} onRetry={refetchData} />
           )}
           {header}
         </View>

@@ -42,7 +42,7 @@ export function NewEventNotice(): ReactNode {
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
-      style={[styles.overlay, { top: insets.top + 8 }]}
+      style={[styles.overlay, { top: insets.top + 2 }]}
     >
       <Card role="alert" aria-live="polite" fill="text" style={styles.card}>
         <Touchable onPress={() => openEvent(latestMessage.eventId)} style={styles.content}>
@@ -83,6 +83,13 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     padding: 4,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, padding: 10 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+  },
   text: { flex: 1 },
 });

@@ -15,6 +15,10 @@ const VIEWED_EVENT = buildEvent({
   viewedAt: '2027-01-08T10:00:00-06:00',
 });
 
+function scrollToEnd() {
+  return runAndSettle(() => fireEvent(screen.getByTestId('event-list'), 'endReached'));
+}
+
 it('groups events by day in the driver’s time zone', async () => {
   const instants = ['2027-01-08T15:00:00Z', '2027-01-08T06:00:00Z', '2027-01-06T05:59:59Z'];
 
@@ -40,10 +44,31 @@ it('loads the next page with one request', async () => {
   const app = await openActivity({ events: [buildEvent(), VIEWED_EVENT], pageSize: 1 });
   const initialRequestCount = app.server.getRequests('GET /events.*').length;
 
-  await runAndSettle(() => fireEvent(screen.getByTestId('event-list'), 'endReached'));
+  await scrollToEnd();
 
   expect(await screen.findByText('Speeding')).toBeOnTheScreen();
   expect(app.server.getRequests('GET /events.*')).toHaveLength(initialRequestCount + 1);
+});
+
+it('refetches at most 4 pages after a long list is closed', async () => {
+  const events = Array.from({ length: 6 }, (_, index) => buildEvent({ id: `event-${index}` }));
+  const app = await openActivity({ events, pageSize: 1 });
+  for (let pageCount = 1; pageCount < events.length; pageCount += 1) await scrollToEnd();
+  await pressControl('Back');
+  const initialRequestCount = app.server.getRequests('GET /events').length;
+
+  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+
+  expect(app.server.getRequests('GET /events')).toHaveLength(initialRequestCount + 4);
+});
+
+it('shows an error offline when the only new event is on an unsaved page', async () => {
+  const app = await openActivity({ events: [VIEWED_EVENT, buildEvent()], pageSize: 1 });
+  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+
+  await pressControl('New · 1', 'radio');
+
+  expect(screen.getByText('Can’t load your events')).toBeOnTheScreen();
 });
 
 it('refetches the list when it is pulled down', async () => {

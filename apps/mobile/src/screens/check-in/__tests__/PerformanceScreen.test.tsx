@@ -111,5 +111,5 @@ it('opens Event Detail from Behaviour Detail', async () => {
 
   await pressControl(/Oct 11/);
 
-  expect(screen.getByRole('heading', { name: 'Oct 11, 2026, 12:00 AM' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Oct 11, 12:00 AM' })).toBeOnTheScreen();
 });

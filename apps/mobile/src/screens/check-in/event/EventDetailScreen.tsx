@@ -14,6 +14,7 @@ import { formatDayAndTime } from '../../../domain/check-in/eventText';
 import { useDrivingEvent, useNewEvents } from '../../../hooks/check-in/useEvents';
 import { useToday } from '../../../hooks/check-in/useToday';
 import { useDriver } from '../../../hooks/useDriver';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { CommentForm } from './CommentForm';
 import { EventComments } from './EventComments';
@@ -53,6 +54,7 @@ function EventDetail({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
   const { checkIn, reportError } = useRuntime();
   const { timezone } = useDriver();
   const today = useToday();
+  const isWideLayout = useIsWideLayout();
   const nextEventId = useNewEvents().ids.find((id) => id !== event.id);
 
   useEffect(() => {
@@ -63,12 +65,20 @@ function EventDetail({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
     navigation.dispatch(StackActions.replace('EventDetail', { eventId: nextEventId }));
   }
 
+  const nextButton = nextEventId && (
+    <Button
+      label="Next new event"
+      variant="tonal"
+      size={isWideLayout ? 'compact' : 'regular'}
+      onPress={openNextEvent}
+    />
+  );
+  const title = formatDayAndTime(event.occurredAt, timezone, today);
+
   return (
     <Screen
-      header={<ScreenHeader title={formatDayAndTime(event.occurredAt, timezone, today)} />}
-      footer={
-        nextEventId && <Button label="Next new event" variant="tonal" onPress={openNextEvent} />
-      }
+      header={<ScreenHeader title={title} trailing={isWideLayout && nextButton} />}
+      footer={!isWideLayout && nextButton}
     >
       <EventVideo event={event} />
       <EventSummary event={event} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { readBody } from '../../../api/client';
@@ -10,7 +10,7 @@ import { useNativeComponents } from '../../../components/native/NativeComponents
 import { Touchable } from '../../../components/Touchable';
 import type { DrivingEvent } from '../../../domain/check-in/events';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { AppSizeContext, useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useApiClient } from '../../../hooks/useServerQuery';
 import { MEDIA_COLORS } from '../../../theme/colors';
@@ -18,15 +18,20 @@ import { RADIUS, SPACING } from '../../../theme/metrics';
 import { ThemeContext } from '../../../theme/ThemeContext';
 import { EventThumbnail } from '../EventThumbnail';
 
+const ASPECT_RATIO = 16 / 9;
+// The header and the margins, which share a landscape screen with the whole video.
+const RESERVED_HEIGHT = 90;
+
 export function EventVideo({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
   const isMoving = useIsMoving();
   const isFocused = useIsFocused();
   const isWideLayout = useIsWideLayout();
+  const maxWidth = (use(AppSizeContext).height - RESERVED_HEIGHT) * ASPECT_RATIO;
 
   // Unmounting `Playback` releases the player and its URL, so a video never resumes by itself.
   return (
     <ThemeContext value="dark">
-      <View style={isWideLayout ? styles.rounded : styles.edgeToEdge}>
+      <View style={isWideLayout ? [styles.rounded, { maxWidth }] : styles.edgeToEdge}>
         <View style={styles.frame}>
           <EventThumbnail event={event} />
           {isMoving && (
@@ -100,8 +105,8 @@ function VideoMessage({ icon, text }: Readonly<{ icon: IconName; text: string }>
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -SPACING.screenMargin, marginBottom: 4 },
-  rounded: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  frame: { width: '100%', aspectRatio: 16 / 9 },
+  rounded: { alignSelf: 'center', width: '100%', borderRadius: RADIUS.card, overflow: 'hidden' },
+  frame: { width: '100%', aspectRatio: ASPECT_RATIO },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   scrim: { backgroundColor: MEDIA_COLORS.scrim },
   letterbox: { backgroundColor: MEDIA_COLORS.letterbox },

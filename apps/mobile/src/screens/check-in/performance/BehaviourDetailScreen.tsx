@@ -19,11 +19,10 @@ import { TREND_DAY_COUNT } from '../../../domain/check-in/scoreTrend';
 import { useEventList } from '../../../hooks/check-in/useEvents';
 import { useBehaviourStats } from '../../../hooks/check-in/usePerformance';
 import { EventList } from '../EventList';
-import { EmptySection } from './EmptySection';
+import { NoEventsSection } from './EmptySection';
 import { WeeklyChart } from './WeeklyChart';
 
-type SummaryProps = Readonly<{ behaviour: string; stats: BehaviourStats }>;
-type DetailProps = SummaryProps & Readonly<{ refetchStats: () => Promise<unknown> }>;
+type Props = Readonly<{ behaviour: string; stats: BehaviourStats }>;
 
 export function BehaviourDetailScreen({
   route,
@@ -33,7 +32,7 @@ export function BehaviourDetailScreen({
 
   return (
     <Screen header={<ScreenHeader title={formatBehaviour(behaviour)} />} isScrollable={!stats}>
-      {stats && <BehaviourDetail behaviour={behaviour} stats={stats} refetchStats={refetch} />}
+      {stats && <BehaviourDetail behaviour={behaviour} stats={stats} />}
       {!stats && error && (
         <ErrorState title="Can’t load these events" error={error} onRetry={refetch} />
       )}
@@ -42,35 +41,21 @@ export function BehaviourDetailScreen({
   );
 }
 
-function BehaviourDetail({ behaviour, stats, refetchStats }: DetailProps): ReactNode {
+function BehaviourDetail({ behaviour, stats }: Props): ReactNode {
   // The list takes its range from `stats`, so that both cover the same days across midnight.
   const range = useMemo(() => ({ from: stats.from, to: stats.to }), [stats]);
   const list = useEventList({ behaviour, range });
-  const emptyState = list.query.isError ? (
-    <EmptySection
-      icon="cloud-off-outline"
-      title="None saved on this phone"
-      message="Retry when you have signal."
-    />
-  ) : (
-    <EmptySection
-      icon="check"
-      title="No events"
-      message={`None in the last ${TREND_DAY_COUNT} days.`}
-    />
-  );
 
   return (
     <EventList
       list={list}
       header={<BehaviourSummary behaviour={behaviour} stats={stats} />}
-      emptyState={emptyState}
-      onRefresh={() => Promise.all([refetchStats(), list.query.refetch()])}
+      emptyState={<NoEventsSection />}
     />
   );
 }
 
-function BehaviourSummary({ behaviour, stats }: SummaryProps): ReactNode {
+function BehaviourSummary({ behaviour, stats }: Props): ReactNode {
   const { count, totalDurationSec } = getBehaviourTotal(stats, behaviour);
   const averageDurationSec = count > 0 ? totalDurationSec / count : 0;
   return (
@@ -88,7 +73,7 @@ function BehaviourSummary({ behaviour, stats }: SummaryProps): ReactNode {
         <AppText variant="label" color="textMuted">
           Events per week
         </AppText>
-        <WeeklyChart weeks={listWeeklyCounts(stats, behaviour)} />
+        <WeeklyChart weeks={listWeeklyCounts(stats, behaviour)} firstDate={stats.from} />
       </Card>
       <SectionHeader title={`Events · last ${TREND_DAY_COUNT} days`} />
     </>

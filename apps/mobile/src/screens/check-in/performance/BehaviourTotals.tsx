@@ -10,22 +10,13 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Touchable } from '../../../components/Touchable';
 import type { BehaviourTotal } from '../../../domain/check-in/behaviourStats';
 import { formatBehaviour, formatEventDuration } from '../../../domain/check-in/eventText';
-import { TREND_DAY_COUNT } from '../../../domain/check-in/scoreTrend';
 import { formatCount } from '../../../domain/text';
 import { joinMeasurement } from '../../../domain/units';
 import { getBehaviourIcon } from '../behaviourIcons';
-import { EmptySection } from './EmptySection';
+import { NoEventsSection } from './EmptySection';
 
 export function BehaviourTotals({ totals }: Readonly<{ totals: BehaviourTotal[] }>): ReactNode {
-  if (totals.length === 0) {
-    return (
-      <EmptySection
-        icon="check"
-        title="No events"
-        message={`Nothing was recorded in the last ${TREND_DAY_COUNT} days.`}
-      />
-    );
-  }
+  if (totals.length === 0) return <NoEventsSection />;
   const maxCount = Math.max(...totals.map(({ count }) => count));
   return (
     <ListCard>

@@ -4,6 +4,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { TREND_DAY_COUNT } from '../../../domain/check-in/scoreTrend';
 
 type Props = Readonly<{ icon: IconName; title: string; message: string }>;
 
@@ -13,5 +14,15 @@ export function EmptySection({ icon, title, message }: Props): ReactNode {
     <ListCard>
       <ListRow leading={<IconTile icon={icon} />} title={title} subtitle={message} />
     </ListCard>
+  );
+}
+
+export function NoEventsSection(): ReactNode {
+  return (
+    <EmptySection
+      icon="check"
+      title="No events"
+      message={`None in the last ${TREND_DAY_COUNT} days.`}
+    />
   );
 }

@@ -3,14 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import type { WeeklyCount } from '../../../domain/check-in/behaviourStats';
-import { addDaysToIsoDate, formatIsoDate } from '../../../domain/timeZone';
+import { addDaysToIsoDate, formatIsoDate, type IsoDate } from '../../../domain/timeZone';
 import { useToday } from '../../../hooks/check-in/useToday';
 import { useColors } from '../../../theme/ThemeContext';
 
 const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 3;
 
-export function WeeklyChart({ weeks }: Readonly<{ weeks: WeeklyCount[] }>): ReactNode {
+type Props = Readonly<{
+  weeks: WeeklyCount[];
+  /** Labels the first week, which can be partial. */
+  firstDate: IsoDate;
+}>;
+
+export function WeeklyChart({ weeks, firstDate }: Props): ReactNode {
   const colors = useColors();
   const today = useToday();
   const maxCount = Math.max(1, ...weeks.map(({ count }) => count));
@@ -24,7 +30,8 @@ export function WeeklyChart({ weeks }: Readonly<{ weeks: WeeklyCount[] }>): Reac
   }
 
   function formatWeek(week: WeeklyCount): string {
-    return isCurrentWeek(week) ? 'This week' : formatIsoDate(week.windowStart, 'MMM d');
+    if (isCurrentWeek(week)) return 'This week';
+    return formatIsoDate(week === weeks[0] ? firstDate : week.windowStart, 'MMM d');
   }
 
   const summary = weeks.map((week) => `${formatWeek(week)}: ${week.count}`).join(', ');
