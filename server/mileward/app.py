@@ -10,6 +10,7 @@ from mileward.config import Settings
 from mileward.database import create_pooled_engine
 from mileward.errors import add_error_handlers
 from mileward.realtime.hub import run_update_hub
+from mileward.request_log import RequestLogMiddleware
 from mileward.routes import router
 
 API_TITLE = "Mileward API"
@@ -26,6 +27,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     app = FastAPI(title=API_TITLE, lifespan=lifespan, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     app.include_router(router)
     return app

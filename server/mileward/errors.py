@@ -1,5 +1,6 @@
 """The API's error hierarchy and its `{code, detail}` responses."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
@@ -7,11 +8,15 @@ from typing import Any
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from mileward.schemas import ApiModel
 
 MAX_REPORTED_ERROR_COUNT = 5
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -68,6 +73,11 @@ class RateLimitedError(ApiError):
     code = "rate_limited"
 
 
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"
+
+
 def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name each invalid field and the cause. Input values are omitted: they can be passwords."""
     return "; ".join(
@@ -88,6 +98,12 @@ def add_error_handlers(app: FastAPI) -> None:
     ) -> JSONResponse:
         detail = describe_validation_errors(error.errors())
         return await handle_api_error(request, InvalidInputError(detail))
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        logger.error("The database is unavailable: %s", error)
+        return await handle_api_error(request, DatabaseUnavailableError("retry the request later"))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

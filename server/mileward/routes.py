@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from mileward.auth.reset_router import router as reset_router
 from mileward.auth.router import router as auth_router
 from mileward.disclaimers.router import router as disclaimers_router
 from mileward.duty.router import router as duty_router
@@ -34,5 +35,6 @@ router.include_router(health_router)
 router.include_router(inspections_router)
 router.include_router(performance_router)
 router.include_router(realtime_router)
+router.include_router(reset_router)
 router.include_router(road_conditions_router)
 router.include_router(roadside_router)

@@ -15,6 +15,10 @@ from mileward.fleets.models import Driver, EntitlementName
 bearer_scheme = HTTPBearer(scheme_name="DriverToken", auto_error=False)
 
 
+class DriverDeactivatedError(UnauthorizedError):
+    code = "driver_deactivated"
+
+
 async def get_auth_session(
     session: SessionDep,
     settings: SettingsDep,
@@ -34,7 +38,9 @@ async def get_uploading_driver(auth_session: CurrentAuthSession) -> Driver:
 
 
 async def get_current_driver(auth_session: CurrentAuthSession) -> Driver:
-    if auth_session.is_upload_only or not auth_session.driver.is_active:
+    if not auth_session.driver.is_active:
+        raise DriverDeactivatedError("the driver is deactivated and may only upload")
+    if auth_session.is_upload_only:
         raise UnauthorizedError("the bearer token is valid for uploads only")
     return auth_session.driver
 

@@ -1,35 +1,54 @@
+import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from mileward.auth.resets import CODE_LENGTH
 from mileward.fleets.models import Driver, EntitlementName
-from mileward.fleets.schemas import FleetResponse
+from mileward.fleets.schemas import EldProfile, FleetResponse
 from mileward.schemas import ApiModel, Text
 
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 256
+
+
+def normalize_password(password: str) -> str:
+    """Keyboards differ in how they encode an accented letter."""
+    return unicodedata.normalize("NFKC", password)
+
+
 NormalizedEmail = Annotated[Text, Field(max_length=254), AfterValidator(str.lower)]
+Password = Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH), AfterValidator(normalize_password)]
 
 
 class LoginRequest(ApiModel):
     email: NormalizedEmail
-    password: str = Field(max_length=256)
+    password: Password
+
+
+class LogoutRequest(ApiModel):
+    has_pending_uploads: bool = Field(
+        description="True keeps the token valid for uploads, until a second call with false."
+    )
+
+
+class ResetRequest(ApiModel):
+    email: NormalizedEmail
+
+
+class ResetCode(ResetRequest):
+    code: str = Field(pattern=rf"^[0-9]{{{CODE_LENGTH}}}$")
+
+
+class ResetConfirmation(ResetCode):
+    password: Password = Field(min_length=MIN_PASSWORD_LENGTH)
 
 
 class EntitlementExpiry(ApiModel):
     name: EntitlementName
     expires_at: datetime
-
-
-class EldProfile(ApiModel):
-    first_name: str
-    last_name: str
-    eld_username: str
-    license_number: str
-    license_state: str
-    is_exempt: bool
-    allows_personal_conveyance: bool
-    allows_yard_move: bool
 
 
 class DriverResponse(ApiModel):
@@ -46,8 +65,11 @@ class DriverResponse(ApiModel):
     fleet: FleetResponse
 
 
-class LoginResponse(ApiModel):
+class TokenResponse(ApiModel):
     token: str
+
+
+class LoginResponse(TokenResponse):
     driver: DriverResponse
 
 

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.auth.models import AuthSession
@@ -47,3 +48,27 @@ async def load_auth_session(session: AsyncSession, settings: Settings, token: st
     if auth_session is None:
         raise UnauthorizedError("the bearer token is revoked")
     return auth_session
+
+
+async def renew_token(session: AsyncSession, settings: Settings, auth_session: AuthSession) -> str:
+    # Unlike an ORM update, a statement tolerates a row that a concurrent sign-out has deleted.
+    await session.exec(
+        update(AuthSession)
+        .where(col(AuthSession.id) == auth_session.id)
+        .values(expires_at=datetime.now(UTC) + TOKEN_LIFETIME)
+    )
+    return encode_token(settings, auth_session)
+
+
+async def restrict_to_uploads(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(
+        update(AuthSession).where(col(AuthSession.id) == session_id).values(is_upload_only=True)
+    )
+
+
+async def revoke_token(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(delete(AuthSession).where(col(AuthSession.id) == session_id))
+
+
+async def revoke_driver_tokens(session: AsyncSession, driver_id: UUID) -> None:
+    await session.exec(delete(AuthSession).where(col(AuthSession.driver_id) == driver_id))

@@ -18,6 +18,11 @@ CONFLICT_DETAILS = {
 }
 
 
+async def find_active_driver(session: AsyncSession, email: str) -> Driver | None:
+    drivers = await session.exec(select(Driver).where(Driver.email == email, Driver.is_active))
+    return drivers.unique().one_or_none()
+
+
 async def save_driver(
     session: AsyncSession, fleet: Fleet, external_id: str, body: DriverUpsert
 ) -> Driver:

@@ -59,3 +59,15 @@ def test_login_omits_an_expired_entitlement(client, driver, save_row):
 
 def test_login_rejects_a_nul_character_in_the_email(client):
     assert log_in(client, email="driver\x00@example.com").status_code == 422
+
+
+def test_login_refuses_a_password_that_is_reset_during_verification(
+    client, driver, save_row, monkeypatch
+):
+    def verify_during_reset(password, password_hash):
+        save_row(driver.sqlmodel_update({"password_hash": "new hash"}))
+        return True
+
+    monkeypatch.setattr(password_hasher, "verify", verify_during_reset)
+
+    assert log_in(client).status_code == 401
