@@ -2,10 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from dev.databases import get_database_name
 from dev.factories import build_driver, build_fleet, build_vehicle
 from dev.seeds.accounts import DEMO_PASSWORD
 from mileward.auth.passwords import hash_password
-from mileward.dependencies import SessionDep
+from mileward.dependencies import SessionDep, SettingsDep
 from mileward.fleets.api_keys import generate_api_key
 from mileward.fleets.models import EntitlementName
 from mileward.schemas import ApiModel
@@ -23,6 +24,12 @@ class AccountResponse(ApiModel):
     email: str
     password: str
     api_key: str
+
+
+@router.get("/database-name")
+async def read_database_name(settings: SettingsDep) -> str:
+    """Lets an end-to-end test run an operator command on this server's database."""
+    return get_database_name(settings.database_url)
 
 
 @router.post("/accounts")

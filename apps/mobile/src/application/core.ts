@@ -53,7 +53,7 @@ export function createCore(services: Services): Core {
     apiUrl,
     clock,
     sockets,
-    getToken: session.getToken,
+    getToken: () => session.tokens.read(session.requireDriver().id),
     reportError,
   });
 

@@ -15,14 +15,15 @@ export function startSyncTriggers(core: Core): void {
     if (!session.getDriver()) return;
     // Some networks block WebSockets, so the refetch does not wait for the socket.
     liveUpdates.catchUp();
-    liveUpdates.connect();
+    if (session.store.getState().tokenStatus === 'valid') liveUpdates.connect();
   }
 
   liveUpdates.subscribe('driver', () => void session.refreshDriver().catch(reportError));
   entitlements.subscribe(() => void outbox.retryNow().catch(reportError));
   session.onSignIn(async () => synchronizeData());
-  session.store.subscribe(({ driver }) => {
-    if (!driver) liveUpdates.disconnect();
+  session.store.subscribe(({ driver, tokenStatus }, previousState) => {
+    if (!driver || tokenStatus !== 'valid') liveUpdates.disconnect();
+    else if (previousState.tokenStatus !== 'valid') synchronizeData();
   });
   appLifecycle.onForeground(synchronizeData);
   network.onChange((isConnected) => {

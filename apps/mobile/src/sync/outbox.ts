@@ -32,6 +32,10 @@ export interface Outbox {
   flushIfRetryIsDue(): Promise<void>;
   /** Uploads every pending entry, whatever its retry delay. */
   retryNow(): Promise<void>;
+  /** Calls `listener` each time that no due entry is left. */
+  onFlushed(listener: () => void): void;
+  /** Returns what the driver calls a record of `kind`. */
+  getLabel(kind: string): string;
 }
 
 interface Dependencies {
@@ -45,6 +49,7 @@ interface Dependencies {
 export function createOutbox(dependencies: Dependencies): Outbox {
   const { database, clock, getSignedInDriver, getApiClient, reportError } = dependencies;
   const queues: { uploader: Uploader<unknown>; mutex: Mutex }[] = [];
+  const flushListeners: (() => void)[] = [];
   let nextAttemptAtMs: number | null = null;
   let cancelRetryTimer: (() => void) | undefined;
 
@@ -118,7 +123,9 @@ export function createOutbox(dependencies: Dependencies): Outbox {
       queues.map(({ uploader, mutex }) => mutex.runExclusive(() => drainQueue(uploader))),
     );
     // An uploaded parent can release an entry of a queue that had already finished.
-    await (batchCounts.some((batchCount) => batchCount > 0) ? flush() : scheduleRetry());
+    if (batchCounts.some((batchCount) => batchCount > 0)) return flush();
+    await scheduleRetry();
+    flushListeners.forEach((listener) => listener());
   }
 
   return {
@@ -133,6 +140,9 @@ export function createOutbox(dependencies: Dependencies): Outbox {
       };
     },
     flush,
+    onFlushed: (listener) => flushListeners.push(listener),
+    getLabel: (kind) =>
+      queues.find(({ uploader }) => uploader.kind === kind)?.uploader.label ?? 'Record',
     async flushIfRetryIsDue() {
       if (nextAttemptAtMs === null || clock.getNowMs() < nextAttemptAtMs) return;
       nextAttemptAtMs = null;

@@ -1,73 +1,91 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApiClient, readBody, type ApiClient } from '../../api/client';
+import { createApiClient, readBody, type ApiClient, type ApiSchemas } from '../../api/client';
+import { ApiError } from '../../api/errors';
 import { storedSignIn } from '../../db/repositories/account';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
+import { markTokenSignedOut } from '../../db/repositories/tokenStates';
 import type { Driver } from '../../domain/driver';
 import type { Connectivity } from '../connectivity';
 import { createAsyncListeners } from '../listeners';
 import type { Services } from '../services';
+import { createTokens, type Tokens } from './tokens';
 
 interface SessionState {
   driver: Driver | null;
   /** When the server last confirmed `driver`. */
   refreshedAtMs: number;
-  /** The server refused the token. Recording and alerts continue until the driver signs in again. */
-  needsPassword: boolean;
+  /** The server's last verdict on the token. Recording and alerts continue whatever it is. */
+  tokenStatus: 'valid' | 'refused' | 'deactivated';
 }
 
 export interface Session {
   store: StoreApi<SessionState>;
+  tokens: Tokens;
   getDriver(): Driver | null;
   /** Returns the signed-in driver, or throws. */
   requireDriver(): Driver;
-  /** The signed-in driver's token. */
-  getToken(): Promise<string | null>;
   /** Returns a client that sends the token of `driverId`, whoever is signed in by then. */
   getApiClient(driverId: string): ApiClient;
   /** Restores the last sign-in from the phone, without the server. */
   restore(): Promise<void>;
   refreshDriver(): Promise<void>;
-  signIn(credentials: { email: string; password: string }): Promise<void>;
+  signIn(credentials: ApiSchemas['LoginRequest']): Promise<void>;
   signOut(): Promise<void>;
-  /** `listener` runs after a sign-in, and not after `restore`. */
+  requestResetCode(request: ApiSchemas['ResetRequest']): Promise<void>;
+  verifyResetCode(request: ApiSchemas['ResetCode']): Promise<void>;
+  /** Sets the password and signs in. */
+  resetPassword(request: ApiSchemas['ResetConfirmation']): Promise<void>;
+  /** `listener` runs after a sign-in, but not after `restore` or a re-entered password. */
   onSignIn(listener: (driver: Driver) => Promise<void>): () => void;
   /** `listener` runs while the driver is still signed in, and sign-out waits for it. */
   onBeforeSignOut(listener: (driver: Driver) => Promise<void>): () => void;
 }
 
-function getTokenKey(driverId: string): string {
-  return `token.${driverId}`;
+/** Returns the token status that a 401 stands for, and throws any other `error`. */
+function classifyRefusal(error: unknown): SessionState['tokenStatus'] {
+  if (!(error instanceof ApiError) || error.status !== 401) throw error;
+  return error.code === 'driver_deactivated' ? 'deactivated' : 'refused';
 }
 
 export function createSession(
-  { apiUrl, clock, database, network, secureStorage }: Services,
+  services: Services,
   connectivity: Connectivity,
   reportError: (error: unknown) => void,
 ): Session {
+  const { apiUrl, clock, database, network } = services;
   const store = createStore<SessionState>(() => ({
     driver: null,
     refreshedAtMs: 0,
-    needsPassword: false,
+    tokenStatus: 'valid',
   }));
+  const stateMutex = new Mutex();
+  const tokens = createTokens(services, createTokenClient, reportError);
+  const anonymousApi = createTokenClient(null);
   const signInListeners = createAsyncListeners<Driver>(reportError);
   const signOutListeners = createAsyncListeners<Driver>(reportError);
   const getDriver = (): Driver | null => store.getState().driver;
+  const isSignedIn = (driverId: string): boolean => getDriver()?.id === driverId;
 
-  async function readToken(driverId: string | undefined): Promise<string | null> {
-    return driverId ? secureStorage.getItem(getTokenKey(driverId)) : null;
-  }
-
-  function getApiClient(driverId?: string): ApiClient {
+  function createTokenClient(token: string | null): ApiClient {
     return createApiClient({
       baseUrl: apiUrl,
       fetch: network.fetch,
-      getToken: () => readToken(driverId),
+      getToken: async () => token,
+      onStatus: connectivity.recordStatus,
+    });
+  }
+
+  function getApiClient(driverId: string): ApiClient {
+    return createApiClient({
+      baseUrl: apiUrl,
+      fetch: network.fetch,
+      getToken: () => tokens.read(driverId),
       onStatus(status) {
         connectivity.recordStatus(status);
-        if (!driverId || driverId !== getDriver()?.id) return;
-        if (status === 401) store.setState({ needsPassword: true });
-        if (status === 403) refreshDriver().catch(reportError);
+        const isRefused = status === 401 || status === 403;
+        if (isRefused && isSignedIn(driverId)) refreshDriver().catch(reportError);
       },
     });
   }
@@ -75,14 +93,20 @@ export function createSession(
   async function storeDriver(driver: Driver): Promise<void> {
     const signIn = { driver, refreshedAtMs: clock.getNowMs() };
     await storedSignIn.write(database, DEVICE_OWNER_ID, signIn);
-    store.setState({ ...signIn, needsPassword: false });
+    store.setState({ ...signIn, tokenStatus: 'valid' });
   }
 
   async function refreshDriver(): Promise<void> {
     const driverId = getDriver()?.id;
     if (!driverId) return;
-    const driver = await readBody(getApiClient(driverId).GET('/me'));
-    if (getDriver()?.id === driverId) await storeDriver(driver);
+    const token = await tokens.read(driverId);
+    const result = await readBody(createTokenClient(token).GET('/me')).catch(classifyRefusal);
+    await stateMutex.runExclusive(async () => {
+      // The driver can sign out, or in again, while the request is under way.
+      if (!isSignedIn(driverId)) return;
+      if (typeof result !== 'string') await storeDriver(result);
+      else if (token === (await tokens.read(driverId))) store.setState({ tokenStatus: result });
+    });
   }
 
   function requireDriver(): Driver {
@@ -91,13 +115,35 @@ export function createSession(
     return driver;
   }
 
+  async function completeSignIn({ token, driver }: ApiSchemas['LoginResponse']): Promise<void> {
+    const wasSignedIn = isSignedIn(driver.id);
+    // After a move to another fleet, the same email belongs to a new driver ID.
+    if (getDriver() && !wasSignedIn) await signOut();
+    await tokens.replace(driver.id, token);
+    await storeDriver(driver);
+    if (!wasSignedIn) await signInListeners.notify(driver);
+  }
+
+  async function signOut(): Promise<void> {
+    const driver = requireDriver();
+    await signOutListeners.notify(driver);
+    await stateMutex.runExclusive(async () => {
+      await database.runTransaction(async (transaction) => {
+        await storedSignIn.delete(transaction, DEVICE_OWNER_ID);
+        await markTokenSignedOut(transaction, driver.id);
+      });
+      store.setState(store.getInitialState());
+    });
+  }
+
   return {
     store,
+    tokens,
     getDriver,
     requireDriver,
-    getToken: () => readToken(getDriver()?.id),
     getApiClient,
     refreshDriver,
+    signOut,
     onSignIn: signInListeners.add,
     onBeforeSignOut: signOutListeners.add,
 
@@ -105,20 +151,17 @@ export function createSession(
       const signIn = await storedSignIn.read(database, DEVICE_OWNER_ID);
       if (signIn) store.setState(signIn);
     },
-
-    async signIn(credentials) {
-      const { token, driver } = await readBody(
-        getApiClient().POST('/auth/login', { body: credentials }),
-      );
-      await secureStorage.setItem(getTokenKey(driver.id), token);
-      await storeDriver(driver);
-      await signInListeners.notify(driver);
+    async signIn(body) {
+      await completeSignIn(await readBody(anonymousApi.POST('/auth/login', { body })));
     },
-
-    async signOut() {
-      await signOutListeners.notify(requireDriver());
-      await storedSignIn.delete(database, DEVICE_OWNER_ID);
-      store.setState(store.getInitialState());
+    async requestResetCode(body) {
+      await anonymousApi.POST('/auth/reset', { body });
+    },
+    async verifyResetCode(body) {
+      await anonymousApi.POST('/auth/reset/verify', { body });
+    },
+    async resetPassword(body) {
+      await completeSignIn(await readBody(anonymousApi.POST('/auth/reset/confirm', { body })));
     },
   };
 }

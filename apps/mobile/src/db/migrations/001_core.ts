@@ -6,6 +6,12 @@ export const CORE_MIGRATION = `
     PRIMARY KEY (owner_id, key)
   ) STRICT;
 
+  CREATE TABLE token_state (
+    driver_id TEXT PRIMARY KEY,
+    issued_at_ms INTEGER NOT NULL,
+    phase TEXT NOT NULL
+  ) STRICT;
+
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,

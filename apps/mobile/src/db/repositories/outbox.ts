@@ -28,6 +28,8 @@ export interface OutboxEntry {
 const ENTRY_COLUMNS = `id, kind, driver_id AS driverId, payload_json AS payloadJson,
   created_at_ms AS createdAtMs, attempt_count AS attemptCount, rejection_detail AS rejectionDetail`;
 
+const STATE_COLUMN = `IIF(rejection_detail IS NULL, 'pending', 'rejected') AS state`;
+
 // The parameter is the signed-in driver's fleet ID.
 const IS_SENDABLE = `rejection_detail IS NULL
   AND (driver_id IS NOT NULL OR fleet_id = ?)
@@ -83,10 +85,38 @@ export function listUnsentEntries(
   );
 }
 
+export interface UnsentGroup {
+  kind: string;
+  state: Exclude<SyncState, 'synced'>;
+  recordCount: number;
+  oldestCreatedAtMs: number;
+}
+
+/** Counts the entries of `driver`, and those of the device for their fleet. Rejected come first. */
+export function listUnsentGroups(
+  session: SqlSession,
+  driver: Pick<Driver, 'id' | 'fleetId'>,
+): Promise<UnsentGroup[]> {
+  return session.getAll(
+    `SELECT kind, ${STATE_COLUMN}, COUNT(*) AS recordCount, MIN(created_at_ms) AS oldestCreatedAtMs
+     FROM outbox WHERE driver_id = ? OR fleet_id = ?
+     GROUP BY kind, state ORDER BY state DESC, oldestCreatedAtMs`,
+    [driver.id, driver.fleetId],
+  );
+}
+
+export async function hasPendingEntries(session: SqlSession, driverId: string): Promise<boolean> {
+  const rows = await session.getAll(
+    'SELECT 1 FROM outbox WHERE driver_id = ? AND rejection_detail IS NULL LIMIT 1',
+    [driverId],
+  );
+  return rows.length > 0;
+}
+
 /** Maps record IDs to their state. A record that is absent from the map is synced. */
 export async function getUnsentStates(session: SqlSession): Promise<Map<string, SyncState>> {
   const rows = await session.getAll<{ id: string; state: SyncState }>(
-    `SELECT id, IIF(rejection_detail IS NULL, 'pending', 'rejected') AS state FROM outbox`,
+    `SELECT id, ${STATE_COLUMN} FROM outbox`,
   );
   return new Map(rows.map(({ id, state }) => [id, state]));
 }

@@ -5,23 +5,21 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { hasStatus } from '../../api/errors';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { getErrorMessage } from '../../components/errorMessage';
-import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { signInSchema } from '../../validation/signIn';
 import { UnidentifiedDrivingBanner } from '../eld/recorder/UnidentifiedDrivingBanner';
+import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
+import { SignInFailure } from './SignInFailure';
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
   const { session } = useRuntime();
   const signIn = useMutation({ mutationFn: session.signIn });
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: valibotResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -40,14 +38,10 @@ export function SignInScreen(): ReactNode {
           <AppText color="textMuted">Your hours and the road ahead.</AppText>
         </View>
         <UnidentifiedDrivingBanner />
-        <FormTextField
+        <EmailField
           control={control}
           name="email"
           label="Email"
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
@@ -65,27 +59,14 @@ export function SignInScreen(): ReactNode {
         <Button
           label="Forgot password?"
           variant="text"
-          onPress={() => navigation.navigate('ResetPassword')}
+          onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
         />
       </View>
       <AppText variant="caption" color="textMuted" isCentered>
-        No account? Your fleet sets one up for you.
+        No account? Your fleet sets one up for you.{'\n'}First time here? Use “Forgot password?” to
+        set one.
       </AppText>
     </Screen>
-  );
-}
-
-function SignInFailure({
-  error,
-  onRetry,
-}: Readonly<{ error: unknown; onRetry: () => void }>): ReactNode {
-  if (hasStatus(error, 401)) return <Banner tone="danger" title="Email or password is incorrect" />;
-  return (
-    <Banner
-      tone="danger"
-      title={getErrorMessage(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
-    />
   );
 }
 

@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { getErrorMessage } from '../../../components/errorMessage';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { SyncBadge } from '../../../components/SyncBadge';
+import { formatCount } from '../../../domain/text';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { useUnsentRecords } from '../../../hooks/useUnsentRecords';
+
+const PENDING_HINT = 'They’re safe on this phone and will be sent automatically.';
+const REJECTED_HINT =
+  'They’re safe on this phone. If a record still isn’t accepted after Retry, tell your fleet.';
+
+export function UnsentRecordsSection(): ReactNode {
+  const { data: unsent, error } = useUnsentRecords();
+  if (error) return <Banner tone="danger" title={getErrorMessage(error)} />;
+  if (!unsent?.recordCount) return null;
+
+  return (
+    <>
+      <SectionHeader title="Not sent yet" />
+      <ListCard>
+        {unsent.groups.map(({ kind, label, oldestCreatedAtMs, recordCount, state }) => (
+          <ListRow
+            key={`${kind}.${state}`}
+            title={label}
+            subtitle={`${formatCount(recordCount, 'record')} · ${format(oldestCreatedAtMs, 'MMM d, h:mm a')}`}
+            trailing={<SyncBadge state={state} />}
+          />
+        ))}
+        <View style={styles.footer}>
+          <AppText variant="secondary" color="textMuted">
+            {unsent.hasRejections ? REJECTED_HINT : PENDING_HINT}
+          </AppText>
+          <RetryControl />
+        </View>
+      </ListCard>
+    </>
+  );
+}
+
+function RetryControl(): ReactNode {
+  const { account, connectivity } = useRuntime();
+  const isOnline = useStore(connectivity.store, (state) => state.isOnline);
+  const retry = useMutation({ mutationFn: account.retryUnsentRecords });
+  return (
+    <>
+      {retry.isError && <Banner tone="danger" title={getErrorMessage(retry.error)} />}
+      {retry.isSuccess && (
+        <Banner
+          tone="warning"
+          title={
+            isOnline ? 'Still not sent. Try again later.' : 'Still not sent. Check your signal.'
+          }
+        />
+      )}
+      <Button
+        label="Retry"
+        icon="refresh"
+        variant="outlined"
+        size="compact"
+        onPress={retry.mutate}
+        isBusy={retry.isPending}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: 12, paddingVertical: 12 },
+});

@@ -1,0 +1,70 @@
+import { getUnsentStates } from '../../db/repositories/outbox';
+import {
+  createSignedInApp,
+  FIRST_DRIVER,
+  INVALID_TEXT,
+  MALFORMED_TEXT,
+  setNetworkMode,
+  submitRecord,
+} from '../../test-utils/accountServer';
+import { buildErrorResponse } from '../../test-utils/fakeServer';
+import { flushAsyncWork } from '../../test-utils/testApp';
+
+it.each([401, 403, 408, 429, 500, 503])('keeps a record pending after a %i', async (status) => {
+  const app = await createSignedInApp();
+  app.server.route('POST /feedback', () => buildErrorResponse(status));
+
+  const id = await submitRecord(app);
+
+  expect([...(await getUnsentStates(app.database))]).toEqual([[id, 'pending']]);
+});
+
+it('keeps a record pending after a captive portal’s 200', async () => {
+  const app = await createSignedInApp();
+  app.server.route('POST /feedback', () => new Response('<html>Truck stop Wi-Fi</html>'));
+
+  const id = await submitRecord(app);
+
+  expect([...(await getUnsentStates(app.database))]).toEqual([[id, 'pending']]);
+});
+
+it.each([INVALID_TEXT, MALFORMED_TEXT])('rejects only the %s record of a batch', async (text) => {
+  const app = await createSignedInApp();
+  await setNetworkMode(app, 'offline');
+  await submitRecord(app);
+  const rejectedId = await submitRecord(app, text);
+  await submitRecord(app);
+
+  await setNetworkMode(app, 'online');
+
+  expect([...(await getUnsentStates(app.database))]).toEqual([[rejectedId, 'rejected']]);
+});
+
+it.each([
+  ['runs normally', 0],
+  ['is set back a day', -86_400_000],
+])('retries after the backoff delay when the clock %s', async (_description, shiftMs) => {
+  const app = await createSignedInApp();
+  app.server.route('POST /feedback', () => buildErrorResponse(500));
+  const id = await submitRecord(app);
+  app.server.route('POST /feedback', app.server.storeFeedback);
+
+  app.fakes.clock.shiftWallClock(shiftMs);
+  app.fakes.clock.advance(2000);
+  await flushAsyncWork();
+
+  expect(app.server.driverIdsByRecordId.has(id)).toBe(true);
+});
+
+it('holds a record back while its parent is unsent', async () => {
+  const app = await createSignedInApp();
+  const upload = jest.fn();
+  const queue = app.runtime.outbox.createQueue({ kind: 'child', label: '', batchSize: 1, upload });
+  const parentId = await submitRecord(app, INVALID_TEXT);
+  const entry = { id: 'child', owner: { driverId: FIRST_DRIVER.id }, payload: {}, parentId };
+
+  await app.database.runTransaction((transaction) => queue.enqueue(transaction, entry));
+  await flushAsyncWork();
+
+  expect(upload).not.toHaveBeenCalled();
+});
