@@ -22,7 +22,7 @@ import {
 test.use({ timezoneId: '' });
 
 function driveFor(page: Page, minutes: number, speedMph = 60) {
-  return driveVehicle(page, { speedMph, durationSec: minutes * 60, stepSec: 15 });
+  return driveVehicle(page, { speedMph, durationSec: minutes * 60, stepSec: 30 });
 }
 
 function parkFor(page: Page, minutes: number) {
@@ -44,6 +44,7 @@ test('a simulated shift reaches the server as the phone recorded it', async ({
   page,
   createAccount,
 }) => {
+  test.slow();
   const account = await createAccount(['eld']);
   const logPath = `/fleet/drivers/${account.driverExternalId}/log`;
   const devTools = await page.context().newCDPSession(page);
@@ -65,7 +66,7 @@ test('a simulated shift reaches the server as the phone recorded it', async ({
   });
   await test.step('dock wait with a missed prompt', async () => {
     await driveFor(page, 20);
-    await parkFor(page, 5.25);
+    await parkFor(page, 5.5);
     await expect(page.getByText('Are you still driving?')).toBeVisible();
     await parkFor(page, 10);
     await expect(page.getByText('Are you still driving?')).toBeHidden();

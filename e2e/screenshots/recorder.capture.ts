@@ -33,7 +33,7 @@ test('Vehicle selection', async ({ page, createAccount }) => {
   await pressButton(page, /^Unit 214/);
   await captureScreen(page, 'recorder-bluetooth-denied');
   await setRecorderState(page, { access: 'off' });
-  await pressButton(page, 'Allow Bluetooth');
+  await expect(page.getByText('Bluetooth is off')).toBeVisible();
   await captureScreen(page, 'recorder-bluetooth-off');
   await setRecorderState(page, { access: 'ready' });
   await expect(page.getByText('Engine hours')).toBeVisible();

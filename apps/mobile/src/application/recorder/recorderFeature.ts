@@ -52,10 +52,10 @@ export function createRecorderFeature(core: Core, dutyLog: DutyLogFeature): Reco
     selectVehicle: (vehicle) => mutex.runExclusive(() => changeVehicle(vehicle)),
 
     async start() {
-      await monitor.load();
       startRecorderNotifications(core, recording.store);
       startTransferSelfCheck(core, monitor, mutex);
       recording.start();
+      await mutex.runExclusive(monitor.load);
       await driveReview.load();
     },
 
