@@ -21,7 +21,7 @@ test('Hazard Map', async ({ page }) => {
   await captureScreen(page, 'hazard-map', { isMainScreen: true });
   await pressButton(page, 'Show list');
   await captureScreen(page, 'hazard-map-list', { isMainScreen: true });
-  await page.getByTestId('hazard-row').nth(1).click();
+  await page.getByTestId('hazard-row').filter({ hasText: 'High' }).first().click();
   await captureScreen(page, 'hazard-map-selected', { isMainScreen: true });
 });
 
@@ -43,8 +43,7 @@ test('Hazard Map offline', async ({ page }) => {
 
 test('Hazard Map without hazards or location', async ({ page }) => {
   await openHazardMap(page);
-  await dragMap(page, 370, -300);
-  await dragMap(page, 370, -300);
+  await zoomMap(page, 2.4);
   await expect(page.getByText('No crash areas here')).toBeVisible();
   await captureScreen(page, 'hazard-map-empty');
   await controlApp(page, ({ fakes }) => fakes.location.store.setState({ access: 'undetermined' }));
@@ -99,7 +98,7 @@ test('Feedback', async ({ page }) => {
   await page.getByRole('radio', { name: /^4 stars/ }).click();
   await page
     .getByLabel('Comment')
-    .fill('The ice report on SR-17 was right. I would like chain controls too.');
+    .fill('The snow report on SR-17 was right. I would like chain controls too.');
   await captureScreen(page, 'feedback', { isMainScreen: true });
   await setNetworkMode(page, 'offline');
   await pressButton(page, 'Send feedback');

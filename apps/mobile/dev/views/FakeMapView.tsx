@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useMemo,
   useState,
@@ -62,14 +63,12 @@ function SvgMap({
   const moveCamera = (target: MapCamera): void => setCamera(centerWithinInsets(target, insets));
   useImperativeHandle(ref, () => ({ moveCamera }));
 
+  const reportViewport = useEffectEvent(() => onViewportChange(getViewport(camera, size, insets)));
   useEffect(() => {
     if (size.width === 0) return undefined;
-    const timer = setTimeout(
-      () => onViewportChange(getViewport(camera, size, insets)),
-      IDLE_DELAY_MS,
-    );
+    const timer = setTimeout(() => reportViewport(), IDLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [camera, size, insets, onViewportChange]);
+  }, [camera, size]);
 
   function zoomAtPoint(zoomChange: number, x: number, y: number): void {
     setCamera((current) =>

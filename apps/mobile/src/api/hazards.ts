@@ -1,6 +1,12 @@
 import { formatBoundingBox, type BoundingBox } from '../domain/geometry';
 import type { Hazard } from '../domain/hazards/hazard';
 import { readBody, type ApiClient } from './client';
+import { hasStatus } from './errors';
+
+/** The hazard and road condition routes answer 410 while the preview is withdrawn. */
+export function isPreviewWithdrawnError(error: unknown): boolean {
+  return hasStatus(error, 410);
+}
 
 /** Fetches every page of the hazards in `bounds`, from `cursor` on. */
 export async function fetchHazards(

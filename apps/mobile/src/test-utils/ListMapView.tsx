@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-import type { MapViewProps } from '../components/native/mapView';
+import type { MapCamera, MapViewProps } from '../components/native/mapView';
 
 /** Renders what a map would draw as text and buttons. Its viewport is one tile wide. */
 export function ListMapView({
@@ -31,7 +31,8 @@ export function ListMapView({
   }, [camera, onViewportChange]);
 
   return (
-    <View testID="map">
+    <View>
+      <CameraText camera={camera} onMove={setCamera} />
       {hazards.map((hazard) => (
         <Pressable
           key={hazard.id}
@@ -46,4 +47,11 @@ export function ListMapView({
       {shadedAreas.length > 0 && <Text>Shaded area</Text>}
     </View>
   );
+}
+
+/** `onMove` is the handler that `fireEvent` finds when a test moves the map. */
+function CameraText({
+  camera: { center },
+}: Readonly<{ camera: MapCamera; onMove: (camera: MapCamera) => void }>): ReactNode {
+  return <Text testID="map-center">{`${center.lat.toFixed(2)}, ${center.lon.toFixed(2)}`}</Text>;
 }

@@ -3,6 +3,8 @@ import type { ColorScheme } from './ThemeContext';
 
 export const OWN_POSITION_COLORS = { dot: '#1A73E8', ring: '#FFFFFF', halo: '#1A73E833' };
 
+export const COUNT_BADGE_COLORS = { fill: '#16181A', text: '#FFFFFF' };
+
 /** Covers an area whose hazards are not on the phone. */
 export const SHADE_COLORS: Record<ColorScheme, string> = { light: '#191B1A47', dark: '#ECEEEC33' };
 

@@ -35,6 +35,10 @@ export function Basemap({ projection, zoom }: Props): ReactNode {
   return (
     <>
       <Rect width="100%" height="100%" fill={colors.water} />
+      <Path
+        d={buildPath(projection, region.CONTINENT, curveCatmullRom)}
+        fill={colors.foreignLand}
+      />
       <Path d={drawShape(NATION) ?? ''} fill={colors.land} />
       <Path
         d={drawShape(STATE_BORDERS) ?? ''}

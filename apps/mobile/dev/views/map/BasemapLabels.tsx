@@ -22,15 +22,14 @@ const SHIELDS: [system: keyof typeof SHIELD_STYLES, route: number, lon: number, 
   ['us', 101, -121.985, 37.388],
   ['us', 101, -121.8378, 37.3249],
   ['us', 101, -122.0829, 37.4143],
-  ['interstate', 280, -121.9787, 37.3179],
+  ['interstate', 280, -122.003, 37.3246],
   ['interstate', 680, -121.8742, 37.3954],
-  ['interstate', 880, -121.9072, 37.3945],
-  ['interstate', 880, -121.9318, 37.338],
+  ['interstate', 880, -121.9131, 37.4155],
   ['state', 17, -121.9454, 37.2789],
   ['state', 85, -122.0186, 37.2855],
   ['state', 85, -121.8941, 37.2506],
   ['state', 87, -121.8757, 37.3],
-  ['state', 237, -121.9702, 37.4185],
+  ['state', 237, -121.9881, 37.4115],
 ];
 
 const CITIES: [name: string, lon: number, lat: number, minZoom: number][] = [

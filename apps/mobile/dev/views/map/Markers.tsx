@@ -6,7 +6,8 @@ import Supercluster from 'supercluster';
 import { HazardSign } from '../../../src/components/HazardSign';
 import {
   CLUSTER_OPTIONS,
-  CLUSTER_SIZE,
+  COUNT_BADGE,
+  getSignRank,
   SELECTED_SIGN_SIZE,
   SIGN_SIZE,
   type MapCamera,
@@ -14,14 +15,13 @@ import {
   type MapViewProps,
 } from '../../../src/components/native/mapView';
 import { Touchable } from '../../../src/components/Touchable';
-import { getHazardTitle, SEVERITY_RANKS, type Hazard } from '../../../src/domain/hazards/hazard';
-import { SIGN_COLORS } from '../../../src/theme/colors';
-import { OWN_POSITION_COLORS } from '../../../src/theme/mapColors';
+import { getHazardTitle, type Hazard } from '../../../src/domain/hazards/hazard';
+import { COUNT_BADGE_COLORS, OWN_POSITION_COLORS } from '../../../src/theme/mapColors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../src/theme/metrics';
 import { FONTS } from '../../../src/theme/typography';
 import { projectPoint } from './camera';
 
-type ClusterIndex = Supercluster<Hazard, Pick<Hazard, 'severity'>>;
+type ClusterIndex = Supercluster<Hazard, Pick<Hazard, 'type' | 'severity'>>;
 
 type Props = Pick<MapViewProps, 'hazards' | 'selectedHazard' | 'ownPosition' | 'onHazardPress'> &
   Readonly<{
@@ -33,9 +33,9 @@ type Props = Pick<MapViewProps, 'hazards' | 'selectedHazard' | 'ownPosition' | '
 function buildClusterIndex(hazards: Hazard[]): ClusterIndex {
   const index: ClusterIndex = new Supercluster({
     ...CLUSTER_OPTIONS,
-    map: ({ severity }) => ({ severity }),
-    reduce(cluster, { severity }) {
-      if (SEVERITY_RANKS[severity] > SEVERITY_RANKS[cluster.severity]) cluster.severity = severity;
+    map: ({ type, severity }) => ({ type, severity }),
+    reduce(clusterSign, sign) {
+      if (getSignRank(sign) > getSignRank(clusterSign)) Object.assign(clusterSign, sign);
     },
   });
   return index.load(
@@ -79,17 +79,8 @@ export function Markers({
             onPress={() => expandCluster(properties.cluster_id, coordinates)}
             style={getMarkerStyle(coordinates)}
           >
-            <View
-              style={[
-                styles.cluster,
-                {
-                  backgroundColor: SIGN_COLORS[properties.severity],
-                  outlineColor: SIGN_COLORS[properties.severity],
-                },
-              ]}
-            >
-              <Text style={styles.count}>{properties.point_count_abbreviated}</Text>
-            </View>
+            <HazardSign type={properties.type} severity={properties.severity} size={SIGN_SIZE} />
+            <Text style={styles.count}>{properties.point_count_abbreviated}</Text>
           </Touchable>
         ) : (
           <Touchable
@@ -130,18 +121,21 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  cluster: {
-    width: CLUSTER_SIZE - 4,
-    height: CLUSTER_SIZE - 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: SIGN_COLORS.glyph,
+  count: {
+    position: 'absolute',
+    minWidth: COUNT_BADGE.size,
+    paddingHorizontal: 4,
+    borderWidth: COUNT_BADGE.borderWidth,
+    borderColor: COUNT_BADGE_COLORS.text,
     borderRadius: RADIUS.full,
-    outlineStyle: 'solid',
-    outlineWidth: 2,
+    backgroundColor: COUNT_BADGE_COLORS.fill,
+    color: COUNT_BADGE_COLORS.text,
+    fontFamily: FONTS.numeral,
+    fontSize: COUNT_BADGE.fontSize,
+    lineHeight: COUNT_BADGE.size - 2 * COUNT_BADGE.borderWidth,
+    textAlign: 'center',
+    transform: [{ translateX: COUNT_BADGE.offset }, { translateY: -COUNT_BADGE.offset }],
   },
-  count: { fontFamily: FONTS.numeral, fontSize: 17, color: SIGN_COLORS.glyph },
   halo: { backgroundColor: OWN_POSITION_COLORS.halo, pointerEvents: 'none' },
   dot: {
     width: 22,

@@ -1,6 +1,7 @@
 export const BASEMAP_COLORS = {
   light: {
     land: '#ECEAE3',
+    foreignLand: '#DEDDD7',
     water: '#BAD7E9',
     park: '#D4E3C9',
     airfield: '#DFDEDD',
@@ -15,6 +16,7 @@ export const BASEMAP_COLORS = {
   },
   dark: {
     land: '#1D211F',
+    foreignLand: '#171A19',
     water: '#122B3A',
     park: '#1B2E24',
     airfield: '#26292C',

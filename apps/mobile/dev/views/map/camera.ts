@@ -67,8 +67,8 @@ export function getViewport(camera: MapCamera, size: Size, insets = NO_INSETS): 
   const { top, left } = insets;
   const right = size.width - insets.right;
   const bottom = size.height - insets.bottom;
-  const { lat: north, lon: west } = unprojectPoint(projection, left, top);
-  const { lat: south, lon: east } = unprojectPoint(projection, right, bottom);
+  const { lat: north, lon: west } = unprojectPoint(projection, 0, 0);
+  const { lat: south, lon: east } = unprojectPoint(projection, size.width, bottom);
   return {
     center: unprojectPoint(projection, (left + right) / 2, (top + bottom) / 2),
     zoom: camera.zoom,

@@ -1,15 +1,27 @@
 import type { Ref } from 'react';
 
 import type { BoundingBox } from '../../domain/geometry';
-import type { Hazard } from '../../domain/hazards/hazard';
+import {
+  HAZARD_TYPES,
+  normalizeHazardType,
+  SEVERITY_RANKS,
+  type Hazard,
+} from '../../domain/hazards/hazard';
 import type { Position } from '../../domain/location';
 import type { DisplayedCondition, RoadSegment } from '../../domain/roadConditions';
 
-export const SIGN_SIZE = 40;
+export const SIGN_SIZE = 42;
 export const SELECTED_SIGN_SIZE = 68;
-export const CLUSTER_SIZE = 38;
+/** A cluster's count sits at the upper right of its sign. */
+export const COUNT_BADGE = { size: 20, offset: 14, fontSize: 13, borderWidth: 1.5 };
 export const CLUSTER_OPTIONS = { radius: 44, maxZoom: 14 };
 export const ZOOM_RANGE = { min: 1.5, max: 17 };
+
+/** Unique per sign. A cluster shows its highest rank: the highest severity, then the first type. */
+export function getSignRank({ type, severity }: Pick<Hazard, 'type' | 'severity'>): number {
+  const typeIndex = HAZARD_TYPES.indexOf(normalizeHazardType(type));
+  return SEVERITY_RANKS[severity] * HAZARD_TYPES.length - typeIndex;
+}
 
 export interface MapCamera {
   center: Position;
@@ -18,6 +30,7 @@ export interface MapCamera {
 }
 
 export interface MapViewport extends MapCamera {
+  /** The whole view, except what `insets.bottom` covers. */
   bounds: BoundingBox;
 }
 

@@ -1,16 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { hasStatus } from '../../api/errors';
+import { isPreviewWithdrawnError } from '../../api/hazards';
 import { useRuntime } from '../useRuntime';
-
-const PREVIEW_WITHDRAWN_STATUS = 410;
 
 /** Reloads the flags when `error` says that the preview is withdrawn, which closes its screens. */
 export function useWithdrawalCheck(error: unknown): void {
   const { reportError, routeRisk } = useRuntime();
   useEffect(() => {
-    if (hasStatus(error, PREVIEW_WITHDRAWN_STATUS)) routeRisk.preview.refresh().catch(reportError);
+    if (isPreviewWithdrawnError(error)) routeRisk.preview.refresh().catch(reportError);
   }, [error, reportError, routeRisk]);
 }
 

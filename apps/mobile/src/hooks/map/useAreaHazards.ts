@@ -33,7 +33,9 @@ export function useAreaHazards(bounds: BoundingBox | null): AreaHazards {
   const api = useApiClient();
   const gridBounds = bounds && snapToGrid(bounds);
   const isTooWideOffline = gridBounds !== null && countCells(gridBounds) > MAX_OFFLINE_CELL_COUNT;
-  const { data: saved } = useSavedHazards(isTooWideOffline ? null : gridBounds);
+  const { data: saved, isPending: isReadingSaved } = useSavedHazards(
+    isTooWideOffline ? null : gridBounds,
+  );
   const download = useQuery({
     queryKey: ['areaHazards', gridBounds],
     queryFn: gridBounds ? () => fetchMapHazards(api, gridBounds) : skipToken,
@@ -62,8 +64,9 @@ export function useAreaHazards(bounds: BoundingBox | null): AreaHazards {
       : { ...defaults, status: 'tooWide' };
   }
   if (download.isError && isTooWideOffline) return { ...defaults, status: 'tooWide' };
-  if (download.isError && saved) {
-    const { hazards, missingCells, checkedAtMs } = saved;
+  if (download.isError && gridBounds && !isReadingSaved) {
+    // `saved` is undefined when SQLite could not be read.
+    const { hazards = EMPTY_ARRAY, missingCells = [gridBounds], checkedAtMs = null } = saved ?? {};
     return { ...defaults, status: 'offline', hazards, missingCells, savedAtMs: checkedAtMs };
   }
   return { ...defaults, status: 'loading', hazards: interimHazards };

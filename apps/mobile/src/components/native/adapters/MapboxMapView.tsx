@@ -16,13 +16,14 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '../../../hooks/useRuntime';
 import { ThemeContext } from '../../../theme/ThemeContext';
-import { ZOOM_RANGE, type MapCamera, type MapViewport, type MapViewProps } from '../mapView';
+import { ZOOM_RANGE, type MapCamera, type MapViewProps } from '../mapView';
 import { HazardLayers, HazardSignImages, SelectedHazardLayer } from './mapbox/HazardLayers';
 import { ConditionLayers, OwnPositionLayers, ShadeLayer } from './mapbox/OverlayLayers';
+import { buildViewport } from './mapbox/viewport';
 
 const LOAD_TIMEOUT_MS = 10_000;
 const CAMERA_ANIMATION = { animationMode: 'easeTo', animationDuration: 400 } as const;
@@ -46,13 +47,6 @@ function buildCameraStop({ center, zoom }: MapCamera, insets: MapViewProps['inse
       paddingLeft: insets.left,
     },
   };
-}
-
-function readViewport({ properties: { center, bounds, zoom } }: MapState): MapViewport {
-  const [lon = 0, lat = 0] = center;
-  const [west = 0, south = 0] = bounds.sw;
-  const [east = 0, north = 0] = bounds.ne;
-  return { center: { lat, lon }, zoom, bounds: { west, south, east, north } };
 }
 
 /** Android throws when a map view is created before the token is set, so this mounts it after. */
@@ -98,6 +92,8 @@ function AuthorizedMapView({
 }: MapViewProps): ReactNode {
   const { clock } = useRuntime().services;
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
+  const paddingRef = useRef(insets);
+  const sizeRef = useRef({ width: 0, height: 0 });
   const [initialStop] = useState(() => buildCameraStop(initialCamera, insets));
   const [isLoaded, setIsLoaded] = useState(false);
   const ornamentPosition = {
@@ -106,8 +102,10 @@ function AuthorizedMapView({
   };
 
   const moveCamera = useCallback(
-    (camera: MapCamera) =>
-      cameraRef.current?.setCamera({ ...buildCameraStop(camera, insets), ...CAMERA_ANIMATION }),
+    (camera: MapCamera) => {
+      paddingRef.current = insets;
+      cameraRef.current?.setCamera({ ...buildCameraStop(camera, insets), ...CAMERA_ANIMATION });
+    },
     [insets],
   );
   useImperativeHandle(ref, () => ({ moveCamera }), [moveCamera]);
@@ -118,33 +116,51 @@ function AuthorizedMapView({
     [clock, isLoaded, onLoadFailure],
   );
 
+  function reportViewport({ properties: { center, zoom } }: MapState): void {
+    const [lon = 0, lat = 0] = center;
+    const layout = {
+      ...sizeRef.current,
+      padding: paddingRef.current,
+      coveredHeight: insets.bottom,
+    };
+    onViewportChange(buildViewport({ center: { lat, lon }, zoom }, layout));
+  }
+
   return (
-    <MapView
+    <View
+      testID="map"
       style={StyleSheet.absoluteFill}
-      styleURL={STYLE_URLS[use(ThemeContext)]}
-      projection="mercator"
-      rotateEnabled={false}
-      pitchEnabled={false}
-      scaleBarEnabled={false}
-      logoPosition={ornamentPosition}
-      attributionPosition={{ ...ornamentPosition, left: ornamentPosition.left + LOGO_WIDTH }}
-      onDidFinishLoadingMap={() => setIsLoaded(true)}
-      onMapIdle={(state) => onViewportChange(readViewport(state))}
-      onPress={() => onBackgroundPress()}
+      onLayout={(event) => {
+        sizeRef.current = event.nativeEvent.layout;
+      }}
     >
-      <Camera
-        ref={cameraRef}
-        defaultSettings={initialStop}
-        minZoomLevel={ZOOM_RANGE.min}
-        maxZoomLevel={ZOOM_RANGE.max}
-      />
-      <HazardSignImages />
-      {/* Every source stays mounted, because a layer that mounts later is drawn on top. */}
-      <ShadeLayer areas={shadedAreas} />
-      <ConditionLayers lines={conditionLines} />
-      <HazardLayers hazards={hazards} onHazardPress={onHazardPress} onClusterPress={moveCamera} />
-      <OwnPositionLayers position={ownPosition} />
-      <SelectedHazardLayer hazard={selectedHazard} />
-    </MapView>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        styleURL={STYLE_URLS[use(ThemeContext)]}
+        projection="mercator"
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={ornamentPosition}
+        attributionPosition={{ ...ornamentPosition, left: ornamentPosition.left + LOGO_WIDTH }}
+        onDidFinishLoadingMap={() => setIsLoaded(true)}
+        onMapIdle={reportViewport}
+        onPress={() => onBackgroundPress()}
+      >
+        <Camera
+          ref={cameraRef}
+          defaultSettings={initialStop}
+          minZoomLevel={ZOOM_RANGE.min}
+          maxZoomLevel={ZOOM_RANGE.max}
+        />
+        <HazardSignImages />
+        {/* Every source stays mounted, because a layer that mounts later is drawn on top. */}
+        <ShadeLayer areas={shadedAreas} />
+        <ConditionLayers lines={conditionLines} />
+        <HazardLayers hazards={hazards} onHazardPress={onHazardPress} onClusterPress={moveCamera} />
+        <OwnPositionLayers position={ownPosition} />
+        <SelectedHazardLayer hazard={selectedHazard} />
+      </MapView>
+    </View>
   );
 }

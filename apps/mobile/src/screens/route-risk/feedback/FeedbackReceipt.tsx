@@ -15,7 +15,7 @@ const RECEIPTS: Record<SyncState, ComponentProps<typeof StateView>> = {
   synced: {
     icon: 'check',
     title: 'Feedback sent',
-    message: 'Thank you. It helps decide what changes next.',
+    message: 'Thank you. What drivers tell us decides what changes next.',
   },
   rejected: {
     icon: 'alert-circle-outline',

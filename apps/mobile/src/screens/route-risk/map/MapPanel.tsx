@@ -28,7 +28,8 @@ export function MapPanel({ isOverMap, onHeightChange, children }: Props): ReactN
         styles.panel,
         { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.gap },
         Boolean(children) && styles.raised,
-        isOverMap && isWideLayout && styles.sidePanel,
+        isOverMap &&
+          isWideLayout && [styles.sidePanel, { left: insets.left + SPACING.screenMargin }],
       ]}
     >
       {children ? (
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: MAP_CONTROL_SHADOW,
   },
-  sidePanel: { alignSelf: 'flex-start', width: SIDE_PANEL_WIDTH, marginLeft: SPACING.screenMargin },
+  sidePanel: { position: 'absolute', bottom: 0, width: SIDE_PANEL_WIDTH },
   content: { gap: SPACING.gap },
 });

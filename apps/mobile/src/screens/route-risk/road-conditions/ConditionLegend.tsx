@@ -61,7 +61,7 @@ export function ConditionLegend({ layer, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    alignSelf: 'center',
+    alignSelf: 'flex-end',
     gap: 8,
     width: '100%',
     maxWidth: 380,

@@ -40,7 +40,7 @@ export function SegmentList({ origin, originLabel }: Props): ReactNode {
           icon="weather-cloudy"
           tone="neutral"
           title="No reports nearby"
-          message={`Nothing is reported within ${rangeLabel}. That does not mean the roads are dry.`}
+          message={`Nothing is reported within ${rangeLabel}. Roads may still be wet or icy.`}
         />
       );
     }

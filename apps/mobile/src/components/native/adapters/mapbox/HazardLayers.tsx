@@ -3,41 +3,36 @@ import type { Feature, FeatureCollection } from 'geojson';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  HAZARD_TYPES,
-  normalizeHazardType,
-  SEVERITY_RANKS,
-  type Hazard,
-  type HazardSeverity,
-} from '../../../../domain/hazards/hazard';
+import { HAZARD_TYPES, type Hazard, type HazardSeverity } from '../../../../domain/hazards/hazard';
 import { useRuntime } from '../../../../hooks/useRuntime';
-import { SIGN_COLORS } from '../../../../theme/colors';
+import { COUNT_BADGE_COLORS } from '../../../../theme/mapColors';
 import { HazardSign } from '../../../HazardSign';
 import {
   CLUSTER_OPTIONS,
-  CLUSTER_SIZE,
+  COUNT_BADGE,
+  getSignRank,
   SELECTED_SIGN_SIZE,
   SIGN_SIZE,
   type MapCamera,
 } from '../../mapView';
 
 const SEVERITIES: HazardSeverity[] = ['low', 'med', 'high'];
-
-function getImageName(type: string, severity: HazardSeverity): string {
-  return `hazard-${normalizeHazardType(type)}-${severity}`;
-}
+const IMAGE_NAME_PREFIX = 'hazard-sign-';
+const IMAGE_NAME_EXPRESSION = [
+  'concat',
+  IMAGE_NAME_PREFIX,
+  ['to-string', ['get', 'signRank']],
+] as const;
+const BADGE_TRANSLATION: [number, number] = [COUNT_BADGE.offset, -COUNT_BADGE.offset];
+const BADGE_RADIUS = COUNT_BADGE.size / 2 - COUNT_BADGE.borderWidth;
 
 function buildHazardShape(hazards: Hazard[]): FeatureCollection {
   return {
     type: 'FeatureCollection',
-    features: hazards.map(({ id, lat, lon, type, severity }) => ({
+    features: hazards.map((hazard) => ({
       type: 'Feature',
-      geometry: { type: 'Point', coordinates: [lon, lat] },
-      properties: {
-        hazardId: id,
-        imageName: getImageName(type, severity),
-        severityRank: SEVERITY_RANKS[severity],
-      },
+      geometry: { type: 'Point', coordinates: [hazard.lon, hazard.lat] },
+      properties: { hazardId: hazard.id, signRank: getSignRank(hazard) },
     })),
   };
 }
@@ -48,7 +43,7 @@ export const HazardSignImages = memo(function HazardSignImages(): ReactNode {
     <Images>
       {HAZARD_TYPES.flatMap((type) =>
         SEVERITIES.map((severity) => (
-          <Image key={getImageName(type, severity)} name={getImageName(type, severity)}>
+          <Image key={type + severity} name={IMAGE_NAME_PREFIX + getSignRank({ type, severity })}>
             {/* An image takes one native child, so view flattening must keep this one. */}
             <View collapsable={false} style={styles.sign}>
               <HazardSign type={type} severity={severity} size={SELECTED_SIGN_SIZE} />
@@ -80,7 +75,11 @@ export const HazardLayers = memo(function HazardLayers({
     const hazard = hazards.find(({ id }) => id === feature?.properties?.hazardId);
     if (hazard) {
       onHazardPress(hazard);
-    } else if (feature?.geometry.type === 'Point' && sourceRef.current) {
+    } else if (
+      feature?.properties?.cluster &&
+      feature.geometry.type === 'Point' &&
+      sourceRef.current
+    ) {
       const [lon = 0, lat = 0] = feature.geometry.coordinates;
       const zoom = await sourceRef.current.getClusterExpansionZoom(feature);
       onClusterPress({ center: { lat, lon }, zoom });
@@ -96,9 +95,9 @@ export const HazardLayers = memo(function HazardLayers({
       clusterRadius={CLUSTER_OPTIONS.radius}
       clusterMaxZoomLevel={CLUSTER_OPTIONS.maxZoom}
       clusterProperties={{
-        severityRank: [
-          ['max', ['accumulated'], ['get', 'severityRank']],
-          ['get', 'severityRank'],
+        signRank: [
+          ['max', ['accumulated'], ['get', 'signRank']],
+          ['get', 'signRank'],
         ],
       }}
       onPress={({ features }) => void handlePress(features[0]).catch(reportError)}
@@ -107,28 +106,29 @@ export const HazardLayers = memo(function HazardLayers({
         id="hazard-signs"
         filter={['!', ['has', 'point_count']]}
         style={{
-          iconImage: ['get', 'imageName'],
+          iconImage: IMAGE_NAME_EXPRESSION,
           iconSize: SIGN_SIZE / SELECTED_SIGN_SIZE,
           iconAllowOverlap: true,
-          symbolSortKey: ['get', 'severityRank'],
+          symbolSortKey: ['get', 'signRank'],
         }}
       />
       <CircleLayer
         id="hazard-clusters"
         filter={['has', 'point_count']}
         style={{
-          circleRadius: CLUSTER_SIZE / 2,
-          circleColor: [
+          circleRadius: [
             'step',
-            ['get', 'severityRank'],
-            SIGN_COLORS.low,
-            SEVERITY_RANKS.med,
-            SIGN_COLORS.med,
-            SEVERITY_RANKS.high,
-            SIGN_COLORS.high,
+            ['get', 'point_count'],
+            BADGE_RADIUS,
+            10,
+            BADGE_RADIUS + 2,
+            100,
+            BADGE_RADIUS + 6,
           ],
-          circleStrokeColor: SIGN_COLORS.glyph,
-          circleStrokeWidth: 1,
+          circleTranslate: BADGE_TRANSLATION,
+          circleColor: COUNT_BADGE_COLORS.fill,
+          circleStrokeColor: COUNT_BADGE_COLORS.text,
+          circleStrokeWidth: COUNT_BADGE.borderWidth,
         }}
       />
       <SymbolLayer
@@ -137,8 +137,9 @@ export const HazardLayers = memo(function HazardLayers({
         style={{
           textField: ['get', 'point_count_abbreviated'],
           textFont: ['DIN Pro Bold', 'Arial Unicode MS Bold'],
-          textSize: 16,
-          textColor: SIGN_COLORS.glyph,
+          textSize: COUNT_BADGE.fontSize,
+          textTranslate: BADGE_TRANSLATION,
+          textColor: COUNT_BADGE_COLORS.text,
           textAllowOverlap: true,
         }}
       />
@@ -151,7 +152,7 @@ export function SelectedHazardLayer({ hazard }: Readonly<{ hazard: Hazard | null
     <ShapeSource id="selected-hazard" shape={buildHazardShape(hazard ? [hazard] : [])}>
       <SymbolLayer
         id="selected-hazard-sign"
-        style={{ iconImage: ['get', 'imageName'], iconAllowOverlap: true }}
+        style={{ iconImage: IMAGE_NAME_EXPRESSION, iconAllowOverlap: true }}
       />
     </ShapeSource>
   );
