@@ -16,7 +16,7 @@ const NOTICES: Record<LocationProblem, { title: string; message: string }> = {
     message: 'Allow location for Mileward in Settings to see what is near you.',
   },
   approximate: {
-    title: 'Precise location is off',
+    title: 'Location is only approximate',
     message: 'Turn on precise location for Mileward in Settings to see what is near you.',
   },
   servicesOff: {
