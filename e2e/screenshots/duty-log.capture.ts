@@ -61,6 +61,25 @@ test('Editing and adding records', async ({ page }) => {
   await captureScreen(page, 'add-record');
 });
 
+test('A conflict with recorded driving', async ({ page, createAccount }) => {
+  const account = await createAccount(['eld']);
+  await createDutyHistory(account, [
+    ['D', 0.3],
+    ['ON', 0.05],
+  ]);
+  await createDutyHistory(account, [['OFF', 0.1]]);
+  await signIn(page, account);
+  await pressButton(page, /^ELD/);
+  const conflict = page.getByRole('button', { name: /Conflict/ });
+  await expect(page.getByRole('heading', { name: 'On Duty' })).toBeVisible();
+  // Just after midnight, the conflict is on the previous log day.
+  if (await conflict.isHidden()) await pressButton(page, 'Previous day');
+  await conflict.evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'day-records-conflict');
+  await conflict.click();
+  await captureScreen(page, 'record-details-conflict');
+});
+
 test('Trip details', async ({ page }) => {
   await openDemoLog(page);
   await pressButton(page, /^Trip details/);
@@ -80,6 +99,7 @@ test('Proposed edits', async ({ page, createAccount }) => {
   await proposeOffDuty(account);
   await signIn(page, account);
   await pressButton(page, /^ELD/);
+  await expect(page.getByText('Your fleet suggests 2 edits')).toBeVisible();
   await captureScreen(page, 'proposed-edits-banner');
   await pressButton(page, 'Review');
   await captureScreen(page, 'proposed-edit-refused');

@@ -55,7 +55,7 @@ export interface LogStorage {
 }
 
 export function createLogStorage(core: Core): LogStorage {
-  const { session, outbox, locationFeed, reportError } = core;
+  const { session, outbox, locationFeed, vehicleMotion, reportError } = core;
   const { clock, database, generateId } = core.services;
   const store = createStore<DutyLogState>(() => ({
     driverId: null,
@@ -143,8 +143,10 @@ export function createLogStorage(core: Core): LogStorage {
     if (page.events.length === 0 && history === 'restored') return;
 
     const context = captureContext(driver);
+    const isVehicleObserved =
+      context.vehicleState.reading !== null || vehicleMotion.store.getState().isMoving;
     const drafts =
-      device && driverId === driver.id
+      device && driverId === driver.id && isVehicleObserved
         ? draftDriveContinuation(log, page.events, { ...context, ...device })
         : [];
     if (drafts.length > 0) await appendEvents(driver, context, drafts);

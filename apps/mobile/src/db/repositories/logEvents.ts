@@ -51,7 +51,7 @@ async function findHistoryStartMs(
 
 // The parameters are the driver's ID and an instant.
 const LAST_TRIP_DETAILS_ID = `SELECT id FROM log_event
-  WHERE driver_id = ? AND start_at_ms < ? AND type = 'tripDetails'
+  WHERE driver_id = ? AND start_at_ms < ? AND type = 'tripDetails' AND json ->> 'durationMs' IS NULL
   ORDER BY start_at_ms DESC LIMIT 1`;
 
 /** Lists the events since `fromMs`, and enough earlier ones for the status and trip at `fromMs`. */

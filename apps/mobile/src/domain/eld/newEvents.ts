@@ -13,6 +13,8 @@ import { EMPTY_READING } from './vehicleState';
 
 const SEQUENCE_ID_COUNT = 0x10000;
 
+type EventTimes = Pick<EventBase, 'startAt' | 'recordedAt'>;
+
 type AssignedField =
   'id' | 'driverId' | 'deviceId' | 'sequenceId' | 'serverSequence' | 'recordedAt' | 'eldUsername';
 
@@ -95,14 +97,25 @@ function createEvent(
 
   const record = { specialCategory: null, editedFrom: null, proposedBy: null, ...event };
   if (record.isBackdated) return { drivingId: null, ...record, isBackdated: true };
-  // A status change follows the current status even when the phone's clock was set back.
-  return {
-    ...record,
-    drivingId,
-    isBackdated: false,
-    startAt: Math.max(record.startAt, currentEntry?.startAt ?? 0),
-    recordedAt: Math.max(nowMs, (currentRecord?.recordedAt ?? 0) + 1),
-  };
+  const times = currentEntry && getStatusChangeTimes(record, currentEntry);
+  return { ...record, ...times, drivingId, isBackdated: false };
+}
+
+/**
+ * A status change follows the current status even when the phone's clock is behind it. A drive that
+ * had to start later than the clock showed ends later by as much, so it keeps its duration.
+ */
+function getStatusChangeTimes(clockTimes: EventTimes, currentEntry: TimelineEntry): EventTimes {
+  const { record } = currentEntry;
+  const driveShiftMs = isAutomaticDriving(record)
+    ? Math.max(record.startAt - record.recordedAt, 0)
+    : 0;
+  const startAt = clockTimes.startAt + driveShiftMs;
+  const { recordedAt } = clockTimes;
+  if (startAt > currentEntry.startAt) return { startAt, recordedAt };
+  if (recordedAt < currentEntry.startAt) return { startAt: currentEntry.startAt + 1, recordedAt };
+  // Of two records with one start, the later `recordedAt` takes effect.
+  return { startAt: currentEntry.startAt, recordedAt: Math.max(recordedAt, record.recordedAt + 1) };
 }
 
 /** The special category events that are missing where `log` differs from `previousLog`. */

@@ -84,6 +84,24 @@ describe('append', () => {
     expect(events.map(({ sequenceId }) => sequenceId)).toEqual([0xffff, 0]);
   });
 
+  it.each([1, 24])(
+    'keeps the duration of a drive while the clock is %d h behind the log',
+    async (hours) => {
+      const { app, dutyLog, driver, getLog } = await startWithLog([
+        buildDutyRecord({ status: 'ON', startAt: TEST_START_MS + hours * HOUR_MS }),
+      ]);
+      await dutyLog.append(driver, [{ type: 'status', status: 'D' }]);
+      app.fakes.clock.shiftWallClock(2 * HOUR_MS);
+
+      await dutyLog.append(driver, [{ type: 'status', status: 'ON' }]);
+
+      const durationsMs = getLog().drivingIntervals.map(
+        ({ startAt, endAt }) => Number(endAt) - startAt,
+      );
+      expect(durationsMs).toEqual([2 * HOUR_MS]);
+    },
+  );
+
   it('stores nothing when its transaction fails', async () => {
     const { dutyLog, driver, getLog } = await startWithLog();
 

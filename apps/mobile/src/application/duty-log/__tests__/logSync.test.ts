@@ -116,9 +116,10 @@ describe('two phones', () => {
     return [await signInOnNewPhone(server), await signInOnNewPhone(server)] as const;
   }
 
-  async function goOffDutyDuringDrive(elapsedMs: number) {
+  async function goOffDutyDuringDrive(elapsedMs: number, isMoving: boolean) {
     const [drivingApp, otherApp] = await signInOnTwoPhones();
     await drivingApp.runtime.dutyLog.append(buildDriver(), [{ type: 'status', status: 'D' }]);
+    drivingApp.runtime.vehicleMotion.reportMotion('gps', isMoving);
     drivingApp.fakes.clock.shiftWallClock(elapsedMs);
     otherApp.fakes.clock.shiftWallClock(elapsedMs);
     await otherApp.runtime.dutyLog.changeStatus({ status: 'OFF' });
@@ -153,13 +154,16 @@ describe('two phones', () => {
   });
 
   it('keep a drive in progress when the other phone changes the status', async () => {
-    const apps = await goOffDutyDuringDrive(HOUR_MS / 2);
+    const apps = await goOffDutyDuringDrive(HOUR_MS / 2, true);
 
     expect(apps.map((app) => listStatuses(app).at(-1))).toEqual(['D', 'D']);
   });
 
-  it('let the other phone end a drive that is no longer being recorded', async () => {
-    const apps = await goOffDutyDuringDrive(3 * HOUR_MS);
+  it.each([
+    ['shows no motion', HOUR_MS / 2, false],
+    ['has missed its hourly logs', 3 * HOUR_MS, true],
+  ])('let the other phone end a drive that %s', async (_name, elapsedMs, isMoving) => {
+    const apps = await goOffDutyDuringDrive(elapsedMs, isMoving);
 
     expect(apps.map((app) => listStatuses(app).at(-1))).toEqual(['OFF', 'OFF']);
   });

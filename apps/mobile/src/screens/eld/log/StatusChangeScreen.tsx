@@ -41,6 +41,8 @@ export function StatusChangeScreen(): ReactNode {
   const { guardStatusChange, restShortfallSheet } = useRestShortfallGuard();
   const { control, clearErrors, handleSubmit, setValue } = useForm<StatusChangeForm>({
     resolver: valibotResolver(statusChangeSchema),
+    // Otherwise the resolver stops at the first failed check and hides the second field's error.
+    criteriaMode: 'all',
     defaultValues: {
       status: predictNextStatus(log),
       specialCategory: null,

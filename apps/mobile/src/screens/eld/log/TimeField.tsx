@@ -52,7 +52,7 @@ export function TimeField({ label, valueMs, error, onChange }: Props): ReactNode
           },
         ]}
       >
-        <AppText>{timeText}</AppText>
+        <AppText style={styles.value}>{timeText}</AppText>
         <Icon name="clock-outline" color="accent" />
       </Touchable>
       {error ? (
@@ -74,6 +74,7 @@ export function TimeField({ label, valueMs, error, onChange }: Props): ReactNode
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  value: { fontSize: 17 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,11 +13,12 @@ import { formatUserName, joinDetails } from './recordText';
 export function TripDetailsCard(): ReactNode {
   const navigation = useNavigation();
   const vehicle = useStore(useRuntime().recorder.store, (state) => state.vehicle);
-  const { trailerNumbers, shippingDocument, coDriver } = getTripDetails(useDutyLog().log);
+  const { log, history } = useDutyLog();
+  const { trailerNumbers, shippingDocument, coDriver } = getTripDetails(log);
   const summary = joinDetails(
     vehicle && `Unit ${vehicle.unitNumber}`,
     trailerNumbers.length > 0 && `Trailer ${trailerNumbers.join(', ')}`,
-    shippingDocument || 'No shipping document',
+    shippingDocument || (history === 'restored' && 'No shipping document'),
     coDriver && `With ${formatUserName(coDriver)}`,
   );
   return (

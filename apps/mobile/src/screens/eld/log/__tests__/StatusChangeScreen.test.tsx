@@ -46,6 +46,13 @@ describe('without a position', () => {
     expect(await screen.findByText(/Type the nearest town/)).toBeOnTheScreen();
   });
 
+  it('reports a missing location and a missing note together', async () => {
+    await userEvent.press(screen.getByRole('switch', { name: 'Personal conveyance' }));
+    await pressButton('Start personal conveyance');
+
+    expect(await screen.findAllByText(/Type the nearest town|Say why/)).toHaveLength(2);
+  });
+
   it('records the typed location', async () => {
     await userEvent.paste(screen.getByLabelText('Location'), '  Joliet,\n IL ');
     await pressButton('Go Off Duty');
