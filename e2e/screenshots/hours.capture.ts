@@ -44,6 +44,8 @@ test('Hours of Service up to and past the limit', async ({ page, createAccount }
   await captureScreen(page, 'hours-moving-violation');
   await driveVehicle(page, { speedMph: 0, durationSec: 20 });
   await captureScreen(page, 'hours-violation');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'hours-home-tile');
 });
 
 test('Hours of Service during a rest', async ({ page, createAccount }) => {
@@ -58,6 +60,12 @@ test('Hours of Service during a rest', async ({ page, createAccount }) => {
   await captureScreen(page, 'hours-resting');
   await pressButton(page, /You can drive again/);
   await captureScreen(page, 'hours-rest-plan');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Change status');
+  await page.getByRole('radio', { name: /On Duty/ }).click();
+  await pressButton(page, 'Go On Duty');
+  await expect(page.getByText(/short of your 10-hour split/)).toBeVisible();
+  await captureScreen(page, 'hours-rest-shortfall');
 });
 
 test('Hours of Service before the log is downloaded', async ({ page, createAccount }) => {

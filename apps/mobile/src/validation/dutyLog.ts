@@ -54,5 +54,7 @@ export const recordEditSchema = v.object({
   ),
 });
 
+export const adverseConditionsSchema = v.pick(recordEditSchema, ['note']);
+
 export type StatusChangeForm = v.InferInput<typeof statusChangeSchema>;
 export type RecordEditForm = v.InferInput<typeof recordEditSchema>;

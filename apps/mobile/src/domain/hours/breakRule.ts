@@ -1,5 +1,5 @@
 import { BREAK_MS, DRIVING_BEFORE_BREAK_MS } from './limits';
-import { appendViolations, findViolations, type Violation } from './violation';
+import { appendViolation, findViolations, type LinkedViolations } from './violation';
 import type { WorkPeriod } from './workPeriods';
 
 export interface BreakState {
@@ -7,19 +7,20 @@ export interface BreakState {
   drivingMs: number;
   /** When that driving ended. Undefined while `drivingMs` is 0. */
   drivingEndMs?: number;
-  violations: Violation[];
+  violations: LinkedViolations;
 }
 
-export const INITIAL_BREAK_STATE: BreakState = { drivingMs: 0, violations: [] };
+export const INITIAL_BREAK_STATE: BreakState = { drivingMs: 0, violations: undefined };
 
 /** The rest before a work period is itself a break, so only the violations carry over. */
 export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState {
-  const violations: Violation[] = [];
+  let { violations } = state;
   let drivingMs = 0;
   let drivingEndMs: number | undefined;
   for (const span of period.spans) {
     if (span.status === 'D') {
-      violations.push(...findViolations('BREAK_30', span, DRIVING_BEFORE_BREAK_MS - drivingMs));
+      const newViolations = findViolations('BREAK_30', span, DRIVING_BEFORE_BREAK_MS - drivingMs);
+      violations = newViolations.reduce(appendViolation, violations);
       drivingMs += span.endMs - span.startMs;
       drivingEndMs = span.endMs;
     } else if (drivingEndMs !== undefined && span.endMs - drivingEndMs >= BREAK_MS) {
@@ -28,5 +29,5 @@ export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState 
       drivingEndMs = undefined;
     }
   }
-  return { drivingMs, drivingEndMs, violations: appendViolations(state.violations, violations) };
+  return { drivingMs, drivingEndMs, violations };
 }

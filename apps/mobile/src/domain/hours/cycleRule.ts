@@ -1,7 +1,12 @@
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { CYCLES, RESTART_MS } from './limits';
 import { getDayIndex, getDayStartMs, type DayIndex } from './logDays';
-import { findViolations, type Violation } from './violation';
+import {
+  appendViolation,
+  findViolations,
+  type LinkedViolations,
+  type Violation,
+} from './violation';
 import type { WorkPeriod } from './workPeriods';
 
 type CycleSettings = Pick<DutyHistory, 'timezone' | 'cycleRule'>;
@@ -19,10 +24,10 @@ export interface CycleDays {
 export interface CycleState {
   /** Undefined before the first work, and after a restart. */
   days?: CycleDays;
-  violations: Violation[];
+  violations: LinkedViolations;
 }
 
-export const INITIAL_CYCLE_STATE: CycleState = { violations: [] };
+export const INITIAL_CYCLE_STATE: CycleState = { violations: undefined };
 
 export function advanceCycle(
   state: CycleState,
@@ -39,7 +44,7 @@ export function advanceCycle(
       const endMs = Math.min(span.endMs, days.dayEndMs);
       if (span.status === 'D') {
         const [violation] = findViolations('CYCLE', { startMs, endMs }, limitMs - days.totalMs);
-        if (violation) violations = appendViolation(violations, violation);
+        if (violation) violations = mergeViolation(violations, violation);
       }
       const onDutyMs = endMs - startMs;
       days = { ...days, todayMs: days.todayMs + onDutyMs, totalMs: days.totalMs + onDutyMs };
@@ -71,9 +76,8 @@ export function rollCycleDays(
 }
 
 /** Joins a violation that continues across midnight to its first part. */
-function appendViolation(violations: Violation[], violation: Violation): Violation[] {
-  const previous = violations.at(-1);
-  return previous?.endAt === violation.startAt
-    ? [...violations.slice(0, -1), { ...previous, endAt: violation.endAt }]
-    : [...violations, violation];
+function mergeViolation(list: LinkedViolations, violation: Violation): LinkedViolations {
+  return list?.violation.endAt === violation.startAt
+    ? appendViolation(list.previous, { ...violation, startAt: list.violation.startAt })
+    : appendViolation(list, violation);
 }

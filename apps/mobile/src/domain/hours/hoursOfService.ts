@@ -22,7 +22,7 @@ import {
   selectBestShift,
   selectPendingShift,
 } from './shiftSelection';
-import type { Violation } from './violation';
+import { flattenViolations, type Violation } from './violation';
 import { buildWorkPeriods, type Rest, type WorkPeriod } from './workPeriods';
 
 export interface HoursTimer {
@@ -129,8 +129,8 @@ function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory)
     CYCLE: createTimer(CYCLES[history.cycleRule].limitMs, cycleDays.totalMs),
   };
   const violations = [
-    ...states.break.violations,
-    ...states.cycle.violations,
+    ...flattenViolations(states.break.violations),
+    ...flattenViolations(states.cycle.violations),
     ...markProvisionalViolations(shift, states.shifts),
   ].sort((first, second) => first.startAt - second.startAt || (first.rule < second.rule ? -1 : 1));
 

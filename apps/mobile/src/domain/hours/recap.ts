@@ -4,7 +4,7 @@ import { getDateOfDay } from './logDays';
 
 const RECAP_DAY_COUNT = 7;
 
-export interface RecapDay {
+interface RecapDay {
   /** The hours return at the start of this log day. */
   date: IsoDate;
   returningMs: number;

@@ -18,7 +18,7 @@ import type { DutySpan, Rest } from './workPeriods';
 export type RestMilestoneKind =
   'break' | 'shortSplitRest' | 'longSplitRest' | 'split' | 'reset' | 'restart';
 
-export interface RestMilestone {
+interface RestMilestone {
   kind: RestMilestoneKind;
   completesAtMs: number;
 }

@@ -10,7 +10,12 @@ import {
   WINDOW_LIMIT_MS,
 } from './limits';
 import { addPenalty, NO_PENALTY, type Penalty } from './penalty';
-import { appendViolations, findViolations, type Violation } from './violation';
+import {
+  appendViolation,
+  findViolations,
+  type LinkedViolations,
+  type Violation,
+} from './violation';
 import type { Rest, WorkPeriod } from './workPeriods';
 
 /** Bounds the number of states in a log that goes for days with no reset and no split. */
@@ -32,7 +37,7 @@ export interface ShiftState {
   /** A rest taken as the first of a split. The state is not valid until a second one pairs with it. */
   firstRest: Rest | undefined;
   drivingSinceFirstRestMs: number;
-  violations: Violation[];
+  violations: LinkedViolations;
   penalty: Penalty;
 }
 
@@ -44,7 +49,7 @@ export const INITIAL_SHIFT_STATE: ShiftState = {
   extensionMs: 0,
   firstRest: undefined,
   drivingSinceFirstRestMs: 0,
-  violations: [],
+  violations: undefined,
   penalty: NO_PENALTY,
 };
 
@@ -75,7 +80,7 @@ function applyWork(state: ShiftState, period: WorkPeriod): ShiftState {
     extensionMs,
     firstRest: state.firstRest,
     drivingSinceFirstRestMs: state.drivingSinceFirstRestMs + drivingMs,
-    violations: appendViolations(state.violations, newViolations),
+    violations: newViolations.reduce(appendViolation, state.violations),
     penalty: newViolations.reduce(addPenalty, state.penalty),
   };
 }

@@ -1,7 +1,7 @@
 import { DRIVE_LIMIT_MS, WINDOW_LIMIT_MS } from './limits';
 import { comparePenalties } from './penalty';
 import type { ShiftState } from './shiftRules';
-import type { Violation } from './violation';
+import { flattenViolations, type Violation } from './violation';
 
 /**
  * Drops each state that no later record can make the best one. Only a few states remain, so the
@@ -38,11 +38,15 @@ export function selectPendingShift(best: ShiftState, states: ShiftState[]): Shif
 
 /** Returns the violations of `best`, marking those that a pending split among `states` removes. */
 export function markProvisionalViolations(best: ShiftState, states: ShiftState[]): Violation[] {
-  const betterStates = states.filter((state) => state.violations.length < best.violations.length);
-  if (betterStates.length === 0) return best.violations;
-  return best.violations.map((violation, index) => {
-    const isProvisional = betterStates.some(
-      ({ violations }) =>
+  const bestViolations = flattenViolations(best.violations);
+  const shorterLists = states
+    .filter(({ penalty }) => penalty.violationCount < best.penalty.violationCount)
+    .map(({ violations }) => flattenViolations(violations));
+  if (shorterLists.length === 0) return bestViolations;
+
+  return bestViolations.map((violation, index) => {
+    const isProvisional = shorterLists.some(
+      (violations) =>
         // States share the violations from before their pairings differ, which need no search.
         violations[index] !== violation &&
         violations.every(({ rule, endAt }) => rule !== violation.rule || endAt !== violation.endAt),

@@ -8,7 +8,7 @@ import {
   SPLIT_MIN_TOTAL_MS,
   type HoursRule,
 } from './limits';
-import type { RestMilestoneKind } from './restMilestones';
+import { listRestMilestones, type RestMilestoneKind } from './restMilestones';
 import type { Rest } from './workPeriods';
 
 /** States what each timer has counted, from when, and what restores it. */
@@ -40,9 +40,10 @@ export function explainMilestone(kind: RestMilestoneKind, completedHours: HoursO
 }
 
 function explainShiftTimers(
-  { shift, timers, pendingSplit, nowMs }: HoursOfService,
+  hours: HoursOfService,
   timezone: string,
 ): Record<'DRIVE_11' | 'WINDOW_14', string> {
+  const { shift, timers, nowMs } = hours;
   if (shift.startMs === undefined) {
     return {
       DRIVE_11: 'You are fully rested. This timer runs only while you drive.',
@@ -58,13 +59,22 @@ function explainShiftTimers(
     };
   }
   const endText = formatClockTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
-  const windowRuleText = pendingSplit?.window.remainingMs
-    ? `You have ${formatDuration(pendingSplit.window.remainingMs)} left if you later finish a split with ${describeSecondRest(pendingSplit.firstRest)}.`
-    : 'Stops do not pause it. After it you may work, but not drive.';
   return {
     DRIVE_11: `${drivenText} since ${startText}. It resets after 10 hours of rest.`,
-    WINDOW_14: `Your window is ${startText} to ${endText}. ${windowRuleText}`,
+    WINDOW_14: `Your window is ${startText} to ${endText}. ${describeWindowRule(hours)}`,
   };
+}
+
+function describeWindowRule(hours: HoursOfService): string {
+  if (listRestMilestones(hours).some(({ kind }) => kind === 'split')) {
+    return 'Its start moves once this rest completes your split.';
+  }
+  const { pendingSplit } = hours;
+  if (!pendingSplit?.window.remainingMs) {
+    return 'Stops do not pause it. After it you may work, but not drive.';
+  }
+  const remainingText = formatDuration(pendingSplit.window.remainingMs);
+  return `You have ${remainingText} left if you later finish a split with ${describeSecondRest(pendingSplit.firstRest)}.`;
 }
 
 function describeSecondRest({ durationMs, longestSleeperMs }: Rest): string {

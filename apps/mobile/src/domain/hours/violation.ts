@@ -24,7 +24,19 @@ export function findViolations(
     : [];
 }
 
-/** Most work periods add no violation, and then `violations` is not copied. */
-export function appendViolations(violations: Violation[], newViolations: Violation[]): Violation[] {
-  return newViolations.length === 0 ? violations : violations.concat(newViolations);
+/** An immutable linked list, newest first. Unlike an array, it grows without being copied. */
+export type LinkedViolations = { violation: Violation; previous: LinkedViolations } | undefined;
+
+export function appendViolation(
+  previous: LinkedViolations,
+  violation: Violation,
+): LinkedViolations {
+  return { violation, previous };
+}
+
+/** Returns the violations of `list`, oldest first. */
+export function flattenViolations(list: LinkedViolations): Violation[] {
+  const violations: Violation[] = [];
+  for (let node = list; node; node = node.previous) violations.push(node.violation);
+  return violations.reverse();
 }

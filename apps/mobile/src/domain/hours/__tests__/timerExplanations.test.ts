@@ -5,6 +5,7 @@ it.each([
   ['D 5, OFF 10', 'Your window opens when you go on duty or drive.'],
   ['D 5, SB 7:30, ON 1', 'You have 8 h left if you later finish a split with 2 h 30 min of rest.'],
   ['D 5, OFF 4, ON 1', 'You have 8 h left if you later finish a split with 7 h in the sleeper.'],
+  ['D 7, SB 8, D 4, OFF 1', 'Its start moves once this rest completes your split.'],
   ['D 7, SB 8, D 4, OFF 2', 'Your split moved the start to 8:12 AM.'],
 ])('explains the window after %s', (schedule, expected) => {
   const { hours, timezone } = buildHoursSnapshot(schedule);

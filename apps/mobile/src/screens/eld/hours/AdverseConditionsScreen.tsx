@@ -16,7 +16,7 @@ import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { adverseConditionsSchema } from '../../../validation/adverseConditions';
+import { adverseConditionsSchema } from '../../../validation/dutyLog';
 
 const NOTE_OPTIONS = ['Snow or ice', 'Heavy fog', 'Crash ahead', 'Road closed'].map((note) => ({
   value: note,
