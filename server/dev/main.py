@@ -2,14 +2,14 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.routers import accounts, check_in, duty, route_risk
+from dev.routers import accounts, check_in, duty, inspections, route_risk
 from dev.settings import HOST, build_dev_settings, read_port
 from mileward.adapters import create_adapters
 from mileward.app import create_app
 
 settings = build_dev_settings()
 app = create_app(settings, create_adapters(settings))
-for module in (accounts, route_risk, duty, check_in):
+for module in (accounts, route_risk, duty, inspections, check_in):
     app.include_router(module.router, prefix="/dev", include_in_schema=False)
 
 # Only the browser preview needs CORS; a phone sends no Origin.

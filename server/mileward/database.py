@@ -2,9 +2,11 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from uuid import UUID
 
 from sqlalchemy import URL, NullPool, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.config import DatabaseSettings
@@ -38,3 +40,12 @@ async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     async with AsyncSession(engine, expire_on_commit=False) as session:
         yield session
         await session.commit()
+
+
+async def lock_feed(session: AsyncSession, feed_name: str, owner_id: UUID) -> None:
+    """Serialize the writers of rows that are read by `server_sequence`, until the transaction ends.
+
+    Otherwise a lower `server_sequence` could commit after a reader has passed it.
+    """
+    lock_key = func.hashtextextended(f"{feed_name}:{owner_id}", 0)
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))

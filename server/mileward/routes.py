@@ -13,6 +13,7 @@ from mileward.feedback.router import router as feedback_router
 from mileward.fleets.router import router as fleets_router
 from mileward.hazards.router import router as hazards_router
 from mileward.health.router import router as health_router
+from mileward.inspections.fleet_router import router as inspections_fleet_router
 from mileward.inspections.router import router as inspections_router
 from mileward.performance.router import router as performance_router
 from mileward.realtime.router import router as realtime_router
@@ -33,6 +34,7 @@ router.include_router(fleets_router)
 router.include_router(hazards_router)
 router.include_router(health_router)
 router.include_router(inspections_router)
+router.include_router(inspections_fleet_router)
 router.include_router(performance_router)
 router.include_router(realtime_router)
 router.include_router(reset_router)

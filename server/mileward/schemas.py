@@ -6,6 +6,8 @@ from typing import Annotated
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
+MAX_SAFE_INTEGER = 2**53 - 1
+
 
 class ApiModel(BaseModel):
     """A body with camelCase keys in JSON and snake_case attributes in Python."""
@@ -31,3 +33,6 @@ Instant = Annotated[
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+PngDataUrl = Annotated[
+    str, StringConstraints(pattern=r"^data:image/png;base64,[A-Za-z0-9+/=]+$", max_length=200_000)
+]

@@ -8,10 +8,10 @@ import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints, TypeAdapter, model_validator
+from pydantic import Field, TypeAdapter, model_validator
 
 from mileward.batches import ClientRecord
-from mileward.schemas import ApiModel, Instant, Latitude, Longitude, Text
+from mileward.schemas import ApiModel, Instant, Latitude, Longitude, PngDataUrl, Text
 
 MAX_SEQUENCE_ID = 0xFFFF
 MAX_LOG_DAY_MS = 25 * 3_600_000
@@ -20,9 +20,6 @@ DutyStatus = Literal["OFF", "SB", "ON", "D"]
 SpecialCategory = Literal["PC", "YM"]
 ShortText = Annotated[Text, Field(max_length=200)]
 RecordIds = Annotated[list[UUID], Field(max_length=2000)]
-PngDataUrl = Annotated[
-    str, StringConstraints(pattern=r"^data:image/png;base64,[A-Za-z0-9+/=]+$", max_length=200_000)
-]
 
 STATUS_BY_CATEGORY: dict[SpecialCategory, DutyStatus] = {"PC": "OFF", "YM": "ON"}
 

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mileward.database import lock_feed
 from mileward.duty.events import (
     MAX_SEQUENCE_ID,
     UNKNOWN_CIRCUMSTANCES,
@@ -15,7 +16,7 @@ from mileward.duty.events import (
 )
 from mileward.duty.models import StoredLogEvent
 from mileward.duty.schemas import EditProposal
-from mileward.duty.storage import append_events, find_duty_records, lock_log
+from mileward.duty.storage import append_events, find_duty_records
 from mileward.errors import ConflictError, InvalidInputError, NotFoundError
 from mileward.fleets.models import Driver
 
@@ -27,7 +28,7 @@ MAX_MOVE_HOURS = 24
 async def store_proposal(
     session: AsyncSession, driver: Driver, proposal: EditProposal
 ) -> DutyRecord:
-    await lock_log(session, driver.id)
+    await lock_feed(session, "log", driver.id)
     if await session.get(StoredLogEvent, proposal.id) is None:
         await append_events(session, driver, [await build_record(session, driver, proposal)])
     record = (await find_duty_records(session, driver.id, [proposal.id])).get(proposal.id)

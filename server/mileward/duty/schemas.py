@@ -6,10 +6,9 @@ from pydantic import Field, StringConstraints
 from mileward.batches import Batch
 from mileward.duty.events import CategorizedStatus, LogEvent, SpecialCategory
 from mileward.fleets.fields import SINGLE_LINE, EldUsername, PersonName, TrimmedText
-from mileward.schemas import ApiModel, Instant
+from mileward.schemas import MAX_SAFE_INTEGER, ApiModel, Instant
 
 MAX_PAGE_SIZE = 1000
-MAX_SAFE_INTEGER = 2**53 - 1
 
 # 49 CFR 395, subpart B, appendix A, 7.6 and 7.12.
 Annotation = Annotated[TrimmedText, StringConstraints(min_length=4, max_length=60), SINGLE_LINE]

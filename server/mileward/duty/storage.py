@@ -9,6 +9,7 @@ from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records
+from mileward.database import lock_feed
 from mileward.duty.events import CertificationEvent, DutyRecord, LogEvent
 from mileward.duty.models import StoredLogEvent
 from mileward.duty.schemas import LogPage, LogPageQuery
@@ -21,23 +22,14 @@ async def append_events(
     session: AsyncSession, driver: Driver, events: Sequence[LogEvent]
 ) -> list[RecordResult]:
     """Store events of `driver` or of the unidentified profile, and notify the driver's phones."""
-    await lock_log(session, driver.id)
+    await lock_feed(session, "log", driver.id)
     if any(event.driver_id is None for event in events):
-        await lock_log(session, driver.fleet_id)
+        await lock_feed(session, "log", driver.fleet_id)
     rows = [build_row(driver.fleet_id, event) for event in events]
     results = await insert_records(session, StoredLogEvent, rows)
     if any(result.status == "stored" for result in results):
         await publish_update(session, driver.id, LiveUpdate(topic="logs"))
     return results
-
-
-async def lock_log(session: AsyncSession, owner_id: UUID) -> None:
-    """Serialize the writers of one log until the transaction ends.
-
-    Otherwise a lower `server_sequence` could commit after a reader has passed it.
-    """
-    lock_key = func.hashtextextended(str(owner_id), 0)
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 def build_row(fleet_id: UUID, event: LogEvent) -> dict[str, Any]:
