@@ -8,6 +8,7 @@ from mileward.disclaimers.schemas import Disclaimer
 from mileward.disclaimers.service import publish_disclaimer
 from mileward.errors import ConflictError, describe_validation_errors
 from mileward.feature_flags.service import FlagName, set_preview_withdrawn
+from mileward.importing.encoding import decode_text
 
 commands = typer.Typer()
 
@@ -35,10 +36,10 @@ def update_preview(value: str) -> None:
 
 def update_disclaimer(path: Path) -> None:
     try:
-        disclaimer = Disclaimer.model_validate_json(path.read_text(encoding="utf-8-sig"))
+        disclaimer = Disclaimer.model_validate_json(decode_text(path.read_bytes()))
         run_in_transaction(lambda session: publish_disclaimer(session, disclaimer))
     except ValidationError as error:
         raise typer.BadParameter(f"{path}: {describe_validation_errors(error.errors())}") from None
-    except (OSError, UnicodeDecodeError, ConflictError) as error:
+    except (OSError, ConflictError) as error:
         raise typer.BadParameter(f"{path}: {error}") from None
     typer.echo(f"Disclaimer version {disclaimer.version} is current.")

@@ -12,6 +12,7 @@ from mileward.bounding_box import BoundingBox, parse_bounding_box
 from mileward.command_session import run_in_transaction
 from mileward.hazards.crash_formats import (
     FARS_FORMAT,
+    FARS_SOURCE_NAME,
     CrashFormat,
     parse_column_rule,
     parse_type_rule,
@@ -23,7 +24,6 @@ from mileward.hazards.models import CrashSource, Hazard
 from mileward.importing.report import ImportInputError, exit_on_input_error
 from mileward.importing.text import clean_text
 
-FARS_SOURCE_NAME = "fars"
 FARS_THRESHOLDS = "3,4,5"
 # The 50 states, DC and Puerto Rico.
 US_BOUNDS = "-180,17,-64,72"
@@ -66,9 +66,9 @@ def parse_bounds(text: str) -> BoundingBox:
         raise ImportInputError(f"--bounds: {error}") from None
 
 
-def validate_encoding(encoding: str) -> str:
+def validate_encoding(encoding: str | None) -> str | None:
     try:
-        "".encode(encoding)
+        "".encode(encoding or "utf-8")
     except LookupError as error:
         raise typer.BadParameter(str(error)) from None
     return encoding
@@ -132,8 +132,9 @@ def import_crashes(
         Option("--type", metavar=f"TYPE:{RULE_METAVAR}", help="Rows of a crash type."),
     ] = None,
     encoding: Annotated[
-        str, Option(callback=validate_encoding, help="Text encoding.")
-    ] = "utf-8-sig",
+        str | None,
+        Option(callback=validate_encoding, help="Default: UTF-8, UTF-16 or Windows-1252."),
+    ] = None,
     should_replace: Annotated[
         bool, Option("--replace", help="Delete the source's stored crashes first.")
     ] = False,
@@ -141,7 +142,7 @@ def import_crashes(
         bool, Option("--dry-run", help="Report on the files without a database.")
     ] = False,
 ) -> None:
-    """Import crash CSV files, plain or gzipped, and recompute their source's hazards.
+    """Import crash CSV files, plain, gzipped or zipped, and recompute their source's hazards.
 
     NHTSA FARS accident files need no options.
     """
@@ -173,4 +174,6 @@ def import_crashes(
         f"Crashes: {result.added_count:,} added, {result.updated_count:,} updated, "
         f"{result.stored_count:,} stored for {source.name}"
     )
+    if result.retracted_count:
+        typer.echo(f"Deleted because the revised year omits them: {result.retracted_count:,}")
     typer.echo(describe_hazards(result.hazards))

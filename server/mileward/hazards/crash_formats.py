@@ -74,6 +74,7 @@ class CrashFormat:
         return [name for name in dict.fromkeys(names) if name]
 
 
+FARS_SOURCE_NAME = "fars"
 FARS_FORMAT = CrashFormat(
     latitude_column="LATITUDE",
     longitude_column="LONGITUD",

@@ -1,8 +1,6 @@
 """Turns crash files into `CrashRecord`s and a report of the skipped rows."""
 
 import csv
-import gzip
-import io
 import zlib
 from collections import Counter
 from collections.abc import Iterator
@@ -10,8 +8,10 @@ from dataclasses import dataclass, field, replace
 from datetime import date
 from pathlib import Path
 from typing import BinaryIO
+from zipfile import BadZipFile
 
 from mileward.bounding_box import BoundingBox
+from mileward.hazards.crash_files import open_as_text
 from mileward.hazards.crash_formats import CrashFormat
 from mileward.hazards.crash_records import CrashRecord, reject_reused_id
 from mileward.hazards.crash_values import (
@@ -27,6 +27,10 @@ from mileward.importing.report import FileReport, ImportInputError, SkippedRecor
 # FARS codes an unknown position as the longitude 777.7777, 888.8888 or 999.9999.
 MIN_SENTINEL_LONGITUDE = 777
 MAX_SENTINEL_LONGITUDE = 1000
+# Two decimals put crashes on a 1 km grid, whose points would cluster into hazards off the road.
+COARSE_DECIMAL_COUNT = 2
+MIN_PRECISION_SAMPLE_SIZE = 20
+FILE_ERRORS = (UnicodeError, OSError, EOFError, BadZipFile, zlib.error, csv.Error)
 
 
 def restrict_format(crash_format: CrashFormat, header: Header) -> CrashFormat:
@@ -52,6 +56,25 @@ def list_absent_columns(crash_format: CrashFormat, file_format: CrashFormat) -> 
     return sorted(columns)
 
 
+def describe_out_of_bounds(bounds: BoundingBox, lat: float, lon: float) -> str:
+    if bounds.contains_position(lon, lat):
+        return "out of bounds (latitude and longitude are swapped)"
+    if bounds.contains_position(lat, -lon):
+        return "out of bounds (longitude has the wrong sign)"
+    return "out of bounds"
+
+
+def reject_rounded_positions(crashes: list[CrashRecord]) -> None:
+    coordinates = (value for crash in crashes for value in (crash.lat, crash.lon))
+    if any(value != round(value, COARSE_DECIMAL_COUNT) for value in coordinates):
+        return
+    if len({(crash.lat, crash.lon) for crash in crashes}) >= MIN_PRECISION_SAMPLE_SIZE:
+        raise ImportInputError(
+            f"every position is rounded to {COARSE_DECIMAL_COUNT} decimals or fewer, which is "
+            "about 1 km. Export the coordinates with all their digits"
+        )
+
+
 @dataclass
 class RowParser:
     """Parses the rows of one file."""
@@ -73,7 +96,7 @@ class RowParser:
         if lat == 0 and lon == 0:
             raise SkippedRecordError("position 0/0")
         if not self.bounds.contains_position(lat, lon):
-            raise SkippedRecordError("out of bounds")
+            raise SkippedRecordError(describe_out_of_bounds(self.bounds, lat, lon))
         return lat, lon
 
     def parse_date(self, row: dict[str, str]) -> date | None:
@@ -120,22 +143,20 @@ class CrashReader:
 
     crash_format: CrashFormat
     bounds: BoundingBox
-    encoding: str
+    encoding: str | None
     crashes_by_id: dict[str, CrashRecord] = field(default_factory=dict)
 
     def read_file(self, path: Path, file: BinaryIO) -> FileReport:
         report = FileReport(path)
-        content = gzip.GzipFile(fileobj=file, mode="rb") if path.suffix.lower() == ".gz" else file
         try:
-            # An undecodable byte in a column that is not read must not reject the file.
-            with io.TextIOWrapper(content, self.encoding, errors="replace", newline="") as lines:
+            with open_as_text(file, self.encoding) as lines:
                 self.read_lines(lines, report)
         except MissingColumnsError as error:
             hint = "Check the options that name columns"
             if self.crash_format.is_fars:
                 hint = "For a file other than a FARS accident file, pass --source and its columns"
             raise ImportInputError(f"{path}: {error}. {hint}") from None
-        except (ImportInputError, UnicodeError, OSError, EOFError, zlib.error, csv.Error) as error:
+        except (ImportInputError, *FILE_ERRORS) as error:
             raise ImportInputError(f"{path}: {error}") from None
         return report
 
@@ -148,11 +169,11 @@ class CrashReader:
             )
         parser = RowParser(file_format, self.bounds)
         columns = file_format.list_required_columns() + file_format.list_attribute_columns()
-        has_usable_row = False
+        crashes = []
         for line_number, row in read_rows(lines, header, columns):
             try:
                 crash = parser.parse_row(row)
-                has_usable_row = True
+                crashes.append(crash)
                 self.add_crash(crash)
                 report.accepted_count += 1
             except SkippedRecordError as skip:
@@ -160,9 +181,10 @@ class CrashReader:
                 report.record_skip(str(skip), f"line {line_number}, position {lat!r}, {lon!r}")
             except ImportInputError as error:
                 raise ImportInputError(f"line {line_number}: {error}") from None
-        if not has_usable_row:
+        if not crashes:
             cause = report.describe_skips() or "there is only a header"
             raise ImportInputError(f"no usable row: {cause}")
+        reject_rounded_positions(crashes)
 
     def add_crash(self, crash: CrashRecord) -> None:
         previous = self.crashes_by_id.get(crash.record_id)

@@ -1,21 +1,27 @@
 """Merges imported crashes into their source and recomputes its hazards."""
 
+from collections import Counter
 from dataclasses import dataclass
 
-from sqlalchemy import delete, text
+from sqlalchemy import ARRAY, String, any_, delete, literal, text
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mileward.hazards.crash_formats import FARS_SOURCE_NAME
 from mileward.hazards.crash_records import CrashRecord, reject_reused_id
 from mileward.hazards.hazard_rules import build_hazards, find_superseded_ids
 from mileward.hazards.models import Crash, CrashSource, Hazard
 from mileward.importing.upsert import upsert_rows
+
+# Files that repeat this share of a stored year's crashes revise the year. Others are an extract.
+MIN_REVISION_OVERLAP = 0.9
 
 
 @dataclass(frozen=True)
 class CrashImportResult:
     added_count: int
     updated_count: int
+    retracted_count: int
     stored_count: int
     hazards: list[Hazard]
 
@@ -24,6 +30,27 @@ async def load_crashes(session: AsyncSession, source_name: str) -> dict[str, Cra
     columns = [getattr(Crash, name) for name in CrashRecord._fields]
     rows = await session.exec(select(*columns).where(Crash.source_name == source_name))
     return {crash.record_id: crash for crash in map(CrashRecord._make, rows)}
+
+
+def find_retracted_ids(
+    stored_by_id: dict[str, CrashRecord], crashes_by_id: dict[str, CrashRecord]
+) -> list[str]:
+    """Return the stored crashes that a revision of their year no longer contains or locates."""
+    stored_counts = Counter(crash.year for crash in stored_by_id.values())
+    absent_crashes = [
+        crash for crash in stored_by_id.values() if crash.record_id not in crashes_by_id
+    ]
+    repeated_counts = stored_counts - Counter(crash.year for crash in absent_crashes)
+    return [
+        crash.record_id
+        for crash in absent_crashes
+        if repeated_counts[crash.year] >= MIN_REVISION_OVERLAP * stored_counts[crash.year]
+    ]
+
+
+async def delete_crashes(session: AsyncSession, source_name: str, record_ids: list[str]) -> None:
+    is_listed = col(Crash.record_id) == any_(literal(record_ids, ARRAY(String)))
+    await session.exec(delete(Crash).where(col(Crash.source_name) == source_name, is_listed))
 
 
 async def replace_hazards(session: AsyncSession, source_name: str, hazards: list[Hazard]) -> None:
@@ -59,12 +86,20 @@ async def store_crashes(
     rows = (crash._asdict() | {"source_name": source.name} for crash in changed_crashes)
     await upsert_rows(session, Crash, rows)
 
+    # NHTSA publishes each year twice. Another source's export can be a moving window of dates.
+    is_fars = source.name == FARS_SOURCE_NAME
+    retracted_ids = find_retracted_ids(stored_by_id, crashes_by_id) if is_fars else []
+    await delete_crashes(session, source.name, retracted_ids)
+    for record_id in retracted_ids:
+        del stored_by_id[record_id]
+
     stored_by_id.update(crashes_by_id)
     hazards = build_hazards(source, list(stored_by_id.values()))
     await replace_hazards(session, source.name, hazards)
     return CrashImportResult(
         added_count=len(changed_crashes) - len(updated_crashes),
         updated_count=len(updated_crashes),
+        retracted_count=len(retracted_ids),
         stored_count=len(stored_by_id),
         hazards=hazards,
     )

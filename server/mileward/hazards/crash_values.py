@@ -94,10 +94,6 @@ def parse_id(value: str) -> str:
 @lru_cache(maxsize=16384)
 def parse_road_name(value: str) -> str | None:
     """Return the name in title case and without a direction, since a hazard covers both."""
-    if "\N{REPLACEMENT CHARACTER}" in value:
-        raise ImportInputError(
-            f"the road name {value!a} has undecodable bytes. Pass --encoding, for example cp1252"
-        )
     name = TRAVEL_DIRECTION.sub("", clean_text(value).upper())
     name = STREET_NAME_PREFIX.sub("", SPACED_ROUTE_PREFIX.sub(r"\1", name))
     if UNKNOWN_ROAD_NAME.fullmatch(name):

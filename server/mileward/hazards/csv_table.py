@@ -39,8 +39,8 @@ def read_header(lines: Iterator[str], required_columns: list[str]) -> Header:
     for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE_NUMBER), start=1):
         if "\x00" in line:
             raise ImportInputError(
-                f"line {line_number} contains NUL bytes. Extract an archive, save a workbook as "
-                "CSV, or pass --encoding utf-16 for UTF-16 text"
+                f"line {line_number} contains NUL bytes. Save a workbook as CSV, or pass "
+                "--encoding utf-16-le for UTF-16 text without a byte order mark"
             )
         for delimiter in DELIMITERS:
             names = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True))

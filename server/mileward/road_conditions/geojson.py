@@ -6,6 +6,7 @@ from typing import Annotated, Any, Literal
 from pydantic import BaseModel, BeforeValidator, Field, TypeAdapter, ValidationError
 
 from mileward.errors import describe_validation_errors
+from mileward.importing.encoding import decode_text
 from mileward.importing.report import ImportInputError
 from mileward.road_conditions.models import Line
 from mileward.schemas import Latitude, Longitude
@@ -37,9 +38,7 @@ class FeatureCollection(BaseModel):
 
 def read_features(path: Path) -> list[Feature]:
     try:
-        return FeatureCollection.model_validate_json(path.read_text("utf-8-sig")).features
-    except UnicodeDecodeError as error:
-        raise ImportInputError(f"{path}: GeoJSON must be UTF-8 text ({error})") from None
+        return FeatureCollection.model_validate_json(decode_text(path.read_bytes())).features
     except ValidationError as error:
         detail = describe_validation_errors(error.errors()).removeprefix(": ")
         raise ImportInputError(f"{path}: not a GeoJSON FeatureCollection ({detail})") from None

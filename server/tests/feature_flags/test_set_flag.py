@@ -48,7 +48,7 @@ def test_set_flag_names_a_value_that_is_not_a_boolean(run_command):
     assert "must be true or false, got 'maybe'" in result.output
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig"])
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
 def test_set_flag_changes_the_disclaimer(set_disclaimer, get_flags, encoding):
     set_disclaimer(NEW_DISCLAIMER, encoding)
 

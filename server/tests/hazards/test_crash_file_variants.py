@@ -5,6 +5,9 @@ import pytest
 HEADER = "Crash ID,Date,Latitude,Longitude,Road"
 ROW = "10001,2024-01-13,37.5,-121.5,US-101"
 CONTENT = f"{HEADER}\n{ROW}\n"
+ROUNDED_CONTENT = CONTENT + "".join(
+    f"{index},2024-01-13,37.{index},-121.55,US-101\n" for index in range(10, 40)
+)
 EXPECTED_CRASH = ("state", "10001", 37.5, -121.5, 2024, "US-101", True, [])
 OPTIONS_WITHOUT_ID = ["--source=state", "--thresholds=1,2,3", "--date-column=Date"]
 OPTIONS = [*OPTIONS_WITHOUT_ID, "--id-column=Crash ID", "--road-column=Road"]
@@ -21,7 +24,10 @@ CONTENT_BY_VARIANT = {
     "blank rows": f"\n{HEADER}\n\n,,,,\n{ROW}\n\n",
     "title row": f"Crashes by latitude, longitude and road\n\n{CONTENT}",
     "footnote": f"{CONTENT}Source: highway patrol\n",
-    "undecodable unused column": f"{HEADER},Note\n{ROW},Cañada\n".encode("cp1252"),
+    "separator line": f"sep=;\n{CONTENT.replace(',', ';')}",
+    "Excel Unicode text": CONTENT.replace(",", "\t").encode("utf-16"),
+    "big-endian UTF-16": f"\ufeff{CONTENT}".encode("utf-16-be"),
+    "column order": "Longitude,Latitude,Road,Date,Crash ID\n-121.5,37.5,US-101,2024-01-13,10001",
 }
 
 
@@ -30,6 +36,13 @@ def test_file_layout_does_not_change_the_crash(import_crashes, load_crashes, var
     import_crashes(CONTENT_BY_VARIANT[variant], *OPTIONS)
 
     assert load_crashes() == [EXPECTED_CRASH]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-16", "cp1252"])
+def test_encoding_does_not_change_the_road_name(import_crashes, load_crashes, encoding):
+    import_crashes(CONTENT.replace("US-101", "Cañada Rd").encode(encoding), *OPTIONS)
+
+    assert [crash.road_name for crash in load_crashes()] == ["Cañada Rd"]
 
 
 @pytest.mark.parametrize(
@@ -65,7 +78,7 @@ def test_value_spelling_does_not_change_the_crash(import_crashes, load_crashes, 
         (CONTENT.replace("2024-01-13", "01/02/24"), "--date-format=%m/%d/%y"),
         (CONTENT.replace("2024-01-13", "01/02/24 19:45"), "--date-format=%m/%d/%y"),
         (CONTENT.replace("2024-01-13", "01/02/24 19:45"), "--date-format=%m/%d/%y %H:%M"),
-        (CONTENT.encode("utf-16"), "--encoding=utf-16"),
+        (CONTENT.encode("utf-16-le"), "--encoding=utf-16-le"),
     ],
 )
 def test_option_resolves_an_ambiguous_file(import_crashes, load_crashes, content, option):
@@ -83,14 +96,15 @@ def test_option_resolves_an_ambiguous_file(import_crashes, load_crashes, content
         (f"{HEADER},Road\n{ROW},I-5", "column 'Road' occurs twice"),
         (f"{CONTENT}10002,2024-01-13,37.5,-12", "line 3: invalid CSV: expected 5 fields, got 4"),
         (CONTENT.replace("US-101", '"US-101'), "invalid CSV: unexpected end of data"),
-        (CONTENT.replace("37.5,-121.5", "-121.5,37.5"), "no usable row: out of bounds"),
+        (CONTENT.replace("37.5,-121.5", "-121.5,37.5"), "latitude and longitude are swapped"),
+        (CONTENT.replace("-121.5", "121.5"), "longitude has the wrong sign"),
+        (ROUNDED_CONTENT, "every position is rounded to 2 decimals"),
         (CONTENT.replace("2024-01-13", "01/02/03"), "the year is ambiguous: 2003 or 2001"),
         (CONTENT.replace("2024-01-13", "45304"), "line 2: cannot read the date '45304'"),
         (CONTENT.replace("2024-01-13", "Jan 13"), "line 2: cannot read the date 'Jan 13'"),
         (CONTENT.replace("10001", "1.0E+14"), "exponent notation"),
         (CONTENT + ROW.replace("2024", "2023"), "ID '10001' occurs in both 2024 and 2023"),
-        (CONTENT.replace("US-101", "Cañada Rd").encode("cp1252"), "Pass --encoding"),
-        (CONTENT.encode("utf-16"), "--encoding utf-16"),
+        (CONTENT.encode("utf-16-le"), "--encoding utf-16-le"),
     ],
 )
 def test_rejection_names_the_cause(import_crashes, content, message):

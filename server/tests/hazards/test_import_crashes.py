@@ -1,4 +1,6 @@
 import gzip
+import io
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 from typer.testing import CliRunner
@@ -28,6 +30,14 @@ def build_fars_csv(*row_overrides):
     ]
     lines = [",".join(rows[0]), *(",".join(map(str, row.values())) for row in rows)]
     return "\n".join(lines) + "\n"
+
+
+def build_zip(content_by_name):
+    buffer = io.BytesIO()
+    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
+        for name, content in content_by_name.items():
+            archive.writestr(name, content)
+    return buffer.getvalue()
 
 
 THREE_CRASHES = build_fars_csv({}, {}, {})
@@ -118,7 +128,7 @@ def test_absent_fars_attribute_column_is_reported(import_crashes):
         ({"LATITUDE": 88.8888, "LONGITUD": 888.8888}, "unknown-position sentinel"),
         ({"LATITUDE": 99.9999, "LONGITUD": 999.9999}, "unknown-position sentinel"),
         ({"LATITUDE": 0, "LONGITUD": 0}, "position 0/0"),
-        ({"LONGITUD": 121.5}, "out of bounds"),
+        ({"LONGITUD": -21.5}, "out of bounds"),
         ({"LATITUDE": "inf"}, "out of bounds"),
         ({"LATITUDE": "NA"}, "missing position"),
         ({"LATITUDE": "37 30 00"}, "position not in decimal degrees"),
@@ -136,6 +146,41 @@ def test_gzipped_file_is_read(run_command, write_file, load_crashes):
     run_command("import-crashes", write_file(gzip.compress(THREE_CRASHES.encode()), "a.csv.gz"))
 
     assert len(load_crashes()) == 3
+
+
+@pytest.mark.parametrize(
+    ("name", "other_name"),
+    [
+        ("ACCIDENT.CSV", "PERSON.CSV"),
+        ("FARS2020NationalCSV/accident.csv", "FARS2020NationalCSV/ACC_AUX.CSV"),
+        ("crashes.csv", "__MACOSX/._crashes.csv"),
+        ("crashes.csv", "README.txt"),
+    ],
+)
+def test_crash_table_is_found_in_a_zip(import_crashes, load_crashes, name, other_name):
+    import_crashes(build_zip({other_name: "ST_CASE\n60001", name: THREE_CRASHES}))
+
+    assert len(load_crashes()) == 3
+
+
+@pytest.mark.parametrize(
+    ("names", "message"),
+    [
+        (["2020.csv", "2021.csv"], "one CSV file, got 2020.csv, 2021.csv"),
+        (["accident.sas7bdat"], "one CSV file, got accident.sas7bdat"),
+        (["xl/workbook.xml"], "Excel workbook"),
+    ],
+)
+def test_zip_without_one_crash_table_is_rejected(import_crashes, names, message):
+    result = import_crashes(build_zip(dict.fromkeys(names, THREE_CRASHES)))
+
+    assert message in result.output
+
+
+def test_truncated_zip_is_rejected(import_crashes):
+    result = import_crashes(build_zip({"accident.csv": THREE_CRASHES})[:-30])
+
+    assert "crashes.csv: File is not a zip file" in result.output
 
 
 def test_dry_run_needs_no_database_or_settings(write_file, tmp_path, monkeypatch):
@@ -182,6 +227,32 @@ def test_corrected_position_removes_the_hazard(import_crashes, load_hazards):
     import_crashes(build_fars_csv({"LATITUDE": 38}))
 
     assert load_hazards() == []
+
+
+@pytest.mark.parametrize("last_rows", [[], [{"LONGITUD": 999.9999}]], ids=["omitted", "unlocated"])
+def test_revised_year_deletes_a_retracted_crash(import_crashes, load_hazards, last_rows):
+    import_crashes(build_fars_csv(*[{}] * 20))
+
+    result = import_crashes(build_fars_csv(*[{}] * 19, *last_rows))
+
+    assert "Deleted because the revised year omits them: 1" in result.stdout
+    assert [hazard.crash_count for hazard in load_hazards()] == [19]
+
+
+def test_revised_year_keeps_the_other_years(import_crashes, load_crashes):
+    import_crashes(build_fars_csv(*[{}] * 20, {"YEAR": 2021}))
+
+    import_crashes(build_fars_csv(*[{}] * 19))
+
+    assert [crash.year for crash in load_crashes()] == [2020] * 19 + [2021]
+
+
+def test_extract_of_a_stored_year_deletes_nothing(import_crashes, load_crashes):
+    import_crashes(build_fars_csv(*[{}] * 20))
+
+    import_crashes(build_fars_csv(*[{}] * 17))
+
+    assert len(load_crashes()) == 20
 
 
 def test_replace_deletes_only_the_crashes_of_its_source(import_crashes, load_crashes):

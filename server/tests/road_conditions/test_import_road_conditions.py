@@ -23,9 +23,9 @@ def build_feed(*features):
 
 @pytest.fixture
 def import_feed(run_command, tmp_path):
-    def import_feed(content, *options):
+    def import_feed(content, *options, encoding="utf-8"):
         path = tmp_path / "feed.geojson"
-        path.write_text(content, encoding="utf-8")
+        path.write_text(content, encoding=encoding)
         return run_command("import-road-conditions", path, *options)
 
     return import_feed
@@ -49,8 +49,9 @@ def test_condition_ignores_case_and_spaces(import_feed, list_values, wording):
     assert list_values("condition") == ["ice"]
 
 
-def test_file_with_a_byte_order_mark_is_read(import_feed, list_values):
-    import_feed("\ufeff" + build_feed(build_feature()))
+@pytest.mark.parametrize("encoding", ["utf-8-sig", "utf-16"])
+def test_file_with_a_byte_order_mark_is_read(import_feed, list_values, encoding):
+    import_feed(build_feed(build_feature()), encoding=encoding)
 
     assert list_values("segmentId") == ["a"]
 
