@@ -7,7 +7,7 @@ export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const NOT_MODIFIED_STATUS = 304;
+export const NOT_MODIFIED_STATUS = 304;
 
 interface Options {
   baseUrl: string;

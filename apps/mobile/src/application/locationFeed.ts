@@ -16,7 +16,7 @@ interface LocationState {
   access: LocationAccess;
   /** The newest fix from any request, unfiltered. It can be arbitrarily old. */
   lastFix: LocationFix | null;
-  /** Updates are needed, but the system starts them only once the app is in front. */
+  /** Updates are needed but did not start. They are started again once the app is in front. */
   needsForeground: boolean;
 }
 
@@ -27,6 +27,8 @@ export interface LocationFeed {
   release(consumer: LocationConsumer): Promise<void>;
   /** Reads the permissions again, and starts or stops updates to match the consumers. */
   refresh(): Promise<LocationAccess>;
+  /** Calls `refresh` if access changed. Quick settings change it without an app state event. */
+  checkAccess(): Promise<void>;
   /** Shows the system prompts that `level` needs. */
   requestAccess(level: 'foreground' | 'background'): Promise<LocationAccess>;
   /** Resolves to null without precise permission or GPS signal. Never shows a prompt. */
@@ -50,6 +52,15 @@ export function createLocationFeed(
   const consumers = new Set<LocationConsumer>();
   const mutex = new Mutex();
 
+  async function startUpdates(): Promise<void> {
+    try {
+      store.setState({ needsForeground: (await location.startUpdates()) === 'needsForeground' });
+    } catch (error) {
+      store.setState({ needsForeground: true });
+      throw error;
+    }
+  }
+
   function refreshSubscription(): Promise<LocationAccess> {
     return mutex.runExclusive(async () => {
       const access = await location.getAccess();
@@ -58,7 +69,7 @@ export function createLocationFeed(
         await location.stopUpdates();
         store.setState({ needsForeground: false });
       } else if (canTrackLocation(access)) {
-        store.setState({ needsForeground: (await location.startUpdates()) === 'needsForeground' });
+        await startUpdates();
       }
       return access;
     });
@@ -76,6 +87,10 @@ export function createLocationFeed(
 
     async release(consumer) {
       if (consumers.delete(consumer)) await refreshSubscription();
+    },
+
+    async checkAccess() {
+      if ((await location.getAccess()) !== store.getState().access) await refreshSubscription();
     },
 
     async requestAccess(level) {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { LocalNotification } from '../platform/notifications';
 import type { SpeechOutcome, TextToSpeech } from '../platform/textToSpeech';
 
 type VoiceChannel = 'hazard' | 'status' | 'hours' | 'test';
@@ -15,18 +16,31 @@ interface Announcement {
   getText(): string | null;
 }
 
-export type AnnouncementOutcome = SpeechOutcome | 'dropped';
+/** With `failed`, only the chime sounded. With `refused`, as in a phone call, nothing did. */
+export type VoiceFailure = 'failed' | 'refused';
+export type AnnouncementOutcome = SpeechOutcome | VoiceFailure | 'dropped';
+
+export function isVoiceFailure(outcome: AnnouncementOutcome): outcome is VoiceFailure {
+  return outcome === 'failed' || outcome === 'refused';
+}
+
+interface VoiceState {
+  voiceFailure: VoiceFailure | null;
+  isSilenced: boolean;
+}
 
 /** Speaks one announcement at a time, for every feature. */
 export interface VoiceQueue {
-  store: StoreApi<{ isVoiceAvailable: boolean; isSilenced: boolean }>;
+  store: StoreApi<VoiceState>;
   /** Never rejects. Await it in a location callback, or Android suspends it in the background. */
   announce(announcement: Announcement): Promise<AnnouncementOutcome>;
   /** Stops the current and the waiting announcements of `channel`. */
   cancelChannel(channel: VoiceChannel): void;
   /** While silenced, as in the sleeper berth, only the `test` channel is spoken. */
   setSilenced(isSilenced: boolean): void;
-  /** Starts the speech engine and updates `isVoiceAvailable`. */
+  /** Returns the channel for an urgent notification, which makes no sound while silenced. */
+  getNotificationChannel(): LocalNotification['channel'];
+  /** Starts the speech engine and updates `voiceFailure`. */
   checkVoice(): Promise<void>;
   releaseIdleAudio(): Promise<void>;
 }
@@ -42,7 +56,7 @@ export function createVoiceQueue({
   getVolume,
   reportError,
 }: Dependencies): VoiceQueue {
-  const store = createStore(() => ({ isVoiceAvailable: true, isSilenced: false }));
+  const store = createStore<VoiceState>(() => ({ voiceFailure: null, isSilenced: false }));
   const mutex = new Mutex();
   const unfinishedEntries = new Set<{ channel: VoiceChannel; controller: AbortController }>();
 
@@ -68,12 +82,11 @@ export function createVoiceQueue({
         )
         .catch((error: unknown) => {
           reportError(error);
-          return 'failed' as const;
+          return 'refused' as const;
         });
       unfinishedEntries.delete(entry);
-      if (outcome === 'spoken' || outcome === 'failed') {
-        store.setState({ isVoiceAvailable: outcome === 'spoken' });
-      }
+      if (outcome === 'spoken') store.setState({ voiceFailure: null });
+      if (isVoiceFailure(outcome)) store.setState({ voiceFailure: outcome });
       return outcome;
     },
 
@@ -84,13 +97,14 @@ export function createVoiceQueue({
     },
 
     setSilenced: (isSilenced) => store.setState({ isSilenced }),
+    getNotificationChannel: () => (store.getState().isSilenced ? 'updates' : 'alerts'),
 
     async checkVoice() {
       const isVoiceAvailable = await textToSpeech.prepareEngine().catch((error: unknown) => {
         reportError(error);
         return false;
       });
-      store.setState({ isVoiceAvailable });
+      store.setState({ voiceFailure: isVoiceAvailable ? null : 'failed' });
     },
 
     async releaseIdleAudio() {

@@ -13,11 +13,12 @@ export interface TextToSpeech {
   prepareEngine(): Promise<boolean>;
   /**
    * Ducks other audio, plays a chime, speaks, and releases the audio whatever the outcome.
-   * The chime sounds even when the engine does not start. Calls must not overlap.
+   * The chime sounds even when the engine does not start. Rejects only when nothing sounded.
+   * Calls must not overlap.
    */
   speak(utterance: Utterance): Promise<SpeechOutcome>;
   /** Ducks other audio again if an utterance is in progress. A video player clears that on iOS. */
   restoreDucking(): Promise<void>;
-  /** Releases audio focus that Android granted late, for example after a phone call. */
+  /** Repeats a release that failed, and releases focus that Android granted after a phone call. */
   releaseAudio(): Promise<void>;
 }

@@ -18,11 +18,11 @@ import type { Core } from '../core';
 import { VOICE_PRIORITIES } from '../voiceQueue';
 import type { DriveBlocker, DriveGate } from './driveGate';
 import { createDriveMonitor, type DriveMonitor, type DriveView } from './driveMonitor';
+import { createDriveNotices } from './driveNotices';
 import type { HazardCache } from './hazardCache';
 import type { Preview } from './preview';
 
 const STATUS_CHECK_INTERVAL_MS = 2000;
-const NOTICE_ID = 'drive-notice';
 
 interface DriveState {
   /** Null unless a drive is running. */
@@ -56,71 +56,72 @@ export function createDriveController({
   preview,
 }: Dependencies): DriveController {
   const { locationFeed, reportError, session, voiceQueue } = core;
-  const { appLifecycle, clock, database, notifications } = core.services;
+  const { appLifecycle, clock, database } = core.services;
   const store = createStore<DriveState>(() => ({ view: null, summary: null }));
+  const notices = createDriveNotices(core);
   const mutex = new Mutex();
   let monitor: DriveMonitor | null = null;
   let cancelStatusTimer: (() => void) | undefined;
 
-  function showNotice(title: string, body: string): Promise<void> {
-    return notifications
-      .schedule({ id: NOTICE_ID, title, body, channel: 'alerts' })
-      .catch(reportError);
-  }
-
   async function openMonitor(drive: Drive): Promise<void> {
     const onView = (view: DriveView): void => store.setState({ view, summary: null });
-    monitor = await createDriveMonitor({ core, hazardCache, onView }, drive);
+    monitor = await createDriveMonitor({ core, hazardCache, notices, onView }, drive);
   }
 
-  async function startTracking(): Promise<void> {
-    await locationFeed.acquire('drive');
-    void voiceQueue.checkVoice();
-    await updateDrive([]);
+  async function announceStop(reason: AutomaticStopReason): Promise<void> {
+    await notices.showAutomaticStop(reason);
+    await voiceQueue.announce({
+      channel: 'status',
+      priority: VOICE_PRIORITIES.notice,
+      getText: () => `Attention. Hazard alerts are off. ${STOP_EXPLANATIONS[reason]}`,
+    });
   }
 
   async function closeMonitor(reason: AutomaticStopReason | null): Promise<void> {
     if (!monitor) return;
-    store.setState({
-      view: null,
-      summary: summarizeDrive(monitor.getDrive(), reason, clock.getNowMs()),
-    });
+    const summary = summarizeDrive(monitor.getDrive(), reason, clock.getNowMs());
     const releases = [
       monitor.close(),
-      locationFeed.release('drive'),
       storedDrive.delete(database, DEVICE_OWNER_ID),
-      notifications.cancel(NOTICE_ID),
+      notices.dismissAll(),
     ];
     monitor = null;
     cancelStatusTimer?.();
+    store.setState({ view: null, summary });
     await Promise.all(releases.map((release) => release.catch(reportError)));
   }
 
-  async function stopAutomatically(reason: AutomaticStopReason): Promise<void> {
+  async function endDrive(reason: AutomaticStopReason | null): Promise<void> {
     if (!monitor) return;
-    await monitor.close().catch(reportError);
-    // Spoken first: once location updates stop, the system can suspend the app.
-    const text = `Attention. Hazard alerts are off. ${STOP_EXPLANATIONS[reason]}`;
-    await voiceQueue.announce({
-      channel: 'status',
-      priority: VOICE_PRIORITIES.notice,
-      getText: () => text,
-    });
     await closeMonitor(reason);
-    await showNotice('Driving Mode has ended', STOP_EXPLANATIONS[reason]);
+    if (reason) await announceStop(reason);
+    // Released last: once location updates stop, the system can suspend the app.
+    await locationFeed.release('drive').catch(reportError);
   }
 
-  async function updateDrive(fixes: LocationFix[]): Promise<void> {
-    if (!monitor) return;
-    const timeoutReason = getTimeoutReason(monitor.getDrive(), clock.getNowMs());
-    if (timeoutReason) return mutex.runExclusive(() => stopAutomatically(timeoutReason));
+  function stopDrive(reason: AutomaticStopReason | null): Promise<void> {
+    return mutex.runExclusive(() => endDrive(reason));
+  }
 
+  async function updateMonitor(fixes: LocationFix[]): Promise<void> {
     cancelStatusTimer?.();
     cancelStatusTimer = clock.startTimer(
       () => void updateDrive([]).catch(reportError),
       STATUS_CHECK_INTERVAL_MS,
     );
-    await monitor.update(fixes);
+    await monitor?.update(fixes);
+  }
+
+  async function updateDrive(fixes: LocationFix[]): Promise<void> {
+    if (!monitor) return;
+    const timeoutReason = getTimeoutReason(monitor.getDrive(), clock.getNowMs());
+    await (timeoutReason ? stopDrive(timeoutReason) : updateMonitor(fixes));
+  }
+
+  async function startMonitoring(): Promise<void> {
+    void voiceQueue.checkVoice();
+    await updateMonitor([]);
+    if (locationFeed.store.getState().needsForeground) await notices.showRestartRequest();
   }
 
   async function startDrive(): Promise<DriveBlocker | null> {
@@ -129,72 +130,71 @@ export function createDriveController({
     const blocker = await gate.findBlocker(version);
     if (blocker) return blocker;
 
+    await notices.dismissAll();
     await openMonitor(createDrive(session.requireDriver().id, version, clock.getNowMs()));
     try {
-      await startTracking();
+      await locationFeed.acquire('drive');
     } catch (error) {
-      await closeMonitor(null);
+      await endDrive(null);
       throw error;
     }
+    await startMonitoring();
     return null;
   }
 
-  async function canResume(drive: Drive): Promise<boolean> {
+  async function isAuthorized(drive: Drive): Promise<boolean> {
     return (
       drive.driverId === session.getDriver()?.id &&
-      !preview.store.getState().isWithdrawn &&
-      (await hasAcceptance(database, drive.driverId, drive.disclaimerVersion))
+      hasAcceptance(database, drive.driverId, drive.disclaimerVersion)
     );
   }
 
   async function resumeDrive(): Promise<void> {
     const drive = await storedDrive.read(database, DEVICE_OWNER_ID);
     if (!drive) return;
-    const isAllowed = await canResume(drive);
-    const timeoutReason = getTimeoutReason(drive, clock.getNowMs());
-    await openMonitor(drive);
-    if (!isAllowed || timeoutReason) {
-      await closeMonitor(timeoutReason);
-      if (timeoutReason)
-        await showNotice('Driving Mode has ended', STOP_EXPLANATIONS[timeoutReason]);
+    const canResume = await isAuthorized(drive);
+    const stopReason = preview.store.getState().isWithdrawn
+      ? 'previewEnded'
+      : getTimeoutReason(drive, clock.getNowMs());
+    // The stored debounce can date from an outage that ended after the last save.
+    await openMonitor({
+      ...drive,
+      outageDebounce: { ...drive.outageDebounce, differsSinceMs: null },
+    });
+    if (!canResume || stopReason) {
+      // Not spoken, because the system can relaunch the app long after the drive.
+      await closeMonitor(stopReason);
+      if (stopReason) await notices.showAutomaticStop(stopReason);
       return;
     }
 
-    await startTracking();
-    if (locationFeed.store.getState().needsForeground) {
-      await showNotice(
-        'Open Mileward to keep hazard alerts on',
-        'Your phone restarted the app. Alerts can be late or missing until you open it.',
-      );
-    }
+    await locationFeed.acquire('drive').catch(reportError);
+    await startMonitoring();
   }
 
-  const stopDrive = (): Promise<void> => mutex.runExclusive(() => closeMonitor(null));
-
   locationFeed.onFixes(updateDrive);
-  preview.onWithdrawn(() => mutex.runExclusive(() => stopAutomatically('previewEnded')));
+  preview.onWithdrawn(() => stopDrive('previewEnded'));
   session.onBeforeSignOut(async () => {
-    await stopDrive();
+    await stopDrive(null);
     store.setState({ summary: null });
   });
-  voiceQueue.store.subscribe((state, previousState) => {
-    const hasLostVoice = previousState.isVoiceAvailable && !state.isVoiceAvailable;
-    if (monitor && hasLostVoice && !appLifecycle.isInForeground()) {
-      void showNotice(
-        'Voice alerts are not working',
-        'You will hear only a chime for each hazard.',
-      );
-    }
+  voiceQueue.store.subscribe(({ voiceFailure }, previousState) => {
+    if (!monitor || voiceFailure === previousState.voiceFailure) return;
+    if (!voiceFailure) void notices.dismissVoiceFailure();
+    else if (!appLifecycle.isInForeground()) void notices.showVoiceFailure();
   });
   appLifecycle.onForeground(() => {
-    if (monitor) notifications.cancel(NOTICE_ID).catch(reportError);
+    if (!monitor) return;
+    void notices.dismissAll();
+    // Android shuts the speech engine down with the activity. Only speech disproves a failure.
+    if (!voiceQueue.store.getState().voiceFailure) void voiceQueue.checkVoice();
   });
 
   return {
     store,
     start: () => mutex.runExclusive(startDrive),
-    resume: resumeDrive,
-    stop: stopDrive,
+    resume: () => mutex.runExclusive(resumeDrive),
+    stop: () => stopDrive(null),
     setMuted: async (isMuted) => monitor?.setMuted(isMuted),
   };
 }

@@ -9,16 +9,19 @@ import {
 } from '../../domain/hazards/alertStatus';
 import { recordMovement, type Drive } from '../../domain/hazards/drive';
 import { isMovingFix } from '../../domain/hazards/fixFilter';
+import type { Hazard } from '../../domain/hazards/hazard';
 import type { NextHazard } from '../../domain/hazards/nextHazard';
 import type { LocationFix } from '../../domain/location';
 import type { Core } from '../core';
 import { throttleTask } from '../throttle';
-import { VOICE_PRIORITIES } from '../voiceQueue';
+import { isVoiceFailure, VOICE_PRIORITIES } from '../voiceQueue';
+import type { DriveNotices } from './driveNotices';
 import { createHazardAlerter, type Observation } from './hazardAlerter';
 import type { HazardCache } from './hazardCache';
 import { createWatchdog } from './watchdog';
 
 const MAINTENANCE_INTERVAL_MS = 30_000;
+const ACCESS_CHECK_INTERVAL_MS = 10_000;
 
 /** What Driving Mode shows. */
 export interface DriveView {
@@ -42,17 +45,18 @@ export interface DriveMonitor {
 interface Dependencies {
   core: Core;
   hazardCache: HazardCache;
+  notices: DriveNotices;
   onView(view: DriveView): void;
 }
 
 export async function createDriveMonitor(
-  { core, hazardCache, onView }: Dependencies,
+  { core, hazardCache, notices, onView }: Dependencies,
   initialDrive: Drive,
 ): Promise<DriveMonitor> {
   const { locationFeed, reportError, vehicleMotion, voiceQueue } = core;
   const { appLifecycle, clock, database } = core.services;
   const alerter = await createHazardAlerter(core, hazardCache, initialDrive.driverId);
-  const watchdog = createWatchdog(core.services);
+  const watchdog = createWatchdog(core);
   let drive = initialDrive;
   let isClosed = false;
 
@@ -68,17 +72,18 @@ export async function createDriveMonitor(
     MAINTENANCE_INTERVAL_MS,
     hazardCache.refreshAround,
   );
+  const checkAccessIfDue = throttleTask(clock, ACCESS_CHECK_INTERVAL_MS, locationFeed.checkAccess);
 
   function getConditions(): AlertConditions {
     const observation = alerter.getCurrentObservation();
-    const { isVoiceAvailable, isSilenced } = voiceQueue.store.getState();
+    const { voiceFailure, isSilenced } = voiceQueue.store.getState();
     return {
-      hasRecentFix: observation !== null,
+      hasSteadyFixes: observation?.isSignalSteady ?? false,
       hasHazardData: observation?.hasHazardData ?? false,
       hasBackgroundAccess: locationFeed.store.getState().access === 'background',
       isInForeground: appLifecycle.isInForeground(),
       isMuted: drive.isMuted || isSilenced,
-      isVoiceAvailable,
+      isVoiceAvailable: voiceFailure === null,
     };
   }
 
@@ -102,9 +107,13 @@ export async function createDriveMonitor(
       if (!observation) continue;
       observations.push(observation);
       if (isMovingFix(observation.fix)) drive = recordMovement(drive, fix, clock.getNowMs());
-      drive = { ...drive, alertCount: drive.alertCount + observation.alertedHazards.length };
     }
     return observations;
+  }
+
+  async function deliverAlert(hazard: Hazard): Promise<void> {
+    if (drive.isMuted) return alerter.clearCooldown(hazard);
+    if (await alerter.speakAlert(hazard)) drive = { ...drive, alertCount: drive.alertCount + 1 };
   }
 
   async function announceOutage(): Promise<void> {
@@ -121,14 +130,15 @@ export async function createDriveMonitor(
     );
     drive = { ...drive, outageDebounce: state };
     if (!phrase) return;
-    await Promise.all([
-      saveDrive(),
+    const [outcome] = await Promise.all([
       voiceQueue.announce({
         channel: 'status',
         priority: VOICE_PRIORITIES.notice,
         getText: () => phrase,
       }),
+      saveDrive().catch(reportError),
     ]);
+    if (isVoiceFailure(outcome) && !isClosed) await notices.showUnspokenStatus(phrase);
   }
 
   function cancelSpeech(): void {
@@ -144,18 +154,19 @@ export async function createDriveMonitor(
       if (isClosed) return;
       publishView();
 
-      const alertedHazards = drive.isMuted
-        ? []
-        : observations.flatMap((observation) => observation.alertedHazards);
+      const alertedHazards = observations.flatMap((observation) => observation.alertedHazards);
       const newestFix = observations.at(-1)?.fix;
       const tasks = [
-        ...alertedHazards.map(alerter.speakAlert),
+        ...alertedHazards.map(deliverAlert),
         announceOutage(),
         saveDriveIfDue(),
         releaseAudioIfDue(),
+        checkAccessIfDue(),
       ];
       if (newestFix) tasks.push(refreshHazardsIfDue(newestFix));
-      if (newestFix || appLifecycle.isInForeground()) tasks.push(watchdog.postpone());
+      if (newestFix || appLifecycle.isInForeground() || !watchdog.hasStarted()) {
+        tasks.push(watchdog.postpone());
+      }
       await Promise.all(tasks.map((task) => task.catch(reportError)));
     },
 

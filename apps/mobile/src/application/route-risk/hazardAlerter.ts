@@ -1,10 +1,16 @@
-import { deleteAlertsBefore, insertAlert, listAlerts } from '../../db/repositories/alertLog';
+import {
+  deleteAlert,
+  deleteAlertsBefore,
+  insertAlert,
+  listAlerts,
+} from '../../db/repositories/alertLog';
 import { createDetectionState, detectAlerts } from '../../domain/hazards/alertDetection';
 import { buildAlertPhrase } from '../../domain/hazards/alertPhrase';
 import {
   ALERT_COOLDOWN_MS,
   GPS_TIMEOUT_MS,
   MAX_QUEUED_ALERT_AGE_MS,
+  MIN_STEADY_SIGNAL_MS,
 } from '../../domain/hazards/alertRules';
 import type { VehicleFix } from '../../domain/hazards/fixFilter';
 import type { Hazard } from '../../domain/hazards/hazard';
@@ -19,17 +25,22 @@ import type { HazardCache } from './hazardCache';
 export interface Observation {
   fix: VehicleFix;
   observedAtMs: number;
+  /** False just after a gap. Isolated fixes or batches miss the hazards between them. */
+  isSignalSteady: boolean;
   hasHazardData: boolean;
   nextHazard: NextHazard | null;
   alertedHazards: Hazard[];
 }
 
 export interface HazardAlerter {
-  /** Detects and logs the alerts of `fix`. Returns null if it is discarded. Calls may overlap. */
+  /** Detects the alerts of `fix`. Returns null if it is discarded. Calls may overlap. */
   observeFix(fix: LocationFix): Promise<Observation | null>;
   /** Returns the latest observation, or null when it is too old to rely on. */
   getCurrentObservation(): Observation | null;
-  speakAlert(hazard: Hazard): Promise<void>;
+  /** Resolves to whether the alert sounded. If it did not, the next fix can trigger it again. */
+  speakAlert(hazard: Hazard): Promise<boolean>;
+  /** Lets the next fix trigger a detected `hazard` again. */
+  clearCooldown(hazard: Hazard): void;
 }
 
 export async function createHazardAlerter(
@@ -42,6 +53,7 @@ export async function createHazardAlerter(
   await deleteAlertsBefore(database, clock.getNowMs() - ALERT_COOLDOWN_MS).catch(core.reportError);
   let state = createDetectionState(await listAlerts(database, driverId));
   let latestObservation: Observation | null = null;
+  let gapEndedAtMs = -Infinity;
 
   function getCurrentObservation(): Observation | null {
     const ageMs = clock.getNowMs() - (latestObservation?.observedAtMs ?? -Infinity);
@@ -56,7 +68,13 @@ export async function createHazardAlerter(
     return isAhead(approach) ? buildAlertPhrase(hazard, approach.distanceM, units) : null;
   }
 
+  function clearCooldown(hazard: Hazard): void {
+    const recentAlerts = state.recentAlerts.filter(({ hazardId }) => hazardId !== hazard.id);
+    state = { ...state, recentAlerts };
+  }
+
   return {
+    clearCooldown,
     getCurrentObservation,
 
     async observeFix(locationFix) {
@@ -67,30 +85,36 @@ export async function createHazardAlerter(
       if (!detection) return null;
       state = detection.state;
 
-      const { fix, alertedHazards } = detection;
-      const observation = {
-        fix,
-        alertedHazards,
+      if (latestObservation && !getCurrentObservation()) gapEndedAtMs = nowMs;
+      latestObservation = {
+        fix: detection.fix,
+        alertedHazards: detection.alertedHazards,
         observedAtMs: nowMs,
+        isSignalSteady: Math.abs(nowMs - gapEndedAtMs) >= MIN_STEADY_SIGNAL_MS,
         hasHazardData: isCovered,
         nextHazard: state.nextHazard,
       };
-      latestObservation = observation;
-      for (const hazard of alertedHazards) {
-        const alert = { id: generateId(), driverId, hazardId: hazard.id, firedAtMs: nowMs };
-        // A full disk must not silence the alert.
-        await insertAlert(database, alert).catch(core.reportError);
-      }
-      return observation;
+      return latestObservation;
     },
 
     async speakAlert(hazard) {
-      const deadlineMs = clock.getNowMs() + MAX_QUEUED_ALERT_AGE_MS;
-      await core.voiceQueue.announce({
-        channel: 'hazard',
-        priority: VOICE_PRIORITIES[hazard.severity],
-        getText: () => (clock.getNowMs() <= deadlineMs ? buildCurrentPhrase(hazard) : null),
-      });
+      const firedAtMs = clock.getNowMs();
+      const alert = { id: generateId(), driverId, hazardId: hazard.id, firedAtMs };
+      const deadlineMs = firedAtMs + MAX_QUEUED_ALERT_AGE_MS;
+      const [outcome] = await Promise.all([
+        core.voiceQueue.announce({
+          channel: 'hazard',
+          priority: VOICE_PRIORITIES[hazard.severity],
+          getText: () => (clock.getNowMs() <= deadlineMs ? buildCurrentPhrase(hazard) : null),
+        }),
+        // A busy database or a full disk must not delay or silence the alert.
+        insertAlert(database, alert).catch(core.reportError),
+      ]);
+      if (outcome !== 'dropped' && outcome !== 'refused') return true;
+
+      clearCooldown(hazard);
+      await deleteAlert(database, alert.id);
+      return false;
     },
   };
 }

@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
-import { hasStatus } from '../../api/errors';
-import { fetchChangedHazards } from '../../api/hazards';
+import { fetchChangedHazards, isPreviewWithdrawnError } from '../../api/hazards';
 import {
   deleteAllCells,
   evictCells,
@@ -28,7 +27,6 @@ import type { Preview } from './preview';
 const CACHE_RADIUS_M = 85_000;
 const CELL_MAX_AGE_MS = minutesToMilliseconds(15);
 const MAX_CACHE_BYTES = 16 * 1024 * 1024;
-const PREVIEW_WITHDRAWN_STATUS = 410;
 
 export interface HazardCache {
   /**
@@ -79,7 +77,7 @@ export function createHazardCache({ services, session }: Core, preview: Preview)
       (result) => result.status === 'rejected',
     );
     await evictCells(database, MAX_CACHE_BYTES, cells);
-    if (hasStatus(failure?.reason, PREVIEW_WITHDRAWN_STATUS)) await preview.refresh();
+    if (isPreviewWithdrawnError(failure?.reason)) await preview.refresh();
     if (failure) throw failure.reason;
   }
 

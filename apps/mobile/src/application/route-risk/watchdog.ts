@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import type { Services } from '../services';
+import type { Core } from '../core';
 import { throttleTask } from '../throttle';
 
 const POSTPONE_INTERVAL_MS = 10_000;
@@ -8,9 +8,8 @@ const NOTIFICATION = {
   id: 'drive-watchdog',
   title: 'Hazard alerts have stopped',
   body: 'Mileward is not getting your location. Open it when it is safe.',
-  channel: 'alerts',
   delayMs: 60_000,
-} as const;
+};
 
 /**
  * A notification that is kept about a minute ahead. When fixes stop, Android runs no JavaScript in
@@ -19,10 +18,12 @@ const NOTIFICATION = {
 export interface Watchdog {
   postpone(): Promise<void>;
   cancel(): Promise<void>;
+  hasStarted(): boolean;
   hasFired(): boolean;
 }
 
-export function createWatchdog({ clock, notifications }: Services): Watchdog {
+export function createWatchdog({ services, voiceQueue }: Core): Watchdog {
+  const { clock, notifications } = services;
   const mutex = new Mutex();
   let firesAtMs: number | null = null;
   const hasFired = (): boolean => firesAtMs !== null && clock.getNowMs() >= firesAtMs;
@@ -33,11 +34,15 @@ export function createWatchdog({ clock, notifications }: Services): Watchdog {
     firesAtMs = clock.getNowMs() + NOTIFICATION.delayMs;
     return mutex.runExclusive(async () => {
       if (mayBeShown) await notifications.cancel(NOTIFICATION.id);
-      await notifications.schedule(NOTIFICATION);
+      await notifications.schedule({
+        ...NOTIFICATION,
+        channel: voiceQueue.getNotificationChannel(),
+      });
     });
   }
 
   return {
+    hasStarted: () => firesAtMs !== null,
     hasFired,
     postpone: throttleTask(clock, POSTPONE_INTERVAL_MS, rescheduleNotification),
     cancel: () => mutex.runExclusive(() => notifications.cancel(NOTIFICATION.id)),

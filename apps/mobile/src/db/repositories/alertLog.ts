@@ -18,6 +18,10 @@ export function listAlerts(session: SqlSession, driverId: string): Promise<Fired
   );
 }
 
+export function deleteAlert(session: SqlSession, id: string): Promise<void> {
+  return session.run('DELETE FROM alert_log WHERE id = ?', [id]);
+}
+
 export function deleteAlertsBefore(session: SqlSession, beforeMs: number): Promise<void> {
   return session.run('DELETE FROM alert_log WHERE fired_at_ms < ?', [beforeMs]);
 }

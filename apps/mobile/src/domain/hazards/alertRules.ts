@@ -22,6 +22,7 @@ export const LOOKAHEAD_ANGLE_DEG = 15;
 
 // Alert status
 export const GPS_TIMEOUT_MS = 10_000;
+export const MIN_STEADY_SIGNAL_MS = 2000;
 export const OUTAGE_DEBOUNCE_MS = 30_000;
 export const REQUIRED_COVERAGE_M = 1000;
 

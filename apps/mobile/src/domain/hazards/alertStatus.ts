@@ -5,7 +5,7 @@ export type Outage = 'waitingForGps' | 'noHazardData' | 'foregroundOnly';
 export type AlertStatus = Outage | 'on' | 'muted' | 'voiceUnavailable';
 
 export interface AlertConditions {
-  hasRecentFix: boolean;
+  hasSteadyFixes: boolean;
   hasHazardData: boolean;
   hasBackgroundAccess: boolean;
   isInForeground: boolean;
@@ -15,7 +15,7 @@ export interface AlertConditions {
 
 export function getOutage(conditions: AlertConditions): Outage | null {
   if (!conditions.hasBackgroundAccess && !conditions.isInForeground) return 'foregroundOnly';
-  if (!conditions.hasRecentFix) return 'waitingForGps';
+  if (!conditions.hasSteadyFixes) return 'waitingForGps';
   return conditions.hasHazardData ? null : 'noHazardData';
 }
 

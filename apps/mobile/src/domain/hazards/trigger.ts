@@ -34,7 +34,7 @@ export function isTriggered(approach: HazardApproach): boolean {
   );
 }
 
-export function isInCooldown(lastFiredAtMs: number | undefined, nowMs: number): boolean {
+export function isInCooldown(lastFiredAtMs: number, nowMs: number): boolean {
   // With the absolute difference, a clock that was set back cannot silence a hazard for long.
-  return lastFiredAtMs !== undefined && Math.abs(nowMs - lastFiredAtMs) < ALERT_COOLDOWN_MS;
+  return Math.abs(nowMs - lastFiredAtMs) < ALERT_COOLDOWN_MS;
 }

@@ -12,24 +12,27 @@ import { resolveWithin } from '../timeout';
 import { systemClock } from './systemClock';
 
 const ENGINE_START_TIMEOUT_MS = 3000;
+const NATIVE_CALL_TIMEOUT_MS = 3000;
 const UTTERANCE_TIMEOUT_MS = 10_000;
 // Speech follows the chime, which also gives a Bluetooth link time to wake up.
 const CHIME_DURATION_MS = 600;
 
-// Omitted fields reset to their defaults, so every call passes the whole mode.
-function setAudioMode(interruptionMode: 'duckOthers' | 'mixWithOthers'): Promise<void> {
-  return setAudioModeAsync({
-    interruptionMode,
-    shouldPlayInBackground: true,
-    playsInSilentMode: true,
-  });
+/** A native call that stayed pending would block the voice queue for the rest of the drive. */
+async function limitNativeCall(name: string, call: Promise<void>): Promise<void> {
+  const hasCompleted = call.then(() => true);
+  if (!(await resolveWithin(systemClock, NATIVE_CALL_TIMEOUT_MS, hasCompleted))) {
+    throw new Error(`${name} timed out after ${NATIVE_CALL_TIMEOUT_MS} ms`);
+  }
 }
 
-async function deactivateAudio(): Promise<void> {
-  // iOS refuses while audio is still draining, so a failure is retried once.
-  await setIsAudioActiveAsync(false).catch(() => setIsAudioActiveAsync(false));
-  // iOS reactivates the session after a phone call, and it must not duck then.
-  if (Platform.OS === 'ios') await setAudioMode('mixWithOthers');
+// Omitted fields reset to their defaults, so every call passes the whole mode.
+function setAudioMode(interruptionMode: 'duckOthers' | 'mixWithOthers'): Promise<void> {
+  const mode = { interruptionMode, shouldPlayInBackground: true, playsInSilentMode: true };
+  return limitNativeCall('setAudioModeAsync', setAudioModeAsync(mode));
+}
+
+function setAudioActive(isActive: boolean): Promise<void> {
+  return limitNativeCall('setIsAudioActiveAsync', setIsAudioActiveAsync(isActive));
 }
 
 /** The engine can omit every callback, so timeouts decide that it failed. */
@@ -63,6 +66,7 @@ function speakAfterChime({ text, volume, signal }: Utterance): Promise<SpeechOut
 export function createExpoTextToSpeech(): TextToSpeech {
   let chimePlayer: AudioPlayer | undefined;
   let isSpeaking = false;
+  let needsDeactivation = false;
 
   // Speech requests no audio focus on Android; a playing clip does. The clip is a chime and then
   // silence, 12 s in all and not looped, so that focus is released even if JavaScript stalls.
@@ -72,6 +76,24 @@ export function createExpoTextToSpeech(): TextToSpeech {
       keepAudioSessionActive: true,
     });
     return chimePlayer;
+  }
+
+  async function playChime(player: AudioPlayer, volume: number): Promise<void> {
+    needsDeactivation = true;
+    // expo-video clears the ducking option on iOS.
+    if (Platform.OS === 'ios') await setAudioMode('duckOthers');
+    await setAudioActive(true);
+    player.volume = volume;
+    await limitNativeCall('seekTo', player.seekTo(0));
+    player.play();
+  }
+
+  async function deactivateAudio(): Promise<void> {
+    // iOS refuses while audio is still draining, so a failure is retried once.
+    await setAudioActive(false).catch(() => setAudioActive(false));
+    // iOS reactivates the session after a phone call, and it must not duck then.
+    if (Platform.OS === 'ios') await setAudioMode('mixWithOthers');
+    needsDeactivation = false;
   }
 
   return {
@@ -88,20 +110,18 @@ export function createExpoTextToSpeech(): TextToSpeech {
     async speak(utterance) {
       const player = await getChimePlayer();
       isSpeaking = true;
+      // A failed cleanup does not change what the driver heard. `releaseAudio` repeats it.
       try {
-        // expo-video clears the ducking option on iOS.
-        if (Platform.OS === 'ios') await setAudioMode('duckOthers');
-        await setIsAudioActiveAsync(true);
-        player.volume = utterance.volume;
-        await player.seekTo(0);
-        player.play();
+        await playChime(player, utterance.volume);
         const outcome = await speakAfterChime(utterance);
-        if (outcome !== 'spoken') await Speech.stop();
+        if (outcome !== 'spoken') {
+          await Promise.allSettled([limitNativeCall('Speech.stop', Speech.stop())]);
+        }
         return outcome;
       } finally {
         isSpeaking = false;
         player.pause();
-        await deactivateAudio();
+        await Promise.allSettled([deactivateAudio()]);
       }
     },
 
@@ -110,7 +130,7 @@ export function createExpoTextToSpeech(): TextToSpeech {
     },
 
     async releaseAudio() {
-      if (Platform.OS === 'android') await setIsAudioActiveAsync(false);
+      if (needsDeactivation || Platform.OS === 'android') await deactivateAudio();
     },
   };
 }

@@ -1,9 +1,11 @@
 import {
   createDrivingApp,
+  createRouteRiskApp,
   driveDistance,
   getDriveStatus,
   getNotificationTitles,
   parkVehicle,
+  startDrive,
 } from '../../../test-utils/driving';
 import { buildHazard } from '../../../test-utils/hazards';
 import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
@@ -93,6 +95,34 @@ describe('in the background', () => {
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([RECOVERY_PHRASE]);
   });
 
+  it('announces a loss when fixes arrive too rarely to catch a hazard', async () => {
+    const app = await createBackgroundApp([]);
+
+    await app.fakes.vehicle.drive({ speedMph: 65, durationSec: 300, stepSec: 30 });
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([GPS_LOSS_PHRASE]);
+  });
+
+  it('notifies when the driver left the app before location updates started', async () => {
+    const app = await createRouteRiskApp();
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+
+    await startDrive(app);
+    await parkVehicle(app, 60);
+
+    expect(getNotificationTitles(app)).toContain('Hazard alerts have stopped');
+  });
+
+  it('notifies without sound while the driver is in the sleeper berth', async () => {
+    const app = await createBackgroundApp();
+    app.runtime.voiceQueue.setSilenced(true);
+    await parkVehicle(app, 15);
+
+    app.fakes.clock.advance(60_000);
+
+    expect(app.fakes.notifications.getShownNotifications()).toMatchObject([{ channel: 'updates' }]);
+  });
+
   it('does not notify after Stop', async () => {
     const app = await createBackgroundApp();
 
@@ -131,5 +161,58 @@ describe('without a speech engine', () => {
 
     expect(getDriveStatus(app)).toBe('voiceUnavailable');
     expect(getNotificationTitles(app)).toEqual(['Voice alerts are not working']);
+  });
+
+  it('dismisses that notification once the voice works again', async () => {
+    const app = await createAppAfterFailedAlert();
+    app.fakes.textToSpeech.store.setState({ isEngineAvailable: true });
+
+    await app.runtime.account.playTestAlert();
+
+    expect(getNotificationTitles(app)).toEqual([]);
+  });
+
+  it('detects it when the driver returns to the app, before any alert', async () => {
+    const app = await createBackgroundApp();
+    app.fakes.textToSpeech.store.setState({ isEngineAvailable: false });
+
+    app.fakes.appLifecycle.store.setState({ isInForeground: true });
+    await parkVehicle(app, 2);
+
+    expect(getDriveStatus(app)).toBe('voiceUnavailable');
+  });
+
+  it('shows a loss that it cannot speak as a notification', async () => {
+    const app = await createAppAfterFailedAlert();
+    app.fakes.network.store.setState({ mode: 'offline' });
+    await app.runtime.routeRisk.hazardCache.clear();
+
+    await parkVehicle(app, 35);
+
+    expect(app.fakes.notifications.getShownNotifications()).toContainEqual(
+      expect.objectContaining({ body: DATA_LOSS_PHRASE }),
+    );
+  });
+});
+
+describe('when location is switched in quick settings, with the app in front', () => {
+  it('detects that it is off', async () => {
+    const app = await createDrivingApp();
+
+    app.fakes.location.store.setState({ access: 'servicesOff' });
+    await interruptGps(app, 15);
+
+    expect(app.runtime.locationFeed.store.getState().access).toBe('servicesOff');
+  });
+
+  it('recovers once it is on again', async () => {
+    const app = await createDrivingApp();
+    app.fakes.location.store.setState({ access: 'servicesOff' });
+    await app.runtime.locationFeed.refresh();
+
+    app.fakes.location.store.setState({ access: 'background' });
+    await parkVehicle(app, 15);
+
+    expect(getDriveStatus(app)).toBe('on');
   });
 });

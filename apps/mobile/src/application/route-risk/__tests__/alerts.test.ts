@@ -96,6 +96,33 @@ describe('repeat rule', () => {
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
   });
 
+  it('does not hold back a hazard whose radius was entered while muted', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    await app.runtime.routeRisk.drive.setMuted(true);
+    await driveDistance(app, 550);
+
+    await app.runtime.routeRisk.drive.setMuted(false);
+    await driveDistance(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('does not hold back an alert that Stop removed from the voice queue', async () => {
+    const app = await createDrivingApp([HAZARD, buildHazard({ northM: 1030, type: 'ramp' })]);
+    await setSpeechBlocked(app, true);
+    await emitFixAt(app, 550);
+    await app.runtime.routeRisk.drive.stop();
+    await setSpeechBlocked(app, false);
+
+    await startDrive(app);
+    await driveDistance(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      PHRASE,
+      'Caution. Ramp crash area in a quarter mile.',
+    ]);
+  });
+
   it('ends after 10 minutes', async () => {
     const app = await createDrivingApp([HAZARD]);
     await driveDistance(app, 600);
@@ -177,12 +204,41 @@ describe('failures', () => {
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
   });
 
-  it('keeps alerting after an error in one callback', async () => {
-    const app = await createDrivingApp([HAZARD, buildHazard({ northM: 3000 })]);
-    const error = new Error('audio session activation failed');
-    jest.spyOn(app.fakes.textToSpeech, 'speak').mockRejectedValueOnce(error);
+  it('speaks the alert while the database is busy', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    void app.database.runTransaction(() => new Promise(() => undefined));
 
-    await driveDistance(app, 3000);
+    await emitFixAt(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('speaks the alert while a hazard download is stalled', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    app.server.route('GET /hazards', () => new Promise(() => undefined));
+    app.fakes.clock.advance(16 * 60_000);
+    await emitFixAt(app, 400);
+
+    await emitFixAt(app, 600);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toContain(PHRASE);
+  });
+
+  it('retries an alert that was refused during a phone call', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    jest.spyOn(app.fakes.textToSpeech, 'speak').mockRejectedValueOnce(new Error('session is busy'));
+
+    await driveDistance(app, 2000);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);
+  });
+
+  it('keeps alerting after an error in one callback', async () => {
+    const app = await createDrivingApp([HAZARD]);
+    const error = new Error('disk I/O error');
+    jest.spyOn(app.runtime.routeRisk.hazardCache, 'getSurroundings').mockRejectedValueOnce(error);
+
+    await driveDistance(app, 2000);
 
     expect(app.loggedErrors).toEqual([error]);
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([PHRASE]);

@@ -1,3 +1,5 @@
+import { storedDrive } from '../../../db/repositories/routeRisk';
+import { DEVICE_OWNER_ID } from '../../../db/repositories/storedValues';
 import {
   createDrivingApp,
   driveDistance,
@@ -53,6 +55,31 @@ describe('after process death', () => {
 
     expect(startUpdates).toHaveBeenCalled();
     expect(getNotificationTitles(restartedApp)).toEqual([]);
+  });
+
+  it('announces no loss for an outage that ended before the restart', async () => {
+    const app = await createDrivingApp();
+    await parkVehicle(app, 20);
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+    app.fakes.clock.advance(15_000);
+
+    const restartedApp = await app.restart({ isHeadless: true });
+    await parkVehicle(restartedApp, 60);
+
+    expect(restartedApp.fakes.textToSpeech.getSpokenTexts()).toEqual([]);
+  });
+
+  it('shows the drive and asks for the app when location updates fail to restart', async () => {
+    const app = await createDrivingApp();
+    const drive = await storedDrive.read(app.database, DEVICE_OWNER_ID);
+    await app.runtime.routeRisk.drive.stop();
+    await storedDrive.write(app.database, DEVICE_OWNER_ID, drive!);
+    jest.spyOn(app.fakes.location, 'startUpdates').mockRejectedValue(new Error('service refused'));
+
+    await app.runtime.routeRisk.drive.resume();
+
+    expect(getDriveStatus(app)).toBe('waitingForGps');
+    expect(getNotificationTitles(app)).toEqual(['Open Mileward to keep hazard alerts on']);
   });
 
   it('does not track again when the system relaunches the app a day later', async () => {
@@ -131,6 +158,18 @@ describe('a withdrawn preview', () => {
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
       'Attention. Hazard alerts are off. The Route Risk preview has ended.',
     ]);
+  });
+
+  it('shows that the drive has ended while its announcement is still being spoken', async () => {
+    const app = await createDrivingApp();
+    app.fakes.textToSpeech.store.setState({ isBlocked: true });
+    serveFlags(app.server, { previewWithdrawn: true });
+
+    void app.runtime.routeRisk.preview.refresh();
+    await flushAsyncWork();
+
+    expect(getDriveStatus(app)).toBe('stopped');
+    expect(getNotificationTitles(app)).toEqual(['Driving Mode has ended']);
   });
 
   it('is remembered offline', async () => {

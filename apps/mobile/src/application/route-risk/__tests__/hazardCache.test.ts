@@ -92,6 +92,15 @@ it.each([
   },
 );
 
+it('does not take a response that lost its body for an unchanged cell', async () => {
+  const app = await createRouteRiskApp();
+  app.server.route('GET /hazards', () => new Response(''));
+
+  const refresh = app.runtime.routeRisk.hazardCache.refreshAround(TEST_ORIGIN);
+
+  await expect(refresh).rejects.toThrow('has no body');
+});
+
 it('saves every page of a cell', async () => {
   const app = await createRouteRiskApp();
   const { hazardCache } = app.runtime.routeRisk;

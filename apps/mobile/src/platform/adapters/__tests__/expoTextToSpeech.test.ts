@@ -25,17 +25,19 @@ jest.mock('expo-speech', () => ({
 }));
 
 const CHIME_DURATION_MS = 600;
+const PENDING_FOREVER = new Promise<never>(() => undefined);
 
 async function startUtterance() {
   const controller = new AbortController();
-  const outcome = createExpoTextToSpeech().speak({
+  const textToSpeech = createExpoTextToSpeech();
+  const outcome = textToSpeech.speak({
     text: 'Caution.',
     volume: 0.5,
     signal: controller.signal,
   });
   await jest.advanceTimersByTimeAsync(CHIME_DURATION_MS);
   const options = jest.mocked(Speech.speak).mock.calls[0]![1] as Record<string, () => void>;
-  return { controller, options, outcome };
+  return { controller, options, outcome, textToSpeech };
 }
 
 beforeEach(() => {
@@ -163,10 +165,79 @@ describe('releases ducking', () => {
   });
 });
 
+describe('a native call that never settles', () => {
+  it('rejects the utterance if it precedes the chime', async () => {
+    jest.mocked(setIsAudioActiveAsync).mockReturnValueOnce(PENDING_FOREVER);
+    const utterance = { text: 'Caution.', volume: 1, signal: new AbortController().signal };
+
+    const error = createExpoTextToSpeech().speak(utterance).catch(String);
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(await error).toContain('timed out');
+  });
+
+  it('does not prevent the release of ducking', async () => {
+    jest.mocked(Speech.stop).mockReturnValueOnce(PENDING_FOREVER);
+    const { controller } = await startUtterance();
+
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(mockCalls.at(-1)).toBe('deactivate');
+  });
+});
+
+describe('when iOS refuses both attempts to deactivate', () => {
+  async function finishUtterance() {
+    Platform.OS = 'ios';
+    const { options, outcome, textToSpeech } = await startUtterance();
+    const error = new Error('session is busy');
+    jest.mocked(setIsAudioActiveAsync).mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    options.onDone!();
+    return { outcome: await outcome, textToSpeech };
+  }
+
+  it('still reports the utterance as spoken', async () => {
+    const { outcome } = await finishUtterance();
+
+    expect(outcome).toBe('spoken');
+  });
+
+  it('deactivates on the next releaseAudio', async () => {
+    const { textToSpeech } = await finishUtterance();
+
+    await textToSpeech.releaseAudio();
+
+    expect(mockCalls.slice(-2)).toEqual(['deactivate', 'mixWithOthers']);
+  });
+});
+
+describe('restoreDucking on iOS', () => {
+  it('sets the ducking mode again during an utterance', async () => {
+    Platform.OS = 'ios';
+    const { textToSpeech } = await startUtterance();
+
+    await textToSpeech.restoreDucking();
+
+    expect(mockCalls.at(-1)).toBe('duckOthers');
+  });
+
+  it('does not duck after the utterance has ended', async () => {
+    Platform.OS = 'ios';
+    const { controller, outcome, textToSpeech } = await startUtterance();
+    controller.abort();
+    await outcome;
+
+    await textToSpeech.restoreDucking();
+
+    expect(mockCalls.at(-1)).toBe('mixWithOthers');
+  });
+});
+
 it.each([
   { engine: 'lists a voice', voices: Promise.resolve([{}]), expected: true },
   { engine: 'lists no voice', voices: Promise.resolve([]), expected: false },
-  { engine: 'never answers', voices: new Promise(() => undefined), expected: false },
+  { engine: 'never answers', voices: PENDING_FOREVER, expected: false },
 ])('reports $expected for an engine that $engine', async ({ voices, expected }) => {
   jest.mocked(Speech.getAvailableVoicesAsync).mockReturnValue(voices as Promise<Speech.Voice[]>);
 

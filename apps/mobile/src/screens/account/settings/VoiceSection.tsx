@@ -60,7 +60,7 @@ export function VoiceSection(): ReactNode {
         />
       </Card>
       {update.isError && <Banner tone="danger" title={getErrorMessage(update.error)} />}
-      {testAlert.data === 'failed' && (
+      {(testAlert.data === 'failed' || testAlert.data === 'refused') && (
         <Banner
           tone="warning"
           title="Voice is unavailable"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -22,8 +23,9 @@ import { StatusPill } from './StatusPill';
 
 export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNode {
   const navigation = useNavigation();
-  const { reportError, routeRisk } = useRuntime();
+  const { account, reportError, routeRisk } = useRuntime();
   const isWide = useIsWideLayout();
+  const testAlert = useMutation({ mutationFn: account.playTestAlert });
   useWakeLock();
 
   return (
@@ -50,6 +52,14 @@ export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNo
               fill="surface"
               onPress={() => navigation.goBack()}
               style={styles.minimize}
+            />
+            <IconButton
+              icon="ear-hearing"
+              label="Play a test alert"
+              fill="surface"
+              isDisabled={testAlert.isPending}
+              onPress={testAlert.mutate}
+              style={styles.testAlert}
             />
           </View>
           <ButtonRow>
@@ -124,5 +134,6 @@ const styles = StyleSheet.create({
   speed: { alignItems: 'center' },
   speedUnit: { marginTop: -8 },
   minimize: { position: 'absolute', left: 0, bottom: 0 },
+  testAlert: { position: 'absolute', right: 0, bottom: 0 },
   button: { paddingHorizontal: 8 },
 });

@@ -2,17 +2,24 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import type { VoiceFailure } from '../../../application/voiceQueue';
 import { Banner } from '../../../components/Banner';
 import { canTrackLocation } from '../../../domain/location';
 import { useOnForeground } from '../../../hooks/useOnForeground';
 import { useRuntime } from '../../../hooks/useRuntime';
 
-/** The most serious phone setting that limits the running drive, and the way to change it. */
+const VOICE_FAILURE_TEXTS: Record<VoiceFailure, { title: string; message: string }> = {
+  failed: { title: 'The voice did not start', message: 'You will hear only a chime.' },
+  refused: { title: 'An alert could not play', message: 'A phone call can block the sound.' },
+};
+
+/** The most serious condition that limits the running drive, and the way to fix it. */
 export function DriveWarning(): ReactNode {
-  const { locationFeed, reportError, services, voiceQueue } = useRuntime();
+  const { account, locationFeed, reportError, services, session, voiceQueue } = useRuntime();
   const { openLocationSettings, openSystemSettings } = services.appLifecycle;
   const access = useStore(locationFeed.store, (state) => state.access);
-  const isVoiceAvailable = useStore(voiceQueue.store, (state) => state.isVoiceAvailable);
+  const voiceFailure = useStore(voiceQueue.store, (state) => state.voiceFailure);
+  const isTokenValid = useStore(session.store, (state) => state.tokenStatus === 'valid');
   const notificationPermission = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: services.notifications.hasPermission,
@@ -35,13 +42,12 @@ export function DriveWarning(): ReactNode {
       />
     );
   }
-  if (!isVoiceAvailable) {
+  if (voiceFailure) {
     return (
       <Banner
         tone="warning"
-        title="The voice did not start"
-        message="You will hear only a chime."
-        action={{ label: 'Try again', onPress: voiceQueue.checkVoice }}
+        {...VOICE_FAILURE_TEXTS[voiceFailure]}
+        action={{ label: 'Try again', onPress: account.playTestAlert }}
       />
     );
   }
@@ -52,6 +58,15 @@ export function DriveWarning(): ReactNode {
         title="Alerts stop behind another app"
         message="Allow location all the time."
         action={settingsAction}
+      />
+    );
+  }
+  if (!isTokenValid) {
+    return (
+      <Banner
+        tone="warning"
+        title="New areas can’t download"
+        message="Sign in again when you’re parked."
       />
     );
   }

@@ -102,6 +102,34 @@ it('says that only a chime sounds when the voice fails', async () => {
   expect(screen.getByText('You will hear only a chime.')).toBeOnTheScreen();
 });
 
+it('keeps the voice warning after Try again until something is spoken', async () => {
+  const app = await openDrivingMode();
+  jest.spyOn(app.fakes.textToSpeech, 'speak').mockResolvedValue('failed');
+  await runAndSettle(() => driveDistance(app, 1700));
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Voice unavailable')).toBeOnTheScreen();
+});
+
+it('plays a test alert, because the app cannot tell whether the speaker is audible', async () => {
+  const app = await openDrivingMode();
+
+  await pressButton('Play a test alert');
+
+  expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+    expect.stringMatching(/^This is a test/),
+  ]);
+});
+
+it('warns that downloads have stopped when the server refuses the sign-in', async () => {
+  const app = await openDrivingMode();
+
+  await runAndSettle(() => app.runtime.session.store.setState({ tokenStatus: 'refused' }));
+
+  expect(screen.getByText('New areas can’t download')).toBeOnTheScreen();
+});
+
 it('summarizes the drive after Stop', async () => {
   const app = await openDrivingMode();
   await runAndSettle(() => driveDistance(app, 3250));
