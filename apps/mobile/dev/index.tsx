@@ -13,6 +13,7 @@ import { PanelHost } from './panel/PanelHost';
 import { getDevApiUrl } from './ports';
 import { startSimulation } from './simulation';
 import { createFakeMapView } from './views/FakeMapView';
+import { FakeDatePicker } from './views/FakeDatePicker';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 import { FakeTimePicker } from './views/FakeTimePicker';
 
@@ -32,6 +33,7 @@ const runtime = createAppRuntime(
   }),
 );
 const nativeComponents = {
+  DatePicker: FakeDatePicker,
   MapView: createFakeMapView(fakes.mapTiles),
   SignaturePad: FakeSignaturePad,
   TimePicker: FakeTimePicker,

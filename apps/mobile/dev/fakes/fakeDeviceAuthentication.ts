@@ -1,10 +1,24 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { DeviceAuthentication } from '../../src/platform/deviceAuthentication';
-import type { FakeEnvironment } from './environment';
+import { createPersistentStore, type FakeEnvironment } from './environment';
 
-export type FakeDeviceAuthentication = DeviceAuthentication;
+export interface FakeDeviceAuthentication extends DeviceAuthentication {
+  /** What the person who holds the phone enters. `none` is a phone without a screen lock. */
+  store: StoreApi<{ passcode: 'correct' | 'wrong' | 'none' }>;
+}
 
-export function createFakeDeviceAuthentication(
-  _environment: FakeEnvironment,
-): FakeDeviceAuthentication {
-  return {};
+export function createFakeDeviceAuthentication({
+  storage,
+}: FakeEnvironment): FakeDeviceAuthentication {
+  const store: FakeDeviceAuthentication['store'] = createPersistentStore(
+    storage,
+    'deviceAuthentication',
+    { passcode: 'correct' },
+  );
+  return {
+    store,
+    isEnrolled: async () => store.getState().passcode !== 'none',
+    authenticate: async () => store.getState().passcode === 'correct',
+  };
 }

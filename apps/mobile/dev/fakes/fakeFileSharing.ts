@@ -1,8 +1,16 @@
-import type { FileSharing } from '../../src/platform/fileSharing';
-import type { FakeEnvironment } from './environment';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type FakeFileSharing = FileSharing;
+import type { CsvFile, FileSharing } from '../../src/platform/fileSharing';
 
-export function createFakeFileSharing(_environment: FakeEnvironment): FakeFileSharing {
-  return {};
+export interface FakeFileSharing extends FileSharing {
+  store: StoreApi<{ sharedFiles: CsvFile[] }>;
+}
+
+export function createFakeFileSharing(): FakeFileSharing {
+  const store: FakeFileSharing['store'] = createStore(() => ({ sharedFiles: [] as CsvFile[] }));
+  return {
+    store,
+    shareCsvFile: async (file) =>
+      store.setState(({ sharedFiles }) => ({ sharedFiles: [...sharedFiles, file] })),
+  };
 }

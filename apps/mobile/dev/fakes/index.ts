@@ -59,7 +59,7 @@ export function createFakes({ storage, getBaseMs, sendRequest, socketTransport }
     ...environment,
     deviceAuthentication: createFakeDeviceAuthentication(environment),
     entitlements: createFakeEntitlements(),
-    fileSharing: createFakeFileSharing(environment),
+    fileSharing: createFakeFileSharing(),
     imagePicker: createFakeImagePicker(environment),
     location: createFakeLocation(environment),
     mapTiles: createFakeMapTiles(environment),

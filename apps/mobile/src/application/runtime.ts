@@ -42,7 +42,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const dutyLog = createDutyLogFeature(core);
   const recorder = createRecorderFeature(core, dutyLog);
   const hours = createHoursFeature(core, dutyLog);
-  const roadside = createRoadsideFeature(core, dutyLog, recorder);
+  const roadside = createRoadsideFeature(core, dutyLog);
   const inspections = createInspectionsFeature(core);
   const checkIn = createCheckInFeature(core);
   const tools: Feature[] = [routeRisk, dutyLog, recorder, hours, roadside, inspections, checkIn];

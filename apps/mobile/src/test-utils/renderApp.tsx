@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../../App';
+import { FakeDatePicker } from '../../dev/views/FakeDatePicker';
 import { FakeSignaturePad } from '../../dev/views/FakeSignaturePad';
 import { FakeTimePicker } from '../../dev/views/FakeTimePicker';
 import type { NativeComponents } from '../components/native/NativeComponents';
@@ -14,6 +15,7 @@ export async function renderApp(
   overrides: Partial<NativeComponents> = {},
 ): Promise<void> {
   const nativeComponents = {
+    DatePicker: FakeDatePicker,
     MapView: ListMapView,
     SignaturePad: FakeSignaturePad,
     TimePicker: FakeTimePicker,

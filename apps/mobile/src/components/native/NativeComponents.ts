@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 
+import type { DatePickerProps } from './datePicker';
 import type { MapViewProps } from './mapView';
 import type { SignaturePadProps } from './signaturePad';
 import type { TimePickerProps } from './timePicker';
@@ -7,6 +8,7 @@ import type { VideoPlayerProps } from './videoPlayer';
 
 /** Views that need native code. An entry point passes the real ones or fakes. */
 export interface NativeComponents {
+  DatePicker: ComponentType<DatePickerProps>;
   MapView: ComponentType<MapViewProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
   TimePicker: ComponentType<TimePickerProps>;

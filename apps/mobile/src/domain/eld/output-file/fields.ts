@@ -26,10 +26,10 @@ const POSITION_LETTERS = { manual: 'M', none: 'X', malfunction: 'E' };
 
 /** Transliterates `text`, and replaces the characters that would end a field or a line. */
 export function sanitizeText(text: string): string {
-  return anyAscii(text)
-    .trim()
+  return anyAscii(text.trim())
     .replace(/,|\r\n|[\r\n]/g, ';')
-    .replace(/[^ -~]/g, ' ');
+    .replace(/[^ -~]/g, ' ')
+    .trim();
 }
 
 export function formatText(text: string, field: keyof typeof MAX_LENGTHS): string {

@@ -2,7 +2,12 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 
-import { buildLogReport, type DateRange, type ReportSource } from '../report/logReport';
+import {
+  buildLogReport,
+  type DateRange,
+  type EldRegistration,
+  type ReportSource,
+} from '../report/logReport';
 import { calculateFileCheck, calculateLineCheck } from './checkValues';
 import { formatText, type Row } from './fields';
 import { buildFileName } from './fileName';
@@ -11,9 +16,7 @@ import { buildListSegments } from './listSegments';
 
 const LINE_TERMINATOR = '\r';
 
-export interface Authentication {
-  registrationId: string;
-  eldIdentifier: string;
+export interface Authentication extends EldRegistration {
   authenticationValue: string;
 }
 

@@ -1,3 +1,7 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+
 import type { Driver } from '../../driver';
 import { addDaysToIsoDate, getDayBounds, type IsoDate } from '../../timeZone';
 import { getEventLocation, type PositionContext } from '../eventLocation';
@@ -15,6 +19,7 @@ import { EMPTY_READING } from '../vehicleState';
 import { isDutyEvent, listFederalEvents, type FederalEvent } from './federalCodes';
 
 const ROADSIDE_DAY_COUNT = 8;
+const RETENTION_MONTH_COUNT = 6;
 
 /** What the roadside display and the output file are both made from. */
 export interface ReportSource extends PositionContext {
@@ -22,6 +27,12 @@ export interface ReportSource extends PositionContext {
   driverLog: ResolvedLog;
   /** The unidentified profile's log, with every driver's malfunctions on this device. */
   deviceLog: ResolvedLog;
+}
+
+/** Issued when the provider registers the ELD with FMCSA. */
+export interface EldRegistration {
+  registrationId: string;
+  eldIdentifier: string;
 }
 
 /** Both ends are included. */
@@ -59,6 +70,12 @@ export function listRoadsideDates(today: IsoDate): IsoDate[] {
 
 export function getRoadsideRange(today: IsoDate): DateRange {
   return { fromDate: addDaysToIsoDate(today, 1 - ROADSIDE_DAY_COUNT), toDate: today };
+}
+
+/** The days of which a driver or an auditor can ask for a copy (appendix A, 4.9.2). */
+export function getRetentionRange(today: IsoDate): DateRange {
+  const firstDay = subMonths(parseISO(today), RETENTION_MONTH_COUNT);
+  return { fromDate: formatISO(firstDay, { representation: 'date' }), toDate: today };
 }
 
 /** The device's own events, such as an engine start before login, also belong in a driver's report. */

@@ -1,5 +1,112 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Screen, SCREEN_CONTENT_STYLE } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { StateView } from '../../../components/StateView';
+import type { CertificationDay } from '../../../domain/eld/certification';
+import { isRestStatus } from '../../../domain/hours/dutyHistory';
+import { formatCount } from '../../../domain/text';
+import { useCertificationDays } from '../../../hooks/useCertification';
+import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useHours } from '../../../hooks/useHours';
+import { useIsMoving } from '../../../hooks/useIsMoving';
+import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
+import { IncompleteLogState } from '../roadside/IncompleteLogState';
+import { SignDaySheet } from './SignDaySheet';
+import { UncertifiedDayCard } from './UncertifiedDayCard';
 
 export function CertifyLogsScreen(): ReactNode {
-  return null;
+  const { history } = useDutyLog();
+  const isMoving = useIsMoving();
+  const header = <ScreenHeader title="Certify logs" />;
+
+  if (isMoving) {
+    return (
+      <Screen header={header}>
+        <StateView
+          icon="steering"
+          tone="neutral"
+          title="Sign when you’re stopped"
+          message="Your logs will be here once the truck is parked."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable={history !== 'restored'}>
+      {history === 'restored' ? <UncertifiedDayList /> : <IncompleteLogState />}
+    </Screen>
+  );
+}
+
+function UncertifiedDayList(): ReactNode {
+  const currentEntry = useDutyLog().log.timeline.at(-1);
+  const violations = useHours()?.hours.violations ?? [];
+  const [requestedDate, setRequestedDate] = useState<string>();
+  const [signing, setSigning] = useState<{ day: CertificationDay; isVisible: boolean }>();
+
+  const openDays = useCertificationDays().filter(({ status }) => status !== 'certified');
+  const listedDays = openDays.filter(({ date, isToday }) => !isToday || date === requestedDate);
+  // 49 CFR 395.30(b)(2): a driver certifies after the day's last entry, which can be before midnight.
+  const today = openDays.find(({ isToday }) => isToday);
+  const hasFinishedToday =
+    today &&
+    currentEntry &&
+    isRestStatus(currentEntry.status) &&
+    currentEntry.startAt > today.startMs;
+
+  return (
+    <>
+      <FlatList
+        data={listedDays}
+        keyExtractor={({ date }) => date}
+        initialNumToRender={3}
+        contentContainerStyle={SCREEN_CONTENT_STYLE}
+        renderItem={({ item: day }) => (
+          <UncertifiedDayCard
+            day={day}
+            violations={violations}
+            onSign={() => setSigning({ day, isVisible: true })}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <ProposedEditsBanner />
+            {listedDays.length > 0 && (
+              <SectionHeader title={`${formatCount(listedDays.length, 'day')} to sign`} />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <StateView
+            icon="check-decagram-outline"
+            title="All days are signed"
+            message={
+              today || !currentEntry
+                ? 'Today’s log will be ready to sign at the end of the day.'
+                : 'Today’s log is signed too. If it changes, you’ll be asked to sign it again.'
+            }
+          >
+            {hasFinishedToday && (
+              <Button
+                label="I’m done for today"
+                variant="outlined"
+                onPress={() => setRequestedDate(today.date)}
+              />
+            )}
+          </StateView>
+        }
+      />
+      {signing && (
+        <SignDaySheet
+          key={signing.day.date}
+          {...signing}
+          onClose={() => setSigning({ ...signing, isVisible: false })}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,80 @@
+import { readBody } from '../../api/client';
+import { isRequestError } from '../../api/errors';
+import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
+import {
+  calculateDigest,
+  completeSignedFile,
+  completeUnsignedFile,
+  draftOutputFile,
+  type OutputFile,
+  type OutputFileDraft,
+} from '../../domain/eld/output-file/outputFile';
+import type { DateRange } from '../../domain/eld/report/logReport';
+import { addDaysToIsoDate, getInstantMs } from '../../domain/timeZone';
+import type { Core } from '../core';
+import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
+
+export interface SharedCopy {
+  fileName: string;
+  isSigned: boolean;
+}
+
+/** Makes the signed-in driver's output files. */
+export interface OutputFiles {
+  buildSignedFile(range: DateRange, comment: string): Promise<OutputFile>;
+  /** Shares the driver's own copy, which is unsigned when the server does not sign it. */
+  shareCopy(range: DateRange): Promise<SharedCopy>;
+}
+
+export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFiles {
+  const { locationFeed, services, session } = core;
+
+  /** A file made from part of the log would look complete. */
+  async function requireCompleteLog(): Promise<void> {
+    if (dutyLog.store.getState().history === 'restored') return;
+    await dutyLog.download();
+    const { history } = dutyLog.store.getState();
+    if (history !== 'restored') throw new Error(`history must be restored, got ${history}`);
+  }
+
+  async function draftFile(range: DateRange): Promise<OutputFileDraft> {
+    const driver = session.requireDriver();
+    await requireCompleteLog();
+    // A recertification's event code counts the earlier certifications of its day.
+    const readFromDate = addDaysToIsoDate(range.fromDate, -CERTIFIABLE_DAY_COUNT);
+    const fromMs = getInstantMs(readFromDate, driver.timezone);
+    const source = {
+      driver,
+      driverLog: await dutyLog.readLog(driver.id, fromMs),
+      deviceLog: await dutyLog.readDeviceLog(driver.fleetId, fromMs),
+      nowMs: services.clock.getNowMs(),
+      lastFix: locationFeed.store.getState().lastFix,
+      vehicleState: dutyLog.vehicleStore.getState(),
+    };
+    return draftOutputFile(source, range);
+  }
+
+  async function signFile(draft: OutputFileDraft, comment: string): Promise<OutputFile> {
+    const api = session.getApiClient(draft.source.driver.id);
+    const authentication = await readBody(
+      api.POST('/roadside/authentication-values', { body: { digest: calculateDigest(draft) } }),
+    );
+    return completeSignedFile(draft, authentication, comment);
+  }
+
+  return {
+    buildSignedFile: async (range, comment) => signFile(await draftFile(range), comment),
+
+    async shareCopy(range) {
+      const draft = await draftFile(range);
+      const signedFile = await signFile(draft, '').catch((error: unknown) => {
+        if (isRequestError(error)) return null;
+        throw error;
+      });
+      const { name, content } = signedFile ?? completeUnsignedFile(draft);
+      const fileName = `${name}.csv`;
+      await services.fileSharing.shareCsvFile({ name: fileName, content });
+      return { fileName, isSigned: signedFile !== null };
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { storedRoadsideLock } from '../../db/repositories/roadside';
+import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
+import type { Services } from '../services';
+
+/** Confines the app to Roadside View while an officer holds the phone. */
+export interface RoadsideLock {
+  store: StoreApi<{ isLocked: boolean }>;
+  restore(): Promise<void>;
+  /** Resolves to false on a phone without a screen lock, where anybody could unlock. */
+  lock(): Promise<boolean>;
+  /** Resolves to false when the passcode or biometrics are refused. */
+  unlock(): Promise<boolean>;
+}
+
+export function createRoadsideLock({ database, deviceAuthentication }: Services): RoadsideLock {
+  const store = createStore(() => ({ isLocked: false }));
+
+  return {
+    store,
+
+    async restore() {
+      const isLocked = await storedRoadsideLock.read(database, DEVICE_OWNER_ID);
+      store.setState({ isLocked: isLocked ?? false });
+    },
+
+    async lock() {
+      if (!(await deviceAuthentication.isEnrolled())) return false;
+      await storedRoadsideLock.write(database, DEVICE_OWNER_ID, true);
+      store.setState({ isLocked: true });
+      return true;
+    },
+
+    async unlock() {
+      // Only the owner can remove the phone's screen lock, and doing so must not lock them out.
+      const isOwner =
+        !(await deviceAuthentication.isEnrolled()) ||
+        (await deviceAuthentication.authenticate('Unlock Mileward'));
+      if (!isOwner) return false;
+      // The state changes first, so that a failed write cannot keep the driver out.
+      store.setState({ isLocked: false });
+      await storedRoadsideLock.delete(database, DEVICE_OWNER_ID);
+      return true;
+    },
+  };
+}

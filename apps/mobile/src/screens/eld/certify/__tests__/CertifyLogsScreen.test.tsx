@@ -1,0 +1,130 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { serveDutyLog, signInWithLog } from '../../../../test-utils/dutyLogServer';
+import { buildErrorResponse } from '../../../../test-utils/fakeServer';
+import { buildDutyHistory } from '../../../../test-utils/logEvents';
+import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { drawSignature, TEST_SIGNATURE } from '../../../../test-utils/signature';
+import { createTestApp } from '../../../../test-utils/testApp';
+
+// Starts on Thursday at 6:12 AM, with 9 hours of driving and no break.
+const HISTORY = buildDutyHistory([
+  ['ON', 1],
+  ['D', 9],
+  ['OFF', 20],
+  ['SB', 2],
+]);
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function renderHome() {
+  const app = await createTestApp();
+  const dutyServer = serveDutyLog(app.server);
+  const driver = await signInWithLog(app, HISTORY);
+  await renderApp(app);
+  return { app, driver, dutyServer };
+}
+
+async function openCertifyLogs() {
+  const context = await renderHome();
+  await pressButton('Review unsigned logs');
+  return context;
+}
+
+async function signDay(title = 'Thursday, Jan 7') {
+  await pressButton(`Sign ${title}`);
+  await drawSignature();
+  await pressButton('Agree');
+  await screen.findByText('All days are signed');
+}
+
+it('mentions unsigned days on Home and in the sign-in reminder', async () => {
+  await renderHome();
+
+  expect(screen.getByText('1 day to certify')).toBeOnTheScreen();
+  expect(screen.getByText('You have 1 unsigned log')).toBeOnTheScreen();
+});
+
+it.each(['Hide reminder', 'Review unsigned logs'])('ends the reminder after %s', async (name) => {
+  await renderHome();
+
+  await pressButton(name);
+
+  expect(screen.queryByText('You have 1 unsigned log')).not.toBeOnTheScreen();
+});
+
+it("shows a day's violations and missing trip details", async () => {
+  await openCertifyLogs();
+
+  expect(screen.getByText('Drove without a 30-minute break')).toBeOnTheScreen();
+  expect(screen.getByText('No trailer or shipping document')).toBeOnTheScreen();
+});
+
+it('requires a signature for Agree', async () => {
+  await openCertifyLogs();
+  await pressButton('Sign Thursday, Jan 7');
+
+  await pressButton('Agree');
+
+  expect(await screen.findByText('Sign in the box first')).toBeOnTheScreen();
+});
+
+it('leaves the day uncertified after Not ready', async () => {
+  await openCertifyLogs();
+  await pressButton('Sign Thursday, Jan 7');
+  await drawSignature();
+
+  await pressButton('Not ready');
+
+  expect(screen.getByText('1 day to sign')).toBeOnTheScreen();
+});
+
+it('uploads an offline certification when signal returns', async () => {
+  const { app, dutyServer } = await openCertifyLogs();
+  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await signDay();
+
+  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'online' }));
+
+  expect(dutyServer.events).toContainEqual(
+    expect.objectContaining({ date: '2027-01-07', signature: TEST_SIGNATURE }),
+  );
+});
+
+it('asks for recertification after an edit', async () => {
+  const { app, driver } = await openCertifyLogs();
+  await signDay();
+  const { id: editedFrom, startAt } = HISTORY[0]!;
+
+  await runAndSettle(() =>
+    app.runtime.dutyLog.append(driver, [
+      { type: 'status', status: 'OFF', origin: 'driver', isBackdated: true, editedFrom, startAt },
+    ]),
+  );
+
+  expect(screen.getByText('Changed since you signed it')).toBeOnTheScreen();
+});
+
+it('certifies today for a driver who has finished work', async () => {
+  await openCertifyLogs();
+  await signDay();
+
+  await pressButton('I’m done for today');
+  await signDay('Friday, Jan 8');
+
+  expect(screen.getByText(/^Today’s log is signed too/)).toBeOnTheScreen();
+});
+
+it('offers no day until the whole log is downloaded', async () => {
+  const app = await createTestApp();
+  app.server.route('GET /duty', () => buildErrorResponse(500));
+  await app.signIn();
+  await renderApp(app);
+
+  await userEvent.press(screen.getByText('ELD'));
+  await userEvent.press(await screen.findByRole('tab', { name: /Certify/ }));
+
+  expect(await screen.findByText('Your full log isn’t on this phone yet')).toBeOnTheScreen();
+});

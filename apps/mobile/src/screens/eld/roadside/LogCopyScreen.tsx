@@ -1,0 +1,101 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import type { SharedCopy } from '../../../application/roadside/outputFiles';
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { ChipGroup } from '../../../components/ChipGroup';
+import { getErrorMessage } from '../../../components/errorMessage';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { useNativeComponents } from '../../../components/native/NativeComponents';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/logReport';
+import { addDaysToIsoDate, getIsoDate } from '../../../domain/timeZone';
+import { useDriver } from '../../../hooks/useDriver';
+import { useNowMs } from '../../../hooks/useNowMs';
+import { useRuntime } from '../../../hooks/useRuntime';
+
+export function LogCopyScreen(): ReactNode {
+  const { DatePicker } = useNativeComponents();
+  const today = getIsoDate(useNowMs(60_000), useDriver().timezone);
+  const [range, setRange] = useState(() => getRoadsideRange(today));
+  const share = useMutation({ mutationFn: useRuntime().roadside.shareCopy });
+
+  const earliestDate = getRetentionRange(today).fromDate;
+  const presets = [
+    { label: '8 days', value: getRoadsideRange(today).fromDate },
+    { label: '30 days', value: addDaysToIsoDate(today, -29) },
+    { label: '6 months', value: earliestDate },
+  ];
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Copy of your logs" isModal />}
+      footer={
+        <Button
+          label="Save or share"
+          icon="export-variant"
+          isBusy={share.isPending}
+          onPress={() => share.mutate(range)}
+        />
+      }
+    >
+      <AppText color="textMuted">
+        A file in the federal ELD format, for your own records. For an inspection, use Send to
+        officer instead.
+      </AppText>
+      <SectionHeader title="Days to include" />
+      <ChipGroup
+        label="Most recent days"
+        options={presets}
+        value={range.toDate === today ? range.fromDate : null}
+        onChange={(fromDate) => setRange({ fromDate, toDate: today })}
+      />
+      <ListCard>
+        <ListRow
+          title="From"
+          trailing={
+            <DatePicker
+              label="From"
+              value={range.fromDate}
+              minDate={earliestDate}
+              maxDate={range.toDate}
+              onChange={(fromDate) => setRange({ ...range, fromDate })}
+            />
+          }
+        />
+        <ListRow
+          title="To"
+          trailing={
+            <DatePicker
+              label="To"
+              value={range.toDate}
+              minDate={range.fromDate}
+              maxDate={today}
+              onChange={(toDate) => setRange({ ...range, toDate })}
+            />
+          }
+        />
+      </ListCard>
+      {share.isSuccess && <CopyReceipt {...share.data} />}
+      {share.isError && (
+        <Banner tone="danger" title="No copy was made" message={getErrorMessage(share.error)} />
+      )}
+    </Screen>
+  );
+}
+
+function CopyReceipt({ fileName, isSigned }: Readonly<SharedCopy>): ReactNode {
+  if (isSigned) return <Banner tone="accent" title="Signed copy made" message={fileName} />;
+  return (
+    <Banner
+      tone="warning"
+      title="Unsigned copy made"
+      message={`${fileName} has all your records, but no digital signature from Mileward. That needs signal, and transfer must be set up.`}
+    />
+  );
+}

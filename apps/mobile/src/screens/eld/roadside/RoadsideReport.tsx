@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../../components/Banner';
+import { ChipGroup } from '../../../components/ChipGroup';
+import {
+  buildDayHeader,
+  formatFaults,
+  type ReportProfile,
+} from '../../../domain/eld/report/dayHeader';
+import {
+  buildLogReport,
+  getRoadsideRange,
+  listRoadsideDates,
+  type ReportSource,
+} from '../../../domain/eld/report/logReport';
+import { getIsoDate, type IsoDate } from '../../../domain/timeZone';
+import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { SPACING } from '../../../theme/metrics';
+import { DayGridCard } from './DayGridCard';
+import { DayHeaderCard } from './DayHeaderCard';
+import { DaySelector } from './DaySelector';
+import { EventList } from './EventList';
+import { IncompleteLogState } from './IncompleteLogState';
+
+const PROFILE_OPTIONS = [
+  { value: 'driver', label: 'Driver’s log' },
+  { value: 'unidentified', label: 'Unidentified driving' },
+] as const;
+
+export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): ReactNode {
+  const registration = useStore(useRuntime().roadside.store, (state) => state.registration);
+  const isLogComplete = useDutyLog().history === 'restored';
+  const isWide = useIsWideLayout();
+  const [selectedDate, setSelectedDate] = useState<IsoDate>();
+  const [selectedProfile, setSelectedProfile] = useState<ReportProfile>('driver');
+
+  const { timezone } = source.driver;
+  const { malfunctionCodes } = source.vehicleState;
+  const today = getIsoDate(source.nowMs, timezone);
+  const dates = listRoadsideDates(today);
+  const date = dates.find((candidate) => candidate === selectedDate) ?? today;
+  const report = buildLogReport(source, { fromDate: date, toDate: date });
+  const unidentifiedDates = buildLogReport(source, getRoadsideRange(today)).unidentifiedEvents.map(
+    ({ startAt }) => getIsoDate(startAt, timezone),
+  );
+  const hasUnidentifiedRecords = unidentifiedDates.length > 0;
+  const profile = hasUnidentifiedRecords ? selectedProfile : 'driver';
+  const header = buildDayHeader({ source, report, profile, registration, hasUnidentifiedRecords });
+  const columnStyle = [styles.stack, isWide && styles.column];
+
+  function selectProfile(newProfile: ReportProfile): void {
+    setSelectedProfile(newProfile);
+    const isDayEmpty = newProfile === 'unidentified' && !unidentifiedDates.includes(date);
+    if (isDayEmpty) setSelectedDate(unidentifiedDates.at(-1));
+  }
+
+  return (
+    <>
+      <DaySelector
+        dates={dates}
+        markedDates={profile === 'unidentified' ? unidentifiedDates : []}
+        value={date}
+        onChange={setSelectedDate}
+      />
+      {malfunctionCodes.length > 0 && (
+        <Banner tone="danger" title={`ELD malfunction: ${formatFaults(malfunctionCodes)}`} />
+      )}
+      {hasUnidentifiedRecords && (
+        <ChipGroup
+          label="Report"
+          options={PROFILE_OPTIONS}
+          value={profile}
+          onChange={selectProfile}
+        />
+      )}
+      <View style={[styles.stack, isWide && styles.columns]}>
+        <View style={columnStyle}>
+          <DayHeaderCard header={header} />
+          {isLogComplete ? (
+            <DayGridCard source={source} date={date} profile={profile} />
+          ) : (
+            <IncompleteLogState />
+          )}
+        </View>
+        <View style={columnStyle}>
+          <EventList report={report} profile={profile} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.gap },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
