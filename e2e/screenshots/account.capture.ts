@@ -37,6 +37,7 @@ test('Settings', async ({ page }) => {
   await signIn(page, DEMO_CREDENTIALS);
   await controlApp(page, ({ runtime }) => runtime.preferences.update({ voiceVolume: 0.8 }));
   await pressButton(page, 'Settings');
+  await page.getByText('All synced').waitFor();
   await captureScreen(page, 'settings', { isMainScreen: true });
   await pressButton(page, 'Sign out');
   await captureScreen(page, 'settings-sign-out');
@@ -63,9 +64,13 @@ test('Settings with unsent records', async ({ page, createAccount }) => {
   await setNetworkMode(page, 'offline');
   await submitRating(4);
   await submitRating(5);
-  await pressButton(page, 'Retry');
+  await page.getByText('3 not sent').waitFor();
   await captureScreen(page, 'settings-unsent', { isMainScreen: true });
+  await pressButton(page, 'Retry');
+  await page.getByText(/^Still not sent/).waitFor();
+  await captureScreen(page, 'settings-retry-offline');
   await pressButton(page, 'Sign out');
+  await page.getByText('3 records not sent yet').waitFor();
   await captureScreen(page, 'settings-sign-out-unsent');
 });
 

@@ -23,6 +23,11 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+/** The fleet deactivated the driver, so a password would not help. */
+export function isDeactivationError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'driver_deactivated';
+}
+
 export function isRequestError(error: unknown): error is ApiError | NetworkError {
   return error instanceof ApiError || error instanceof NetworkError;
 }

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '../db/database';
@@ -14,11 +15,15 @@ export interface PreferencesManager {
 
 export function createPreferencesManager(database: Database, session: Session): PreferencesManager {
   const store = createStore(() => DEFAULT_PREFERENCES);
+  // Without it, a change made right after sign-in would be saved over the stored preferences.
+  const mutex = new Mutex();
 
-  async function loadPreferences(): Promise<void> {
-    const driver = session.getDriver();
-    const preferences = driver && (await storedPreferences.read(database, driver.id));
-    store.setState(preferences ?? DEFAULT_PREFERENCES);
+  function loadPreferences(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const driver = session.getDriver();
+      const preferences = driver && (await storedPreferences.read(database, driver.id));
+      store.setState(preferences ?? DEFAULT_PREFERENCES);
+    });
   }
 
   session.onSignIn(loadPreferences);
@@ -26,9 +31,10 @@ export function createPreferencesManager(database: Database, session: Session): 
   return {
     store,
     load: loadPreferences,
-    async update(changes) {
-      store.setState(changes);
-      await storedPreferences.write(database, session.requireDriver().id, store.getState());
-    },
+    update: (changes) =>
+      mutex.runExclusive(async () => {
+        store.setState(changes);
+        await storedPreferences.write(database, session.requireDriver().id, store.getState());
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { ApiError, NetworkError } from '../api/errors';
+import { ApiError, isDeactivationError, NetworkError } from '../api/errors';
 
 /** Tells the driver what went wrong and what to do next. */
 export function getErrorMessage(error: unknown): string {
@@ -7,6 +7,7 @@ export function getErrorMessage(error: unknown): string {
       ? 'This is taking too long. Check your signal and try again.'
       : 'Can’t reach Mileward. Check your signal and try again.';
   }
+  if (isDeactivationError(error)) return 'This account is turned off. Ask your fleet about it.';
   if (error instanceof ApiError) {
     if (error.status === 401) return 'Your sign-in has expired. Enter your password to continue.';
     if (error.status === 429) return 'Too many tries. Wait a minute and try again.';

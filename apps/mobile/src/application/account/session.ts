@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createApiClient, readBody, type ApiClient, type ApiSchemas } from '../../api/client';
-import { ApiError } from '../../api/errors';
+import { hasStatus, isDeactivationError } from '../../api/errors';
 import { storedSignIn } from '../../db/repositories/account';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import { markTokenSignedOut } from '../../db/repositories/tokenStates';
@@ -45,8 +45,8 @@ export interface Session {
 
 /** Returns the token status that a 401 stands for, and throws any other `error`. */
 function classifyRefusal(error: unknown): SessionState['tokenStatus'] {
-  if (!(error instanceof ApiError) || error.status !== 401) throw error;
-  return error.code === 'driver_deactivated' ? 'deactivated' : 'refused';
+  if (!hasStatus(error, 401)) throw error;
+  return isDeactivationError(error) ? 'deactivated' : 'refused';
 }
 
 export function createSession(

@@ -15,18 +15,11 @@ export interface NewOutboxEntry<Payload> {
 
 export interface OutboxEntry {
   id: string;
-  kind: string;
   /** Null for a record of the device. */
   driverId: string | null;
   payloadJson: string;
-  createdAtMs: number;
   attemptCount: number;
-  /** Null unless the server rejected the record. */
-  rejectionDetail: string | null;
 }
-
-const ENTRY_COLUMNS = `id, kind, driver_id AS driverId, payload_json AS payloadJson,
-  created_at_ms AS createdAtMs, attempt_count AS attemptCount, rejection_detail AS rejectionDetail`;
 
 const STATE_COLUMN = `IIF(rejection_detail IS NULL, 'pending', 'rejected') AS state`;
 
@@ -56,7 +49,8 @@ export function listDueEntries(
 ): Promise<OutboxEntry[]> {
   // A deadline more than `maxDelayMs` ahead means that the phone's clock was set back.
   return session.getAll(
-    `SELECT ${ENTRY_COLUMNS} FROM outbox
+    `SELECT id, driver_id AS driverId, payload_json AS payloadJson, attempt_count AS attemptCount
+     FROM outbox
      WHERE ${IS_SENDABLE} AND kind = ? AND (next_attempt_at_ms <= ? OR next_attempt_at_ms > ?)
      ORDER BY sequence LIMIT ?`,
     [query.fleetId, query.kind, query.nowMs, query.nowMs + query.maxDelayMs, query.limit],
@@ -72,17 +66,6 @@ export async function getNextAttemptAtMs(
     [fleetId],
   );
   return row?.atMs ?? null;
-}
-
-/** Lists the pending and rejected entries of `driver`, and those of the device for their fleet. */
-export function listUnsentEntries(
-  session: SqlSession,
-  driver: Pick<Driver, 'id' | 'fleetId'>,
-): Promise<OutboxEntry[]> {
-  return session.getAll(
-    `SELECT ${ENTRY_COLUMNS} FROM outbox WHERE driver_id = ? OR fleet_id = ? ORDER BY sequence`,
-    [driver.id, driver.fleetId],
-  );
 }
 
 export interface UnsentGroup {

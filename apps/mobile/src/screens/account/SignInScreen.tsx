@@ -63,8 +63,7 @@ export function SignInScreen(): ReactNode {
         />
       </View>
       <AppText variant="caption" color="textMuted" isCentered>
-        No account? Your fleet sets one up for you.{'\n'}First time here? Use “Forgot password?” to
-        set one.
+        No account? Your fleet sets one up for you.{'\n'}First time here? Tap “Forgot password?”
       </AppText>
     </Screen>
   );

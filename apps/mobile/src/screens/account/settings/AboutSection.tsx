@@ -13,7 +13,7 @@ const DATA_CREDITS = [
   {
     subject: 'Crash history',
     credit:
-      'Public crash records, including the Fatality Analysis Reporting System of the National Highway Traffic Safety Administration.',
+      'Public crash records, such as NHTSA’s Fatality Analysis Reporting System and the California Highway Patrol’s Crash Reporting System.',
   },
   { subject: 'Maps', credit: '© Mapbox. © OpenStreetMap contributors.' },
   { subject: 'Place names', credit: 'Adapted from GeoNames (geonames.org), CC BY 4.0.' },

@@ -16,9 +16,9 @@ import { formatCount } from '../../../domain/text';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useUnsentRecords } from '../../../hooks/useUnsentRecords';
 
-const PENDING_HINT = 'They’re safe on this phone and will be sent automatically.';
+const PENDING_HINT = 'Your records are safe on this phone and will be sent automatically.';
 const REJECTED_HINT =
-  'They’re safe on this phone. If a record still isn’t accepted after Retry, tell your fleet.';
+  'Your records are safe on this phone. If one still isn’t accepted after Retry, tell your fleet.';
 
 export function UnsentRecordsSection(): ReactNode {
   const { data: unsent, error } = useUnsentRecords();
@@ -33,7 +33,7 @@ export function UnsentRecordsSection(): ReactNode {
           <ListRow
             key={`${kind}.${state}`}
             title={label}
-            subtitle={`${formatCount(recordCount, 'record')} · ${format(oldestCreatedAtMs, 'MMM d, h:mm a')}`}
+            subtitle={`${formatCount(recordCount, 'record')} since ${format(oldestCreatedAtMs, 'MMM d')}`}
             trailing={<SyncBadge state={state} />}
           />
         ))}
