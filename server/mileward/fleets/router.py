@@ -21,12 +21,15 @@ router = APIRouter(tags=["fleets"])
 
 @router.get("/vehicles")
 async def list_vehicles(session: SessionDep, driver: EldDriver) -> list[VehicleResponse]:
-    vehicles = await session.exec(
-        select(Vehicle)
+    rows = await session.exec(
+        select(Vehicle.id, Vehicle.unit_number, Vehicle.vin, Vehicle.recorder_id)
         .where(Vehicle.fleet_id == driver.fleet_id, Vehicle.is_active)
         .order_by(Vehicle.unit_number)
     )
-    return [VehicleResponse.model_validate(vehicle) for vehicle in vehicles]
+    return [
+        VehicleResponse(id=vehicle_id, unit_number=unit_number, vin=vin, recorder_id=recorder_id)
+        for vehicle_id, unit_number, vin, recorder_id in rows
+    ]
 
 
 @router.get("/fleet/drivers/{driver_external_id}")
