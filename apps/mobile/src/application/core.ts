@@ -6,6 +6,7 @@ import type { Push } from '../sync/push';
 import { createSession, type Session } from './account/session';
 import { createConnectivity, type Connectivity } from './connectivity';
 import { createLocationFeed, type LocationFeed } from './locationFeed';
+import { createLogClock, type LogClock } from './logClock';
 import { createPreferencesManager, type PreferencesManager } from './preferences';
 import type { Services } from './services';
 import { createVehicleMotion, type VehicleMotion } from './vehicleMotion';
@@ -18,6 +19,7 @@ export interface Core {
   entitlements: Entitlements;
   liveUpdates: LiveUpdates;
   locationFeed: LocationFeed;
+  logClock: LogClock;
   outbox: Outbox;
   preferences: PreferencesManager;
   push: Push;
@@ -67,6 +69,7 @@ export function createCore(services: Services): Core {
     entitlements: services.createEntitlements({ sessionStore: session.store, clock }),
     push: services.createPush({ liveUpdates, notifications }),
     locationFeed: createLocationFeed(services, reportError),
+    logClock: createLogClock(clock.getNowMs),
     vehicleMotion: createVehicleMotion(),
     outbox: createOutbox({
       database,

@@ -5,14 +5,14 @@ import { getDayIndex } from '../domain/hours/logDays';
 import { useDriver } from './useDriver';
 import { useDutyLog } from './useDutyLog';
 import { useEntitlement } from './useEntitlement';
-import { useNowMs } from './useNowMs';
+import { useLogNowMs } from './useNowMs';
 
 /** Oldest first, ending with today. Empty while the log may be incomplete or the tool is locked. */
 export function useCertificationDays(): CertificationDay[] {
   const { timezone } = useDriver();
   const { log, history } = useDutyLog();
   const canCertify = useEntitlement('eld') && history === 'restored';
-  const todayIndex = getDayIndex(useNowMs(60_000), timezone);
+  const todayIndex = getDayIndex(useLogNowMs(60_000), timezone);
   return useMemo(
     () => (canCertify ? listCertificationDays(log, todayIndex, timezone) : []),
     [canCertify, log, todayIndex, timezone],

@@ -48,13 +48,18 @@ export async function setRecorderInRange({ fakes }: TestApp, isInRange: boolean)
   await flushAsyncWork();
 }
 
-/** Ends the process, lets `minutes` pass at `speedMph`, and launches the app again. */
-export function restartAfter(app: TestApp, minutes: number, speedMph: number): Promise<TestApp> {
-  const { clock, vehicle } = app.fakes;
+/** Lets `minutes` pass at `speedMph` while the app is not running. Call `restart` after it. */
+export function driveUnobserved({ fakes }: TestApp, minutes: number, speedMph: number): void {
+  const { clock, vehicle } = fakes;
   clock.suspendTimersWhile(() => true);
   clock.advance(minutes * 60_000);
   vehicle.store.setState({ speedMph });
   vehicle.move(minutes * 60_000);
+}
+
+/** Ends the process, lets `minutes` pass at `speedMph`, and launches the app again. */
+export function restartAfter(app: TestApp, minutes: number, speedMph: number): Promise<TestApp> {
+  driveUnobserved(app, minutes, speedMph);
   return app.restart();
 }
 

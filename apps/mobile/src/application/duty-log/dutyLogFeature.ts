@@ -18,6 +18,7 @@ import { draftPastTripDetails } from '../../domain/eld/tripDetails';
 import type { VehicleState } from '../../domain/eld/vehicleState';
 import { getDayBounds, getIsoDate, type IsoDate } from '../../domain/timeZone';
 import type { Core, Feature } from '../core';
+import { createAsyncListeners } from '../listeners';
 import { createLogDownloader } from './logDownload';
 import {
   createLogStorage,
@@ -25,6 +26,7 @@ import {
   type DraftSource,
   type DutyLogState,
   type LogProfile,
+  type LogStorage,
 } from './logStorage';
 
 // The timers, a roadside inspection and a 6-month audit must work without signal.
@@ -44,6 +46,9 @@ export interface DutyLogFeature extends Feature {
   vehicleStore: StoreApi<VehicleState>;
   /** Stores and enqueues events in one transaction. It waits for neither GPS nor the network. */
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
+  prepareAppend: LogStorage['prepareAppend'];
+  /** `changeStatus` waits for `listener`, so that the recorder can store what precedes the change. */
+  onBeforeStatusChange(listener: () => Promise<void>): () => void;
   /** Records the signed-in driver's own choice of status. */
   changeStatus(change: StatusChange): Promise<void>;
   /** Replaces or adds a record. Rejects if `findEditRefusal` does not allow it. */
@@ -63,16 +68,17 @@ export interface DutyLogFeature extends Feature {
 }
 
 export function createDutyLogFeature(core: Core): DutyLogFeature {
-  const { session, services, vehicleMotion } = core;
+  const { logClock, session, services, vehicleMotion } = core;
   const storage = createLogStorage(core);
   const { store, vehicleStore, append, readLog, readDeviceLog } = storage;
+  const statusChangeListeners = createAsyncListeners<void>(core.reportError);
 
   async function recordSession(driver: Driver, action: 'login' | 'logout'): Promise<void> {
     if (hasHeldEntitlement(driver, 'eld')) await append(driver, [{ type: 'session', action }]);
   }
 
   function requireAllowedEdit(log: ResolvedLog, edit: RecordEdit): void {
-    const refusal = findEditRefusal(log, edit, services.clock.getNowMs());
+    const refusal = findEditRefusal(log, edit, logClock.getNowMs());
     if (refusal) throw new Error(`The edit with startAt ${edit.startAt} is refused: ${refusal}`);
   }
 
@@ -87,11 +93,13 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
     append,
     readLog,
     readDeviceLog,
+    prepareAppend: storage.prepareAppend,
+    onBeforeStatusChange: statusChangeListeners.add,
     start: storage.load,
     download: createLogDownloader(core, storage),
 
     async deleteLocalData(driverId) {
-      const fromMs = services.clock.getNowMs() - RETAINED_HISTORY_MS;
+      const fromMs = logClock.getNowMs() - RETAINED_HISTORY_MS;
       await deleteSyncedEventsBefore(services.database, driverId, fromMs);
     },
 
@@ -101,6 +109,7 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
       if (specialCategory && specialCategory !== getAllowedCategory(driver, status)) {
         throw new Error(`specialCategory ${specialCategory} is not allowed with status ${status}`);
       }
+      await statusChangeListeners.notify();
       await append(driver, (log) => {
         if (!canSelectStatus(log, status, vehicleMotion.store.getState().isMoving)) {
           throw new Error(`status ${status} cannot be selected during a drive`);
@@ -127,7 +136,7 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
 
     async saveTripDetails(details, date) {
       const driver = session.requireDriver();
-      const isPastDay = date && date < getIsoDate(services.clock.getNowMs(), driver.timezone);
+      const isPastDay = date && date < getIsoDate(logClock.getNowMs(), driver.timezone);
       await append(driver, (log) => [
         isPastDay
           ? draftPastTripDetails(log, details, getDayBounds(date, driver.timezone))

@@ -50,13 +50,19 @@ export interface LogStorage {
   load(): Promise<void>;
   storePage(driver: Driver, page: LogPage): Promise<void>;
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
+  /** Captures the time, position and reading for an `append` that can run later, or be retried. */
+  prepareAppend(
+    profile: LogProfile,
+    drafts: DraftSource,
+    onStored?: AppendHook,
+  ): () => Promise<LogEvent[]>;
   readLog(driverId: string, fromMs: number): Promise<ResolvedLog>;
   readDeviceLog(fleetId: string, fromMs?: number): Promise<ResolvedLog>;
 }
 
 export function createLogStorage(core: Core): LogStorage {
-  const { session, outbox, locationFeed, vehicleMotion, reportError } = core;
-  const { clock, database, generateId } = core.services;
+  const { session, outbox, locationFeed, logClock, vehicleMotion, reportError } = core;
+  const { database, generateId } = core.services;
   const store = createStore<DutyLogState>(() => ({
     driverId: null,
     log: resolveLog([]),
@@ -65,7 +71,7 @@ export function createLogStorage(core: Core): LogStorage {
   const vehicleStore = createStore(() => EMPTY_VEHICLE_STATE);
   const queue = outbox.createQueue(LOG_EVENT_UPLOADER);
   const mutex = new Mutex();
-  const getHistoryStartMs = (): number => clock.getNowMs() - LOADED_HISTORY_MS;
+  const getHistoryStartMs = (): number => logClock.getNowMs() - LOADED_HISTORY_MS;
 
   async function readLog(driverId: string, fromMs: number): Promise<ResolvedLog> {
     return resolveLog(await listDriverEvents(database, driverId, fromMs));
@@ -83,11 +89,15 @@ export function createLogStorage(core: Core): LogStorage {
 
   function captureContext(profile: LogProfile): EventContext {
     const driver = 'id' in profile ? profile : null;
+    const { lastFix } = locationFeed.store.getState();
     return {
       driverId: driver?.id ?? null,
       eldUsername: driver?.eldProfile.eldUsername ?? UNIDENTIFIED_USERNAME,
-      nowMs: Math.floor(clock.getNowMs()),
-      lastFix: locationFeed.store.getState().lastFix,
+      nowMs: Math.floor(logClock.getNowMs()),
+      lastFix: lastFix && {
+        ...lastFix,
+        timestampMs: logClock.convertPhoneTimeMs(lastFix.timestampMs),
+      },
       vehicleState: vehicleStore.getState(),
       generateId,
     };
@@ -127,6 +137,11 @@ export function createLogStorage(core: Core): LogStorage {
     if (driverId && driverId === store.getState().driverId) store.setState({ log });
     return events;
   }
+
+  const prepareAppend: LogStorage['prepareAppend'] = (profile, drafts, onStored) => {
+    const context = captureContext(profile);
+    return () => mutex.runExclusive(() => appendEvents(profile, context, drafts, onStored));
+  };
 
   async function loadLog(): Promise<void> {
     const driverId = session.getDriver()?.id;
@@ -180,11 +195,8 @@ export function createLogStorage(core: Core): LogStorage {
     vehicleStore,
     readLog,
     readDeviceLog,
-    append(profile, drafts, onStored) {
-      // Captured before waiting for the lock, so that the events describe the moment of the call.
-      const context = captureContext(profile);
-      return mutex.runExclusive(() => appendEvents(profile, context, drafts, onStored));
-    },
+    prepareAppend,
+    append: (profile, drafts, onStored) => prepareAppend(profile, drafts, onStored)(),
     storePage: (driver, page) => mutex.runExclusive(() => storePage(driver, page)),
     load: () => mutex.runExclusive(loadLog),
   };

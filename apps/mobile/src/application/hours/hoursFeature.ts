@@ -19,7 +19,7 @@ export interface HoursFeature extends Feature {
 
 export function createHoursFeature(core: Core, dutyLog: DutyLogFeature): HoursFeature {
   const { entitlements, locationFeed, reportError, session, vehicleMotion, voiceQueue } = core;
-  const { clock, notifications } = core.services;
+  const { notifications } = core.services;
   const store = createHoursStore(core, dutyLog);
   const speakDueWarning = createWarningSpeaker(core, getMonitoredHours);
   const notificationMutex = new Mutex();
@@ -28,7 +28,7 @@ export function createHoursFeature(core: Core, dutyLog: DutyLogFeature): HoursFe
   function getMonitoredHours(): HoursOfService | null {
     const { history } = store.getState();
     if (!history) return null;
-    const { hours } = getHoursSnapshot(history, clock.getNowMs());
+    const { hours } = getHoursSnapshot(history, core.logClock.getNowMs());
     return hours.status === 'D' || entitlements.get().includes('eld') ? hours : null;
   }
 
@@ -67,7 +67,7 @@ export function createHoursFeature(core: Core, dutyLog: DutyLogFeature): HoursFe
     findRestShortfall(nextStatus) {
       const { history } = store.getState();
       if (!history) return undefined;
-      return findRestShortfall({ ...history, nowMs: clock.getNowMs() }, nextStatus);
+      return findRestShortfall({ ...history, nowMs: core.logClock.getNowMs() }, nextStatus);
     },
   };
 }

@@ -1,13 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SqlSession } from '../../db/database';
 import { storedMonitorState, storedVehicleSelection } from '../../db/repositories/recorder';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
-import { isAutomaticDriving } from '../../domain/eld/automaticDriving';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
-import type { TimelineEntry } from '../../domain/eld/timeline';
+import { draftDriveEnd } from '../../domain/recorder/automaticStatus';
+import { getCurrentRecord, type CurrentRecord } from '../../domain/recorder/currentRecord';
 import { draftFaultChanges } from '../../domain/recorder/faultDetection';
-import { advanceMonitor, type MonitorStep } from '../../domain/recorder/monitor';
+import { advanceMonitor } from '../../domain/recorder/monitor';
 import {
   applyFaults,
   getFaults,
@@ -19,10 +20,11 @@ import type { VehicleSelection } from '../../domain/recorder/vehicle';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
 import type { LogProfile } from '../duty-log/logStorage';
+import { createEventBuffer, getDriverId } from './eventBuffer';
 import type { LinkState } from './recorderLink';
 
 const CHECKPOINT_INTERVAL_MS = 15_000;
-const DEVICE_HISTORY_MS = 30 * 24 * 3_600_000;
+const DEVICE_HISTORY_MS = 30 * millisecondsInDay;
 
 export interface MonitorSnapshot {
   selection: VehicleSelection | null;
@@ -37,17 +39,17 @@ export interface DutyMonitor {
   store: StoreApi<MonitorSnapshot>;
   load(): Promise<void>;
   loadDeviceLog(): Promise<void>;
+  /** The signed-in driver's current status, stored or not. */
+  getDriverRecord(): CurrentRecord | undefined;
   /** Records what `link` reports. A storage failure becomes a malfunction, not a rejection. */
   observeLink(profile: LogProfile, link: LinkState): Promise<void>;
+  /** Stores the events that a storage failure has held back. */
+  flushEvents(): Promise<void>;
   updateState(getChanges: (state: MonitorState) => Partial<MonitorState>): Promise<void>;
-  /** Ends the automatic driving of a profile that is about to lose the recorder. */
+  /** Ends the automatic driving or special category of a profile that is about to lose the recorder. */
   endDrive(profile: LogProfile, note: string): Promise<void>;
   /** Changes the signed-in driver's vehicle. */
   changeSelection(selection: VehicleSelection | null): Promise<void>;
-}
-
-export function getDriverId(profile: LogProfile): string | null {
-  return 'id' in profile ? profile.id : null;
 }
 
 export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMonitor {
@@ -58,22 +60,25 @@ export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMoni
     deviceLog: resolveLog([]),
     hasStorageFailure: false,
   }));
+  const buffer = createEventBuffer(core, dutyLog, loadDeviceLog);
   let savedState = INITIAL_MONITOR_STATE;
 
   async function loadDeviceLog(): Promise<void> {
     const fleetId = core.session.getDriver()?.fleetId ?? store.getState().selection?.fleetId;
     if (!fleetId) return;
-    const fromMs = clock.getNowMs() - DEVICE_HISTORY_MS;
+    const fromMs = core.logClock.getNowMs() - DEVICE_HISTORY_MS;
     store.setState({ deviceLog: await dutyLog.readDeviceLog(fleetId, fromMs) });
   }
 
-  async function getCurrentEntry(profile: LogProfile): Promise<TimelineEntry | undefined> {
-    const driverId = getDriverId(profile);
-    if (!driverId) return store.getState().deviceLog.timeline.at(-1);
+  async function readLog(driverId: string | null): Promise<ResolvedLog> {
+    if (!driverId) return store.getState().deviceLog;
     const loaded = dutyLog.store.getState();
-    const isLoaded = loaded.driverId === driverId;
-    const log = isLoaded ? loaded.log : await dutyLog.readLog(driverId, clock.getNowMs());
-    return log.timeline.at(-1);
+    if (loaded.driverId === driverId) return loaded.log;
+    return dutyLog.readLog(driverId, core.logClock.getNowMs());
+  }
+
+  async function readRecord(driverId: string | null): Promise<CurrentRecord | undefined> {
+    return buffer.findLatestRecord(driverId) ?? getCurrentRecord(await readLog(driverId));
   }
 
   async function saveState(session: SqlSession, state: MonitorState): Promise<void> {
@@ -81,25 +86,58 @@ export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMoni
     savedState = state;
   }
 
-  function isCheckpointDue({ motion, observedAtMs }: MonitorState): boolean {
+  function isCheckpointDue({ motion, status, clockOffsetMs, observedAtMs }: MonitorState): boolean {
     return (
       motion.isMoving !== savedState.motion.isMoving ||
+      status.recordId !== savedState.status.recordId ||
+      clockOffsetMs !== savedState.clockOffsetMs ||
       Math.abs(observedAtMs - savedState.observedAtMs) >= CHECKPOINT_INTERVAL_MS
     );
   }
 
-  async function saveStep(profile: LogProfile, { state, drafts }: MonitorStep): Promise<void> {
-    if (drafts.length > 0) {
-      await dutyLog.append(profile, drafts, (transaction) => saveState(transaction, state));
-      if (!getDriverId(profile)) await loadDeviceLog();
-    } else if (isCheckpointDue(state)) {
-      await saveState(database, state);
+  async function trackStorageFailure(operation: () => Promise<void>): Promise<void> {
+    const { hasStorageFailure } = store.getState();
+    try {
+      await operation();
+      if (hasStorageFailure) store.setState({ hasStorageFailure: false });
+    } catch (error) {
+      store.setState({ hasStorageFailure: true });
+      if (!hasStorageFailure) core.reportError(error);
     }
+  }
+
+  async function observeLink(profile: LogProfile, link: LinkState): Promise<void> {
+    const driverId = getDriverId(profile);
+    const { state: previousState, deviceLog, hasStorageFailure } = store.getState();
+    const { state, drafts } = advanceMonitor(previousState, {
+      record: await readRecord(driverId),
+      phoneNowMs: clock.getNowMs(),
+      measuredClockOffsetMs: link.clockOffsetMs,
+      reading: link.reading,
+      lastFix: core.locationFeed.store.getState().lastFix,
+      driverId,
+      deviceLog,
+      hasStorageFailure,
+    });
+    // Published first, because the new events take their time, odometer and indicators from it.
+    store.setState({ state });
+    if (drafts.length > 0) {
+      buffer.addEvents(profile, drafts, (transaction) => saveState(transaction, state));
+    }
+    await buffer.flush();
+    if (isCheckpointDue(state)) await saveState(database, state);
   }
 
   return {
     store,
     loadDeviceLog,
+    flushEvents: buffer.flush,
+    observeLink: (profile, link) => trackStorageFailure(() => observeLink(profile, link)),
+
+    getDriverRecord() {
+      const { driverId, log } = dutyLog.store.getState();
+      return driverId ? (buffer.findLatestRecord(driverId) ?? getCurrentRecord(log)) : undefined;
+    },
 
     async load() {
       savedState = (await storedMonitorState.read(database, DEVICE_OWNER_ID)) ?? savedState;
@@ -108,50 +146,21 @@ export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMoni
       await loadDeviceLog();
     },
 
-    async observeLink(profile, { reading, clockOffsetMs }) {
-      const { state, deviceLog, hasStorageFailure } = store.getState();
-      try {
-        const step = advanceMonitor(state, {
-          entry: await getCurrentEntry(profile),
-          driverId: getDriverId(profile),
-          phoneNowMs: clock.getNowMs(),
-          measuredClockOffsetMs: clockOffsetMs,
-          lastFix: core.locationFeed.store.getState().lastFix,
-          reading,
-          deviceLog,
-          hasStorageFailure,
-        });
-        // Published first, because the new events take their odometer and indicators from it.
-        store.setState({ state: step.state });
-        await saveStep(profile, step);
-        if (hasStorageFailure) store.setState({ hasStorageFailure: false });
-      } catch (error) {
-        // With the earlier state restored, the next observation drafts the same events again.
-        const { motion } = store.getState().state;
-        store.setState({ state: { ...state, motion }, hasStorageFailure: true });
-        if (!hasStorageFailure) core.reportError(error);
-      }
-    },
-
     async updateState(getChanges) {
       const state = { ...store.getState().state, ...getChanges(store.getState().state) };
+      await buffer.flush();
       await saveState(database, state);
       store.setState({ state });
     },
 
     async endDrive(profile, note) {
-      const entry = await getCurrentEntry(profile);
-      if (!entry || !isAutomaticDriving(entry.record)) return;
-      const { state } = store.getState();
-      const lastMovedAtMs = state.motion.stoppedAtMs ?? state.lastReading?.readAtMs ?? 0;
-      // Nobody is on duty in the unidentified profile, so its drive ends with the last motion.
-      const details = getDriverId(profile)
-        ? { origin: 'driver' as const }
-        : { startAt: lastMovedAtMs + state.clockOffsetMs };
-      await saveStep(profile, {
-        state,
-        drafts: [{ type: 'status', status: 'ON', note, ...details }],
-      });
+      await buffer.flush();
+      const driverId = getDriverId(profile);
+      const record = await readRecord(driverId);
+      const draft = draftDriveEnd(store.getState().state.motion, { driverId, record });
+      if (!draft) return;
+      await dutyLog.append(profile, [{ ...draft, note }]);
+      if (!driverId) await loadDeviceLog();
     },
 
     async changeSelection(selection) {

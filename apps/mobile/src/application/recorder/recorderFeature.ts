@@ -27,7 +27,7 @@ export interface RecorderFeature extends Feature {
 }
 
 export function createRecorderFeature(core: Core, dutyLog: DutyLogFeature): RecorderFeature {
-  const { clock, notifications, recorderTransport } = core.services;
+  const { notifications, recorderTransport } = core.services;
   // Frames, location callbacks and the driver's answers all change the monitor's state.
   const mutex = new Mutex();
   const monitor = createDutyMonitor(core, dutyLog);
@@ -49,7 +49,11 @@ export function createRecorderFeature(core: Core, dutyLog: DutyLogFeature): Reco
     store: recording.store,
     driveReview,
     reconnect: recording.reconnect,
-    selectVehicle: (vehicle) => mutex.runExclusive(() => changeVehicle(vehicle)),
+
+    async selectVehicle(vehicle) {
+      await recording.applyDeadlines();
+      await mutex.runExclusive(() => changeVehicle(vehicle));
+    },
 
     async start() {
       startRecorderNotifications(core, recording.store);
@@ -68,8 +72,8 @@ export function createRecorderFeature(core: Core, dutyLog: DutyLogFeature): Reco
     },
 
     continueDriving: () =>
-      updateState(({ status, clockOffsetMs }) => ({
-        status: { ...status, confirmedAtMs: clock.getNowMs() - clockOffsetMs },
+      updateState(({ status }) => ({
+        status: { ...status, confirmedAtMs: Math.floor(core.logClock.getNowMs()) },
       })),
 
     continuePersonalConveyance: () =>

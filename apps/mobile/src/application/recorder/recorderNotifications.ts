@@ -8,7 +8,7 @@ interface Notice {
   id: string;
   title: string;
   body: string;
-  /** When to show the notice, on the phone's clock: 0 for at once, or null to withdraw it. */
+  /** When to show the notice, on the log's clock: 0 for at once, or null to withdraw it. */
   getShowAtMs(state: RecorderState): number | null;
 }
 
@@ -32,6 +32,12 @@ const NOTICES: Notice[] = [
     getShowAtMs: (state) => (state.isDisconnectedInUse ? 0 : null),
   },
   {
+    id: 'recorder.unrecordedMotion',
+    title: 'Driving isn’t being recorded',
+    body: 'The vehicle unit is disconnected. If you’re driving the truck, stop and open Mileward.',
+    getShowAtMs: (state) => (state.hasUnrecordedMotion ? 0 : null),
+  },
+  {
     id: 'recorder.malfunction',
     title: 'ELD malfunction',
     body: 'When you’re stopped, open Mileward to see what to do.',
@@ -47,11 +53,11 @@ const NOTICES: Notice[] = [
 
 /** Mirrors the recorder's prompts as notifications, which the system shows without the app. */
 export function startRecorderNotifications(core: Core, store: StoreApi<RecorderState>): void {
-  const { clock, notifications } = core.services;
+  const { notifications } = core.services;
 
   function updateNotice({ id, title, body }: Notice, showAtMs: number | null): Promise<void> {
     if (showAtMs === null) return notifications.cancel(id);
-    const delayMs = showAtMs - clock.getNowMs();
+    const delayMs = showAtMs - core.logClock.getNowMs();
     const channel = core.voiceQueue.store.getState().isSilenced ? 'updates' : 'alerts';
     return notifications.schedule({ id, title, body, channel, ...(delayMs > 0 && { delayMs }) });
   }

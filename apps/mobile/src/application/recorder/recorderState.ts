@@ -1,16 +1,22 @@
-import type { TimelineEntry } from '../../domain/eld/timeline';
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicleState';
 import {
   getStopPromptAtMs,
   needsConveyanceConfirmation,
 } from '../../domain/recorder/automaticStatus';
+import type { CurrentRecord } from '../../domain/recorder/currentRecord';
 import { getLoggedReading } from '../../domain/recorder/enginePower';
 import type { Faults } from '../../domain/recorder/faultDetection';
 import { getFaults, getMilesSinceFix, type MonitorState } from '../../domain/recorder/monitorState';
 import type { Vehicle } from '../../domain/recorder/vehicle';
 import type { LogProfile } from '../duty-log/logStorage';
-import { getDriverId, type MonitorSnapshot } from './dutyMonitor';
+import type { MonitorSnapshot } from './dutyMonitor';
+import { getDriverId } from './eventBuffer';
 import { IDLE_LINK_STATE, type LinkState } from './recorderLink';
+
+// Longer than a traffic stop, so that one trip gives one warning.
+const UNRECORDED_MOTION_TIMEOUT_MS = 15 * millisecondsInMinute;
 
 export interface RecorderState extends LinkState, Faults {
   vehicle: Vehicle | null;
@@ -18,9 +24,11 @@ export interface RecorderState extends LinkState, Faults {
   isMoving: boolean;
   /** The disconnect counts toward the engine synchronization malfunction. */
   isDisconnectedInUse: boolean;
+  /** The phone is moving in On Duty while the recorder is disconnected. */
+  hasUnrecordedMotion: boolean;
   /** A drive is being recorded with nobody signed in. */
   isUnidentifiedDriving: boolean;
-  /** When the stop prompt is due, on the phone's clock. Null unless stopped in Driving. */
+  /** When the stop prompt is due, on the log's clock. Null unless stopped in Driving. */
   stopPromptAtMs: number | null;
   isStopPromptDue: boolean;
   needsConveyanceConfirmation: boolean;
@@ -33,22 +41,23 @@ export const IDLE_RECORDER_STATE: RecorderState = {
   diagnostics: [],
   isMoving: false,
   isDisconnectedInUse: false,
+  hasUnrecordedMotion: false,
   isUnidentifiedDriving: false,
   stopPromptAtMs: null,
   isStopPromptDue: false,
   needsConveyanceConfirmation: false,
 };
 
-/** `entry` is the signed-in driver's current status. */
+/** `record` is the signed-in driver's current status. */
 export function buildRecorderState(
   { selection, state, deviceLog, hasStorageFailure }: MonitorSnapshot,
   link: LinkState,
   profile: LogProfile,
-  entry: TimelineEntry | undefined,
+  record: CurrentRecord | undefined,
 ): RecorderState {
   const driverId = getDriverId(profile);
   const { malfunctions, diagnostics } = getFaults(state, driverId);
-  const stopPromptAtMs = getStopPromptAtMs(state.status, state.motion, entry);
+  const stopPromptAtMs = getStopPromptAtMs(state.status, state.motion, record);
   return {
     ...link,
     vehicle: selection?.vehicle ?? null,
@@ -57,10 +66,12 @@ export function buildRecorderState(
     diagnostics,
     isMoving: link.reading !== null && state.motion.isMoving,
     isDisconnectedInUse: state.isDisconnectedInUse,
+    hasUnrecordedMotion:
+      state.observedAtMs - (state.unrecordedMotionAtMs ?? -Infinity) < UNRECORDED_MOTION_TIMEOUT_MS,
     isUnidentifiedDriving: !driverId && deviceLog.timeline.at(-1)?.status === 'D',
-    stopPromptAtMs: stopPromptAtMs === null ? null : stopPromptAtMs + state.clockOffsetMs,
+    stopPromptAtMs,
     isStopPromptDue: stopPromptAtMs !== null && state.observedAtMs >= stopPromptAtMs,
-    needsConveyanceConfirmation: needsConveyanceConfirmation(state.status, entry),
+    needsConveyanceConfirmation: needsConveyanceConfirmation(state.status, record),
   };
 }
 

@@ -3,11 +3,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isAutomaticDriving } from '../../domain/eld/automaticDriving';
-import type { TimelineEntry } from '../../domain/eld/timeline';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
 import type { LogProfile } from '../duty-log/logStorage';
-import { getDriverId, type DutyMonitor } from './dutyMonitor';
+import type { DutyMonitor } from './dutyMonitor';
+import { getDriverId } from './eventBuffer';
 import { openRecorderLink, type LinkState, type RecorderLink } from './recorderLink';
 import {
   buildRecorderState,
@@ -23,6 +23,8 @@ interface Recording {
   store: StoreApi<RecorderState>;
   start(): void;
   reconnect(): void;
+  /** Applies overdue deadlines, so that the driver's next action does not extend a finished drive. */
+  applyDeadlines(): Promise<void>;
 }
 
 export function createRecording(
@@ -39,12 +41,10 @@ export function createRecording(
   let hasLocationFeed = false;
   let isSigningOut = false;
 
-  const getEntry = (): TimelineEntry | undefined => dutyLog.store.getState().log.timeline.at(-1);
-
   function isDriveInProgress(): boolean {
-    const entry = getEntry();
-    if (entry?.specialCategory) return monitor.store.getState().state.motion.isMoving;
-    return entry !== undefined && isAutomaticDriving(entry.record);
+    const record = monitor.getDriverRecord();
+    if (record?.specialCategory) return monitor.store.getState().state.motion.isMoving;
+    return record !== undefined && isAutomaticDriving(record);
   }
 
   function getProfile(): LogProfile | null {
@@ -65,15 +65,22 @@ export function createRecording(
     cancelCheckTimer?.();
     if (link?.getState().connection !== 'disconnected') return;
     cancelCheckTimer = services.clock.startTimer(
-      () => void checkDeadlines(),
+      () => void observeDisconnect(),
       DISCONNECTED_CHECK_INTERVAL_MS,
     );
   }
 
-  // While connected, each frame checks the deadlines. Otherwise a timer and location callbacks do.
-  async function checkDeadlines(): Promise<void> {
+  // While connected, each frame checks the deadlines. Otherwise a timer and location callbacks do,
+  // but not during the first attempt: its odometer can show that a drive went on.
+  async function observeDisconnect(): Promise<void> {
     const linkState = link?.getState();
     if (linkState?.connection === 'disconnected') await observeLink(linkState);
+  }
+
+  async function applyDeadlines(): Promise<void> {
+    const linkState = link?.getState();
+    if (linkState && !linkState.reading) await observeLink(linkState);
+    await mutex.runExclusive(monitor.flushEvents);
   }
 
   function updateLink(recorderId: string | undefined): void {
@@ -92,12 +99,14 @@ export function createRecording(
 
   function publishState(state: RecorderState): void {
     const { malfunctions, diagnostics } = store.getState();
+    const monitorState = monitor.store.getState().state;
+    core.logClock.setOffsetMs(state.vehicle ? monitorState.clockOffsetMs : 0);
     store.setState({
       ...state,
       malfunctions: shallow(malfunctions, state.malfunctions) ? malfunctions : state.malfunctions,
       diagnostics: shallow(diagnostics, state.diagnostics) ? diagnostics : state.diagnostics,
     });
-    dutyLog.vehicleStore.setState(buildVehicleState(state, monitor.store.getState().state));
+    dutyLog.vehicleStore.setState(buildVehicleState(state, monitorState));
     core.vehicleMotion.reportMotion('recorder', state.isMoving);
   }
 
@@ -113,22 +122,25 @@ export function createRecording(
     const linkState = link.getState();
     // A signed-out phone is not tracked away from the vehicle.
     updateLocationFeed(getDriverId(profile) !== null || linkState.connection !== 'disconnected');
-    publishState(buildRecorderState(snapshot, linkState, profile, getEntry()));
+    publishState(buildRecorderState(snapshot, linkState, profile, monitor.getDriverRecord()));
   }
 
   const reconnectLink = (): void => link?.reconnect();
 
-  session.onBeforeSignOut((driver) =>
-    mutex.runExclusive(async () => {
+  dutyLog.onBeforeStatusChange(applyDeadlines);
+  session.onBeforeSignOut(async (driver) => {
+    await applyDeadlines();
+    await mutex.runExclusive(async () => {
       if (!getProfile()) return;
       await monitor.endDrive(driver, 'Signed out');
       // A frame that arrives before the session ends must not start a new drive for this driver.
       isSigningOut = true;
-    }),
-  );
+    });
+  });
 
   return {
     store,
+    applyDeadlines,
     reconnect: reconnectLink,
 
     start() {
@@ -139,7 +151,7 @@ export function createRecording(
       monitor.store.subscribe(updateRecording);
       dutyLog.store.subscribe(updateRecording);
       entitlements.subscribe(updateRecording);
-      locationFeed.onFixes(checkDeadlines);
+      locationFeed.onFixes(observeDisconnect);
       services.appLifecycle.onForeground(reconnectLink);
       updateRecording();
     },

@@ -8,7 +8,10 @@ export interface DrivingInterval {
   endAt: number | null;
 }
 
-export function isAutomaticDriving({ status, origin }: DutyRecord): boolean {
+export function isAutomaticDriving({
+  status,
+  origin,
+}: Pick<DutyRecord, 'status' | 'origin'>): boolean {
   return status === 'D' && (origin === 'auto' || origin === 'unidentified');
 }
 

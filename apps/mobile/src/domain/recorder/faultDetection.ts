@@ -50,6 +50,7 @@ export function detectFaults(
       ['3', evidence.hasMovedWithoutLocation],
       ['4', transferCheck.failures !== null],
       ['5', evidence.hasUnidentifiedDriving],
+      ['6', sumLast24HoursMs(outages.unloggedMotion, nowMs) > 0],
     ]),
   };
 }

@@ -33,5 +33,5 @@ export const FAULT_SUMMARIES: Record<FaultCode, string> = {
   3: 'A record has no location',
   4: 'Log transfer check failed',
   5: 'Driving with nobody signed in',
-  6: 'Other diagnostic',
+  6: 'Truck moved while disconnected',
 };

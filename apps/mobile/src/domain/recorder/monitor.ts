@@ -3,15 +3,16 @@ import type { ResolvedLog } from '../eld/log';
 import type { EventDraft } from '../eld/newEvents';
 import type { LocationFix } from '../location';
 import {
-  draftIntermediateLog,
   draftStatusChange,
   draftStopTimeout,
+  isIntermediateLogDue,
   trackStatus,
 } from './automaticStatus';
+import { coversMotion } from './currentRecord';
 import { listPowerActions } from './enginePower';
 import { detectFaults, draftFaultChanges } from './faultDetection';
 import { applyFaults, getFaults, getMilesSinceFix, type MonitorState } from './monitorState';
-import { advanceMotion, inferMotion } from './motion';
+import { advanceMotion, getGpsSpeedMph, inferMotion } from './motion';
 import { findReadingGap, type Observation } from './observation';
 import { trackOutages } from './outages';
 import { hasExcessUnidentifiedDriving } from './unidentifiedDriving';
@@ -20,7 +21,7 @@ import { hasExcessUnidentifiedDriving } from './unidentifiedDriving';
 const CLOCK_TOLERANCE_MS = 5000;
 const MAX_FIX_AGE_MS = 10_000;
 
-export interface MonitorInput extends Pick<Observation, 'reading' | 'driverId' | 'entry'> {
+export interface MonitorInput extends Pick<Observation, 'reading' | 'driverId' | 'record'> {
   phoneNowMs: number;
   /** Null unless a frame has just reported the recorder's clock. */
   measuredClockOffsetMs: number | null;
@@ -35,13 +36,19 @@ export interface MonitorStep {
   drafts: EventDraft[];
 }
 
+/**
+ * Without the recorder only a clock set back shows, because a jump ahead looks like sleep. A phone
+ * that is not behind the last known speed may have been corrected, so its time is not advanced.
+ */
+function estimateClockOffsetMs(state: MonitorState, phoneNowMs: number): number {
+  const offsetMs = Math.min(state.clockOffsetMs, phoneNowMs - state.observedAtMs);
+  return phoneNowMs < state.motion.observedAtMs ? offsetMs : Math.max(offsetMs, 0);
+}
+
 function getClockOffsetMs(state: MonitorState, input: MonitorInput): number {
-  // Without the recorder only a clock set back shows, because a jump ahead looks like sleep.
-  const offsetMs =
-    input.measuredClockOffsetMs ??
-    Math.min(state.clockOffsetMs, input.phoneNowMs - state.observedAtMs);
+  const offsetMs = input.measuredClockOffsetMs ?? estimateClockOffsetMs(state, input.phoneNowMs);
   const hasChanged = Math.abs(offsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS;
-  return hasChanged ? offsetMs : state.clockOffsetMs;
+  return hasChanged ? Math.round(offsetMs) : state.clockOffsetMs;
 }
 
 function getValidFix({ lastFix, phoneNowMs }: MonitorInput): LocationFix | null {
@@ -50,19 +57,24 @@ function getValidFix({ lastFix, phoneNowMs }: MonitorInput): LocationFix | null 
 }
 
 function buildObservation(state: MonitorState, input: MonitorInput): Observation {
-  const { reading, driverId, entry } = input;
+  const { reading, driverId, record } = input;
   const clockOffsetMs = getClockOffsetMs(state, input);
-  const nowMs = input.phoneNowMs - clockOffsetMs;
+  const nowMs = Math.floor(input.phoneNowMs) - clockOffsetMs;
   const gap =
     reading &&
     state.lastReading &&
     findReadingGap(state.lastReading, { ...reading, readAtMs: nowMs });
-  return { nowMs, clockOffsetMs, reading, gap, fix: getValidFix(input), driverId, entry };
+  return { nowMs, clockOffsetMs, reading, gap, fix: getValidFix(input), driverId, record };
 }
 
-function recordEnginePower(state: MonitorState, observation: Observation): MonitorStep {
-  const { reading, nowMs } = observation;
-  if (!reading) return { state, drafts: [] };
+function recordReading(state: MonitorState, observation: Observation): MonitorStep {
+  const { reading, record, nowMs } = observation;
+  if (!reading) {
+    // A status that starts during a disconnect is the driver's to end, so it gets no stop timer.
+    const isTracked = record && state.lastReading && record.startAt <= state.lastReading.readAtMs;
+    const status = isTracked ? trackStatus(state.status, observation, false) : state.status;
+    return { state: { ...state, status }, drafts: [] };
+  }
   const actions = listPowerActions(state.lastReading, reading);
   const hasPoweredUp = actions.includes('powerUp');
   return {
@@ -78,37 +90,47 @@ function recordEnginePower(state: MonitorState, observation: Observation): Monit
 }
 
 function recordMotion(previous: MonitorState, observation: Observation): MonitorStep {
-  const { reading, gap, entry, nowMs } = observation;
-  const { status } = previous;
-  const earlierMotion = gap ? inferMotion(previous.motion, gap) : previous.motion;
-  // A phone that moves away from a vehicle with its engine off says nothing about that vehicle.
-  const isParked = !reading && !previous.lastReading?.isEngineOn;
-  const motion = isParked ? earlierMotion : advanceMotion(earlierMotion, observation);
+  const { reading, fix, record, nowMs } = observation;
+  const { status, lastReading } = previous;
+  // GPS may not start Driving, but during a disconnect it shows whether a drive goes on. A phone
+  // that moves away from a vehicle with its engine off says nothing about that vehicle.
+  const speedMph = reading?.speedMph ?? (lastReading?.isEngineOn ? getGpsSpeedMph(fix) : null);
+  const earlierMotion = inferMotion(previous.motion, observation);
+  const motion = advanceMotion(earlierMotion, speedMph, nowMs);
   const state = { ...previous, motion };
 
   const stopTimeout = draftStopTimeout(status, earlierMotion, observation);
   const statusChange =
-    reading && draftStatusChange(status, motion, stopTimeout ? undefined : entry);
+    reading && draftStatusChange(status, motion, stopTimeout ? undefined : record);
   const drafts = [stopTimeout, statusChange].filter((draft) => draft !== null);
-  const intermediateLog = reading && draftIntermediateLog(status, motion, observation);
-  if (drafts.length > 0 || !intermediateLog) return { state, drafts };
+  if (drafts.length > 0 || !reading || !isIntermediateLogDue(status, motion)) {
+    return { state, drafts };
+  }
   return {
     state: { ...state, status: { ...status, loggedAtMs: nowMs } },
-    drafts: [intermediateLog],
+    drafts: [{ type: 'intermediate' }],
   };
 }
 
-function recordOutages(state: MonitorState, observation: Observation): MonitorState {
-  const { reading, entry } = observation;
+function findUnrecordedMotionAtMs(state: MonitorState, observation: Observation): number | null {
+  const { reading, record, fix, nowMs } = observation;
+  if (reading || record?.status !== 'ON') return null;
+  return getGpsSpeedMph(fix) ? nowMs : state.unrecordedMotionAtMs;
+}
+
+function recordOutages({ state, drafts }: MonitorStep, observation: Observation): MonitorState {
+  const { reading, record } = observation;
   const hasPosition = (getMilesSinceFix(state) ?? Infinity) <= MAX_MILES_SINCE_FIX;
-  const isInUse = state.lastReading?.isEngineOn === true || entry?.status === 'D';
+  const isInUse = state.lastReading?.isEngineOn === true || record?.status === 'D';
   return {
     ...state,
     isDisconnectedInUse: reading === null && isInUse,
+    unrecordedMotionAtMs: findUnrecordedMotionAtMs(state, observation),
     outages: trackOutages(state.outages, observation, {
       startMs: state.observedAtMs,
       isDisconnectedInUse: state.isDisconnectedInUse,
       isMovingWithoutPosition: reading !== null && state.motion.isMoving && !hasPosition,
+      isMotionLogged: coversMotion(record) && !drafts.some(({ type }) => type === 'status'),
     }),
   };
 }
@@ -116,9 +138,9 @@ function recordOutages(state: MonitorState, observation: Observation): MonitorSt
 function recordFaults(
   state: MonitorState,
   observation: Observation,
-  { deviceLog, phoneNowMs, hasStorageFailure }: MonitorInput,
+  { deviceLog, hasStorageFailure }: MonitorInput,
 ): MonitorStep {
-  const { driverId, entry } = observation;
+  const { driverId, reading, record } = observation;
   const previousFaults = getFaults(state, driverId);
   const { diagnostics } = previousFaults;
   const faults = detectFaults(observation, {
@@ -126,11 +148,11 @@ function recordFaults(
     transferCheck: state.transferCheck,
     hasStorageFailure,
     hasMovedWithoutLocation:
-      entry?.record.locationSource === 'none' &&
-      (state.motion.isMoving || diagnostics.includes('3')),
+      record?.locationSource === 'none' &&
+      ((reading !== null && state.motion.isMoving) || diagnostics.includes('3')),
     hasUnidentifiedDriving: hasExcessUnidentifiedDriving(
       deviceLog,
-      phoneNowMs,
+      observation.nowMs,
       diagnostics.includes('5'),
     ),
   });
@@ -143,9 +165,9 @@ function recordFaults(
 /** Applies one frame, or one check during a disconnect, to the rules of automatic recording. */
 export function advanceMonitor(state: MonitorState, input: MonitorInput): MonitorStep {
   const observation = buildObservation(state, input);
-  const engineStep = recordEnginePower(state, observation);
+  const engineStep = recordReading(state, observation);
   const motionStep = recordMotion(engineStep.state, observation);
-  const faultStep = recordFaults(recordOutages(motionStep.state, observation), observation, input);
+  const faultStep = recordFaults(recordOutages(motionStep, observation), observation, input);
   const { nowMs: observedAtMs, clockOffsetMs } = observation;
   return {
     state: { ...faultStep.state, observedAtMs, clockOffsetMs },

@@ -19,6 +19,8 @@ interface VehicleTracking {
   status: StatusState;
   /** Disconnected with the engine last seen running, or in Driving. */
   isDisconnectedInUse: boolean;
+  /** When GPS last showed motion in On Duty, during the current disconnect. */
+  unrecordedMotionAtMs: number | null;
 }
 
 /** Everything that automatic recording needs to continue after a process restart. */
@@ -39,6 +41,7 @@ export const INITIAL_VEHICLE_TRACKING: VehicleTracking = {
   motion: UNKNOWN_MOTION,
   status: INITIAL_STATUS_STATE,
   isDisconnectedInUse: false,
+  unrecordedMotionAtMs: null,
 };
 
 export const INITIAL_MONITOR_STATE: MonitorState = {

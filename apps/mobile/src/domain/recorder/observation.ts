@@ -1,19 +1,21 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { TimelineEntry } from '../eld/timeline';
 import type { LocationFix } from '../location';
+import type { CurrentRecord } from './currentRecord';
+import type { Period } from './periods';
 import type { EngineReading } from './vehicle';
 
 // One minute (Appendix A 4.6.1.1), plus the time by which a frame can be late.
 export const MAX_READING_INTERVAL_MS = 65_000;
+const MIN_GAP_DISTANCE_MI = 0.1;
 
 /**
  * What the monitor knows at one instant. Instants in this directory are on the recorder's clock,
- * so a change of the phone's clock moves no deadline.
+ * like those of the log, so a change of the phone's clock moves no deadline.
  */
 export interface Observation {
   nowMs: number;
-  /** The phone's clock minus the recorder's. Log events are on the phone's clock. */
+  /** The phone's clock minus the recorder's. */
   clockOffsetMs: number;
   /** Null while the recorder is disconnected. */
   reading: EngineReading | null;
@@ -23,8 +25,7 @@ export interface Observation {
   fix: LocationFix | null;
   /** Null for the unidentified driver profile. */
   driverId: string | null;
-  /** The profile's current status. */
-  entry: TimelineEntry | undefined;
+  record: CurrentRecord | undefined;
 }
 
 export interface TimedReading extends EngineReading {
@@ -32,10 +33,11 @@ export interface TimedReading extends EngineReading {
 }
 
 /** What the vehicle did between two readings. */
-export interface ReadingGap {
-  startMs: number;
+export interface ReadingGap extends Period {
   engineTimeMs: number;
+  /** 0 for less than a tenth of a mile. */
   distanceMi: number;
+  hasEngineStart: boolean;
 }
 
 export function findReadingGap(previous: TimedReading, current: TimedReading): ReadingGap | null {
@@ -44,9 +46,12 @@ export function findReadingGap(previous: TimedReading, current: TimedReading): R
   const engineTimeMs = Math.round(
     (current.engineHours - previous.engineHours) * millisecondsInHour,
   );
+  const distanceMi = current.odometerMi - previous.odometerMi;
   return {
     startMs: previous.readAtMs,
+    endMs: current.readAtMs,
     engineTimeMs: Math.min(Math.max(engineTimeMs, 0), durationMs),
-    distanceMi: Math.max(current.odometerMi - previous.odometerMi, 0),
+    distanceMi: distanceMi < MIN_GAP_DISTANCE_MI ? 0 : distanceMi,
+    hasEngineStart: current.engineStartCount !== previous.engineStartCount,
   };
 }

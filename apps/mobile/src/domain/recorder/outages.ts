@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { MAX_READING_INTERVAL_MS, type Observation, type ReadingGap } from './observation';
-import { appendPeriod, type Period } from './periods';
+import { appendPeriod, sumPeriodsMs, truncatePeriods, type Period } from './periods';
 
 // Converts missed miles to missed driving time, which the engine time caps.
 const ASSUMED_SPEED_MPH = 30;
@@ -10,6 +10,8 @@ const ASSUMED_SPEED_MPH = 30;
 export interface Outages {
   /** The recorder was disconnected while the vehicle was in use. */
   disconnected: Period[];
+  /** Disconnects in which the odometer advanced without a status that accounts for it. */
+  unloggedMotion: Period[];
   /** The engine ran, and the app was not monitoring it. */
   unpowered: Period[];
   /** The estimated part of `unpowered` in which the vehicle moved. */
@@ -20,6 +22,7 @@ export interface Outages {
 
 export const NO_OUTAGES: Outages = {
   disconnected: [],
+  unloggedMotion: [],
   unpowered: [],
   missedDriving: [],
   unpositioned: [],
@@ -30,28 +33,46 @@ interface Interval {
   startMs: number;
   isDisconnectedInUse: boolean;
   isMovingWithoutPosition: boolean;
+  isMotionLogged: boolean;
 }
 
-function addPowerGap(outages: Outages, { startMs, engineTimeMs, distanceMi }: ReadingGap): Outages {
-  if (engineTimeMs <= MAX_READING_INTERVAL_MS) return outages;
-  const drivingMs = Math.min((distanceMi / ASSUMED_SPEED_MPH) * millisecondsInHour, engineTimeMs);
-  return {
+/**
+ * Replaces what was assumed during `gap` with what the engine's totals show. The periods end with
+ * the gap, so that the driver sees their codes however long ago it began.
+ */
+function reconcileGap(outages: Outages, gap: ReadingGap, isMotionLogged: boolean): Outages {
+  const { startMs, endMs, engineTimeMs, distanceMi } = gap;
+  const appendDuration = (periods: Period[], durationMs: number): Period[] =>
+    appendPeriod(periods, { startMs: endMs - durationMs, endMs });
+
+  const disconnectedMs = Math.min(sumPeriodsMs(outages.disconnected, startMs, endMs), engineTimeMs);
+  const unpoweredMs = engineTimeMs - disconnectedMs;
+  const reconciled = {
     ...outages,
-    unpowered: appendPeriod(outages.unpowered, { startMs, endMs: startMs + engineTimeMs }),
-    missedDriving: appendPeriod(outages.missedDriving, { startMs, endMs: startMs + drivingMs }),
+    disconnected: appendDuration(truncatePeriods(outages.disconnected, startMs), disconnectedMs),
   };
+  if (unpoweredMs > MAX_READING_INTERVAL_MS) {
+    const drivingMs = Math.min((distanceMi / ASSUMED_SPEED_MPH) * millisecondsInHour, unpoweredMs);
+    return {
+      ...reconciled,
+      unpowered: appendDuration(outages.unpowered, unpoweredMs),
+      missedDriving: appendDuration(outages.missedDriving, drivingMs),
+    };
+  }
+  if (distanceMi === 0 || isMotionLogged) return reconciled;
+  return { ...reconciled, unloggedMotion: appendDuration(outages.unloggedMotion, engineTimeMs) };
 }
 
 export function trackOutages(
-  outages: Outages,
+  previous: Outages,
   { nowMs, gap }: Observation,
   interval: Interval,
 ): Outages {
   const period = { startMs: interval.startMs, endMs: nowMs };
-  if (interval.isDisconnectedInUse) {
-    return { ...outages, disconnected: appendPeriod(outages.disconnected, period) };
-  }
-  if (gap) return addPowerGap(outages, gap);
+  const outages = interval.isDisconnectedInUse
+    ? { ...previous, disconnected: appendPeriod(previous.disconnected, period) }
+    : previous;
+  if (gap) return reconcileGap(outages, gap, interval.isMotionLogged);
   if (!interval.isMovingWithoutPosition) return outages;
   return { ...outages, unpositioned: appendPeriod(outages.unpositioned, period) };
 }

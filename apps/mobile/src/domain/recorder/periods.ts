@@ -18,6 +18,12 @@ export function sumLast24HoursMs(periods: readonly Period[], nowMs: number): num
   return sumPeriodsMs(periods, nowMs - millisecondsInDay, nowMs);
 }
 
+export function truncatePeriods(periods: readonly Period[], toMs: number): Period[] {
+  return periods
+    .filter(({ startMs }) => startMs < toMs)
+    .map(({ startMs, endMs }) => ({ startMs, endMs: Math.min(endMs, toMs) }));
+}
+
 /** Joins `period` to the last one if they touch, and drops those more than 24 hours before it. */
 export function appendPeriod(periods: readonly Period[], period: Period): Period[] {
   const recentPeriods = periods.filter(({ endMs }) => endMs > period.endMs - millisecondsInDay);

@@ -34,15 +34,15 @@ export function listUnansweredDrives(
 /** Whether unclaimed driving sets the diagnostic or, if `isActive`, keeps it set. */
 export function hasExcessUnidentifiedDriving(
   deviceLog: ResolvedLog,
-  phoneNowMs: number,
+  nowMs: number,
   isActive: boolean,
 ): boolean {
-  const fromMs = phoneNowMs - DIAGNOSTIC_WINDOW_MS;
+  const fromMs = nowMs - DIAGNOSTIC_WINDOW_MS;
   const drives = deviceLog.timeline
     .filter(({ status }) => status === 'D')
-    .map(({ startAt, endAt }) => ({ startMs: startAt, endMs: endAt ?? phoneNowMs }))
+    .map(({ startAt, endAt }) => ({ startMs: startAt, endMs: endAt ?? nowMs }))
     .filter(({ endMs }) => endMs > fromMs);
   return isActive
-    ? sumPeriodsMs(drives, fromMs, phoneNowMs) > CLEARING_THRESHOLD_MS
+    ? sumPeriodsMs(drives, fromMs, nowMs) > CLEARING_THRESHOLD_MS
     : drives.some(({ endMs }) => sumLast24HoursMs(drives, endMs) > DIAGNOSTIC_THRESHOLD_MS);
 }

@@ -10,7 +10,7 @@ import { formatClockTime } from '../../../domain/hours/clockText';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
 
@@ -20,7 +20,7 @@ const UNKNOWN_STATUS = { code: '?', title: 'Status unknown', subtitle: 'Log not 
 function useStatusText(): typeof UNKNOWN_STATUS {
   const { timezone } = useDriver();
   const { log, history } = useDutyLog();
-  const nowMs = useNowMs(60_000);
+  const nowMs = useLogNowMs(60_000);
   const entry = log.timeline.at(-1);
   if (!entry) return history === 'restored' ? EMPTY_LOG_STATUS : UNKNOWN_STATUS;
 

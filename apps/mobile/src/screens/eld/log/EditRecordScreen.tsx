@@ -18,7 +18,7 @@ import { formatIsoDate, getIsoDate, type IsoDate } from '../../../domain/timeZon
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { recordEditSchema, type RecordEditForm } from '../../../validation/dutyLog';
 import { EditEffect } from './EditEffect';
@@ -41,7 +41,7 @@ export function EditRecordScreen({ route }: Props): ReactNode {
   const { timezone } = useDriver();
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
-  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  const nowMs = useLogNowMs(CLOCK_INTERVAL_MS);
   const submission = useLogSubmission(useRuntime().dutyLog.editRecord);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [original] = useState(() => findRecordEntry(log, editedFrom));

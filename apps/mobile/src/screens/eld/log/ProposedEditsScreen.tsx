@@ -13,7 +13,7 @@ import { findEditRefusal, listOpenProposals } from '../../../domain/eld/edits';
 import type { DutyRecord } from '../../../domain/eld/events';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { ProposalReview } from './ProposalReview';
 
@@ -44,7 +44,7 @@ export function ProposedEditsScreen(): ReactNode {
   const { dutyLog, services, reportError } = useRuntime();
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
-  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  const nowMs = useLogNowMs(CLOCK_INTERVAL_MS);
   const answer = useMutation({
     mutationFn: ({ proposal, isAccepted }: { proposal: DutyRecord; isAccepted: boolean }) =>
       dutyLog.answerProposal(proposal.id, isAccepted),

@@ -18,7 +18,7 @@ import { DisconnectCard } from './DisconnectCard';
 import { FAULT_REMEDIES, MALFUNCTION_STEPS } from './faultRemedies';
 
 const DISCONNECT_STEPS = [
-  'Change your status by hand. Driving doesn’t start or end on its own.',
+  'Change your status by hand. Driving doesn’t start on its own.',
   'Reconnect soon. Over 30 minutes in 24 hours with the engine running is a malfunction.',
 ];
 

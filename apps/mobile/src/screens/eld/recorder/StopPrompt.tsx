@@ -13,7 +13,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/Sheet';
 import type { DutyStatus } from '../../../domain/eld/events';
 import { STOP_PROMPT_TIMEOUT_MS } from '../../../domain/recorder/automaticStatus';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { SPACING } from '../../../theme/metrics';
@@ -50,7 +50,7 @@ export function StopPrompt(props: PromptProps): ReactNode {
 }
 
 function Countdown(): ReactNode {
-  const nowMs = useNowMs(1000);
+  const nowMs = useLogNowMs(1000);
   const promptAtMs = useRecorder((state) => state.stopPromptAtMs) ?? 0;
   const elapsedMs = Math.min(Math.max(nowMs - promptAtMs, 0), STOP_PROMPT_TIMEOUT_MS);
   const remainingMs = STOP_PROMPT_TIMEOUT_MS - elapsedMs;

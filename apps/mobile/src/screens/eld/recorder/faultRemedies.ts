@@ -13,7 +13,7 @@ export const FAULT_REMEDIES: Record<FaultCode, string> = {
   3: 'There was no GPS position at your last status change. Type your location at the next one if asked.',
   4: 'Get a signal and open Mileward, which then checks again.',
   5: 'Claim the drives that are yours. Your fleet has to explain the rest.',
-  6: 'Ask your fleet to check the vehicle unit.',
+  6: 'Check your log for the time without a connection, and add any driving that’s missing.',
 };
 
 // 49 CFR 395.34.

@@ -1,0 +1,149 @@
+import {
+  createConnectedApp,
+  driveFor,
+  driveUnobserved,
+  listEvents,
+  listStatuses,
+  parkFor,
+  restartAfter,
+  setEngineOn,
+  setRecorderInRange,
+} from '../../../test-utils/recorder';
+import type { TestApp } from '../../../test-utils/testApp';
+
+const NIGHT_MINUTES = 14 * 60;
+// The last motion is at minute 10, and the stop prompt times out 6 minutes later.
+const ENDED_DRIVE = [
+  ['D', 0],
+  ['ON', 16],
+];
+
+async function createDrivingApp() {
+  const app = await createConnectedApp();
+  await driveFor(app, 10);
+  return app;
+}
+
+describe('a phone that dies in Driving', () => {
+  async function launchNextDayOutOfRange() {
+    const app = await createDrivingApp();
+    driveUnobserved(app, NIGHT_MINUTES, 0);
+    app.fakes.recorder.store.setState({ isInRange: false });
+    return app.restart();
+  }
+
+  it.each([0, 60])(
+    'ends the drive at its last motion when launched away from the truck at %d mph',
+    async (speedMph) => {
+      const app = await launchNextDayOutOfRange();
+
+      await driveFor(app, 1, speedMph);
+
+      expect(listStatuses(app)).toEqual(ENDED_DRIVE);
+    },
+  );
+
+  it.each([
+    ['a status change', ({ runtime }: TestApp) => runtime.dutyLog.changeStatus({ status: 'OFF' })],
+    ['leaving the truck', ({ runtime }: TestApp) => runtime.recorder.selectVehicle(null)],
+    ['a sign-out', (app: TestApp) => app.runtime.session.signOut().then(() => app.signIn())],
+  ])('does not extend the drive to %s right after the launch', async (_name, runAction) => {
+    const app = await launchNextDayOutOfRange();
+
+    await runAction(app);
+
+    expect(listStatuses(app).slice(0, 2)).toEqual(ENDED_DRIVE);
+  });
+
+  it('does not count a night of idling as Driving', async () => {
+    const firstApp = await createDrivingApp();
+    driveUnobserved(firstApp, 2, 60);
+
+    const app = await restartAfter(firstApp, NIGHT_MINUTES, 0);
+
+    expect(listStatuses(app)).toEqual(ENDED_DRIVE);
+  });
+
+  it('does not count a later shift of the truck as Driving', async () => {
+    const firstApp = await createDrivingApp();
+    firstApp.fakes.vehicle.store.setState({ isEngineOn: false });
+    driveUnobserved(firstApp, 120, 0);
+    firstApp.fakes.vehicle.store.setState({ isEngineOn: true });
+    driveUnobserved(firstApp, 480, 60);
+
+    const app = await restartAfter(firstApp, 1, 0);
+
+    expect(listStatuses(app)).toEqual(ENDED_DRIVE);
+  });
+
+  it('does not give the end of the drive the position and odometer of the next day', async () => {
+    const app = await restartAfter(await createDrivingApp(), NIGHT_MINUTES, 0);
+
+    expect(listEvents(app, 'status').at(-1)).toMatchObject({
+      status: 'ON',
+      lat: null,
+      odometer: null,
+    });
+  });
+
+  it('continues the drive when the odometer accounts for the time', async () => {
+    const app = await restartAfter(await createDrivingApp(), 90, 50);
+
+    expect(listStatuses(app)).toEqual([['D', 0]]);
+  });
+
+  it('ends a drive of which it saw only the first frame', async () => {
+    const firstApp = await createConnectedApp();
+    await driveFor(firstApp, 0);
+    driveUnobserved(firstApp, NIGHT_MINUTES, 0);
+    firstApp.fakes.recorder.store.setState({ isInRange: false });
+    const app = await firstApp.restart();
+
+    await parkFor(app, 1);
+
+    expect(listStatuses(app).at(-1)).toEqual(['ON', 6]);
+  });
+});
+
+describe('a connection that is lost in Driving', () => {
+  async function createDisconnectedApp({ hasSignal }: { hasSignal: boolean }) {
+    const app = await createDrivingApp();
+    app.fakes.location.store.setState({ hasSignal });
+    await setRecorderInRange(app, false);
+    return app;
+  }
+
+  it('ends the drive 6 minutes after GPS shows the stop', async () => {
+    const app = await createDisconnectedApp({ hasSignal: true });
+
+    await driveFor(app, 50);
+    await parkFor(app, 10);
+
+    expect(listStatuses(app)).toEqual([
+      ['D', 0],
+      ['ON', 66],
+    ]);
+  });
+
+  it.each([
+    { minutes: 30, expectedStatuses: [['D', 0]] },
+    { minutes: 31, expectedStatuses: ENDED_DRIVE },
+  ])('gives $expectedStatuses after $minutes minutes without GPS', async (testCase) => {
+    const app = await createDisconnectedApp({ hasSignal: false });
+
+    await parkFor(app, testCase.minutes);
+
+    expect(listStatuses(app)).toEqual(testCase.expectedStatuses);
+  });
+
+  it('limits the drive to the engine time without GPS', async () => {
+    const app = await createDisconnectedApp({ hasSignal: false });
+    await driveFor(app, 10);
+    await setEngineOn(app, false);
+    await parkFor(app, 15);
+
+    await setRecorderInRange(app, true);
+
+    expect(listStatuses(app).at(-1)).toEqual(['ON', 26]);
+  });
+});
