@@ -31,6 +31,8 @@ test('Check-in with 90 days of history', async ({ page }) => {
   await page.getByRole('tab', { name: 'Activity' }).click();
   await setNetworkMode(page, 'offline');
   await captureScreen(page, 'activity-offline');
+  await pressButton(page, /New Speeding/);
+  await captureScreen(page, 'event-offline');
 });
 
 test('the first event of a new account', async ({ page, createAccount }) => {

@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
 
+from botocore.exceptions import BotoCoreError, ClientError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -78,6 +79,11 @@ class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
 
 
+class StorageUnavailableError(ApiError):
+    status_code = 503
+    code = "storage_unavailable"
+
+
 def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Name each invalid field and the cause. Input values are omitted: they can be passwords."""
     return "; ".join(
@@ -104,6 +110,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("The database is unavailable: %s", error)
         return await handle_api_error(request, DatabaseUnavailableError("retry the request later"))
+
+    @app.exception_handler(BotoCoreError)
+    @app.exception_handler(ClientError)
+    async def handle_storage_error(request: Request, error: Exception) -> JSONResponse:
+        logger.error("The object storage is unavailable: %s", error)
+        return await handle_api_error(request, StorageUnavailableError("retry the request later"))
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

@@ -80,7 +80,7 @@ async def create_demo_event(
         lon=lon,
         speed_mph=base_speed_mph + random.randrange(5),
     )
-    event = await store_event(session, driver_id, f"demo-{uuid4().hex[:8]}", request)
+    event = await store_event(session, storage, driver_id, f"demo-{uuid4().hex[:8]}", request)
     video, thumbnail = scene.video_path.read_bytes(), scene.thumbnail_path.read_bytes()
     await asyncio.gather(
         storage.put_object(event.video_key, video, VIDEO_CONTENT_TYPE),

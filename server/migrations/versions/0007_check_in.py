@@ -19,6 +19,7 @@ def upgrade() -> None:
         sa.Column("behaviours", postgresql.ARRAY(sa.String()), nullable=False),
         sa.Column("video_key", sa.String(), nullable=False),
         sa.Column("thumb_key", sa.String(), nullable=False),
+        sa.Column("thumbnail_etag", sa.String()),
         sa.Column("lat", sa.Float(), nullable=False),
         sa.Column("lon", sa.Float(), nullable=False),
         sa.Column("speed_mph", sa.Float(), nullable=False),

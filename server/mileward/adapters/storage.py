@@ -44,14 +44,18 @@ class ObjectStorage:
     async def delete_object(self, key: str) -> None:
         await asyncio.to_thread(self._client.delete_object, Bucket=self._bucket, Key=key)
 
-    async def has_object(self, key: str) -> bool:
+    async def get_etag(self, key: str) -> str | None:
+        """Return a tag that changes with the object's content, or None if `key` does not exist."""
         try:
-            await asyncio.to_thread(self._client.head_object, Bucket=self._bucket, Key=key)
+            metadata = await asyncio.to_thread(
+                self._client.head_object, Bucket=self._bucket, Key=key
+            )
         except ClientError as error:
             if error.response["Error"]["Code"] == "404":
-                return False
+                return None
             raise
-        return True
+        etag: str = metadata["ETag"]
+        return etag.strip('"')
 
     def sign_download_url(self, key: str) -> str:
         return self._sign_url("get_object", {"Key": key})

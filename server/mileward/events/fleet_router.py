@@ -46,9 +46,13 @@ async def create_event_upload_urls(
 
 @router.put(EVENT_PATH)
 async def upsert_event(
-    event_external_id: ExternalId, body: EventRequest, session: SessionDep, driver: FleetDriver
+    event_external_id: ExternalId,
+    body: EventRequest,
+    session: SessionDep,
+    adapters: AdaptersDep,
+    driver: FleetDriver,
 ) -> FleetEventResponse:
-    event = await store_event(session, driver.id, event_external_id, body)
+    event = await store_event(session, adapters.storage, driver.id, event_external_id, body)
     return FleetEventResponse.model_validate(event)
 
 

@@ -47,6 +47,7 @@ class Event(SQLModel, table=True):
     behaviours: list[str] = Field(sa_column=Column(ARRAY(String), nullable=False))
     video_key: str
     thumb_key: str
+    thumbnail_etag: str | None = None
     lat: float
     lon: float
     speed_mph: float

@@ -71,7 +71,10 @@ class FleetEventResponse(ApiModel):
 class EventResponse(FleetEventResponse):
     driver_id: UUID
     video_key: str
-    thumb_key: str = Field(description="Unlike thumbnailUrl it never changes: use as a cache key.")
+    thumb_key: str
+    thumbnail_etag: str | None = Field(
+        description="Changes when the thumbnail is replaced. With thumbKey it forms a cache key."
+    )
     thumbnail_url: str
 
 

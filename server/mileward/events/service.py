@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mileward.adapters.storage import ObjectStorage
 from mileward.events.days import DayFilter, get_day_end, get_day_start
 from mileward.events.models import Event
 from mileward.events.schemas import EventRequest
@@ -42,11 +43,17 @@ def build_event_condition(driver: Driver, days: DayFilter | None = None) -> Colu
 
 
 async def store_event(
-    session: AsyncSession, driver_id: UUID, external_id: str, request: EventRequest
+    session: AsyncSession,
+    storage: ObjectStorage,
+    driver_id: UUID,
+    external_id: str,
+    request: EventRequest,
 ) -> Event:
     """Insert or update an event. An update keeps `viewed_at` and sends no second notification."""
     event_id = derive_event_id(driver_id, external_id)
-    values = request.model_dump() | build_media_keys(event_id)._asdict()
+    keys = build_media_keys(event_id)
+    thumbnail_etag = await storage.get_etag(keys.thumb_key)
+    values = request.model_dump() | keys._asdict() | {"thumbnail_etag": thumbnail_etag}
     await session.exec(
         insert(Event)
         .values(id=event_id, driver_id=driver_id, external_id=external_id, **values)

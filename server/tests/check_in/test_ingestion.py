@@ -1,13 +1,16 @@
+from unittest.mock import AsyncMock
+
 import httpx2
 import pytest
+from botocore.exceptions import ConnectTimeoutError
 
 
 @pytest.fixture
 def upload_media(client, driver_path, fleet_headers):
-    def upload_media():
+    def upload_media(thumbnail=b"image"):
         urls = client.post(f"{driver_path}/events/e1/upload-urls", headers=fleet_headers).json()
         httpx2.put(urls["videoUrl"], content=b"video", headers={"Content-Type": "video/mp4"})
-        httpx2.put(urls["thumbnailUrl"], content=b"image", headers={"Content-Type": "image/jpeg"})
+        httpx2.put(urls["thumbnailUrl"], content=thumbnail, headers={"Content-Type": "image/jpeg"})
 
     return upload_media
 
@@ -77,6 +80,29 @@ def test_thumbnail_uploaded_after_the_event_is_served(upload_media, event_id, ge
     [event] = get_json("/events")["events"]
 
     assert httpx2.get(event["thumbnailUrl"]).content == b"image"
+
+
+@pytest.mark.parametrize(("thumbnail", "is_changed"), [(b"image", False), (b"blurred", True)])
+def test_thumbnail_etag_changes_only_with_the_image(
+    upload_media, put_event, get_json, thumbnail, is_changed
+):
+    upload_media(thumbnail=b"image")
+    event_path = f"/events/{put_event().json()['id']}"
+    initial_etag = get_json(event_path)["thumbnailEtag"]
+
+    upload_media(thumbnail=thumbnail)
+    put_event()
+
+    assert (get_json(event_path)["thumbnailEtag"] != initial_etag) is is_changed
+
+
+def test_upsert_returns_503_during_a_storage_outage(put_event, adapters, monkeypatch):
+    timeout_error = ConnectTimeoutError(endpoint_url="https://storage.test")
+    monkeypatch.setattr(adapters.storage, "get_etag", AsyncMock(side_effect=timeout_error))
+
+    response = put_event()
+
+    assert (response.status_code, response.json()["code"]) == (503, "storage_unavailable")
 
 
 def test_retraction_removes_the_event_from_list_and_count(event_id, retract_event, get_json):

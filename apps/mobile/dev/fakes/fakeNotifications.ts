@@ -21,6 +21,7 @@ export function createFakeNotifications({ storage, clock }: FakeEnvironment): Fa
     notifications: [],
   });
   const pressListeners = new Set<(id: string) => void>();
+  let pendingPressId: string | null = null;
 
   function listOtherNotifications(id: string): NotificationsState['notifications'] {
     return store.getState().notifications.filter((notification) => notification.id !== id);
@@ -32,7 +33,11 @@ export function createFakeNotifications({ storage, clock }: FakeEnvironment): Fa
     requestPermission: async () => store.getState().isPermitted,
     getShownNotifications: () =>
       store.getState().notifications.filter(({ showAtMs }) => showAtMs <= clock.getMonotonicMs()),
-    pressNotification: (id) => pressListeners.forEach((listener) => listener(id)),
+
+    pressNotification(id) {
+      if (pressListeners.size === 0) pendingPressId = id;
+      pressListeners.forEach((listener) => listener(id));
+    },
 
     async schedule(notification) {
       if (!store.getState().isPermitted) return;
@@ -48,6 +53,8 @@ export function createFakeNotifications({ storage, clock }: FakeEnvironment): Fa
 
     onPress(listener) {
       pressListeners.add(listener);
+      if (pendingPressId) listener(pendingPressId);
+      pendingPressId = null;
       return () => pressListeners.delete(listener);
     },
   };

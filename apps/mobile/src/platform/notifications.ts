@@ -15,6 +15,9 @@ export interface Notifications {
   schedule(notification: LocalNotification): Promise<void>;
   /** Cancels the pending notification and dismisses the shown one. */
   cancel(id: string): Promise<void>;
-  /** Calls `listener` with the `id` of a tapped notification. Returns the unsubscriber. */
+  /**
+   * Calls `listener` with the `id` of a tapped notification. A tap that no listener has received,
+   * such as the one that launched the app, is delivered at once. Returns the unsubscriber.
+   */
   onPress(listener: (id: string) => void): () => void;
 }

@@ -1,14 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDriver } from './builders';
 import { serveCheckIn, type CheckInData } from './checkInServer';
-import { renderApp, runAndSettle } from './renderApp';
-import { createTestApp, type TestApp } from './testApp';
+import { pressButton, renderApp } from './renderApp';
+import { createTestApp, flushAsyncWork, type TestApp } from './testApp';
 
-/** Presses the control named `name`, and waits for the requests that it starts. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+/** Like `pressButton`, for a filter chip or a tab. */
+export async function pressControl(role: 'radio' | 'tab', name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
-  await runAndSettle(() => {});
+  await act(flushAsyncWork);
 }
 
 export async function renderHomeWithCheckIn(data: CheckInData): Promise<TestApp> {
@@ -21,6 +21,6 @@ export async function renderHomeWithCheckIn(data: CheckInData): Promise<TestApp>
 
 export async function openActivity(data: CheckInData): Promise<TestApp> {
   const app = await renderHomeWithCheckIn(data);
-  await pressControl(/Check-in/);
+  await pressButton(/Check-in/);
   return app;
 }

@@ -26,6 +26,7 @@ export function buildEvent(overrides: Partial<EventResponse> = {}): EventRespons
     viewedAt: null,
     videoKey: 'video.mp4',
     thumbKey: 'thumbnail.jpg',
+    thumbnailEtag: 'etag-1',
     thumbnailUrl: 'https://storage.test/thumbnail.jpg?signature=1',
     comments: [],
     ...overrides,

@@ -20,7 +20,7 @@ export interface CheckInFeature extends Feature {
 }
 
 export function createCheckInFeature(core: Core): CheckInFeature {
-  const { outbox, session } = core;
+  const { outbox, reportError, session } = core;
   const { clock, database, generateId, imageCache } = core.services;
   const notices = createEventNotices(core);
 
@@ -48,11 +48,12 @@ export function createCheckInFeature(core: Core): CheckInFeature {
 
   return {
     notices,
+    start: async () => notices.watchMotion(),
 
     async markEventViewed(eventId) {
       const driverId = session.requireDriver().id;
       const viewedAt = new Date(clock.getNowMs()).toISOString();
-      notices.cancelNotice(eventId);
+      notices.cancelNotice(driverId, eventId).catch(reportError);
       await database.runTransaction(async (transaction) => {
         const isFirstView = await insertViewedMark(transaction, driverId, { eventId, viewedAt });
         if (!isFirstView) return;

@@ -1,28 +1,41 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import {
+  deleteDeferredNotice,
+  insertDeferredNotice,
+  listDeferredNotices,
+} from '../../db/repositories/checkIn';
 import type { PushMessage } from '../../sync/push';
 import type { Core } from '../core';
 
-const NOTIFICATION_ID_PREFIX = 'event:';
+// `isMoving` is also false during a signal loss, and after a launch until the first reading.
+const MIN_STOP_DURATION_MS = 30_000;
 
 /**
  * Presents push messages about new events: as a banner in the foreground, otherwise as a system
- * notification. While the vehicle moves they are deferred.
+ * notification. During a drive they are deferred in SQLite, so that they survive process death.
  */
 export interface EventNotices {
   /** The messages of the banner, oldest first. */
   store: StoreApi<{ messages: PushMessage[] }>;
+  /** Call it once, after the session is restored. */
+  watchMotion(): void;
   dismissBanner(): void;
-  cancelNotice(eventId: string): void;
-  /** Calls `listener` when a system notification is tapped. Returns the unsubscriber. */
-  onNotificationPress(listener: (eventId: string) => void): () => void;
+  cancelNotice(driverId: string, eventId: string): Promise<void>;
+  /** Calls `listener` when a notification of `driverId` is tapped. Returns the unsubscriber. */
+  onNotificationPress(driverId: string, listener: (eventId: string) => void): () => void;
+}
+
+function buildNotificationIdPrefix(driverId: string): string {
+  return `event:${driverId}:`;
 }
 
 export function createEventNotices(core: Core): EventNotices {
   const { entitlements, push, reportError, session, vehicleMotion } = core;
-  const { appLifecycle, notifications } = core.services;
+  const { appLifecycle, clock, database, notifications } = core.services;
   const store = createStore<{ messages: PushMessage[] }>(() => ({ messages: [] }));
-  const deferredMessages = new Map<string, PushMessage>();
+  let isDeferring = false;
+  let cancelStopTimer: (() => void) | undefined;
 
   function dismissBanner(): void {
     store.setState({ messages: [] });
@@ -32,48 +45,76 @@ export function createEventNotices(core: Core): EventNotices {
     return store.getState().messages.filter((message) => message.eventId !== eventId);
   }
 
-  function presentMessage(message: PushMessage): void {
+  async function presentMessage(driverId: string, message: PushMessage): Promise<void> {
     const { eventId, title, body } = message;
     if (!entitlements.get().includes('checkin')) return;
-    if (vehicleMotion.store.getState().isMoving) {
-      deferredMessages.set(eventId, message);
-    } else if (appLifecycle.isInForeground()) {
+    if (appLifecycle.isInForeground()) {
       store.setState({ messages: [...listOtherMessages(eventId), message] });
     } else {
-      const id = NOTIFICATION_ID_PREFIX + eventId;
-      notifications.schedule({ id, title, body, channel: 'updates' }).catch(reportError);
+      const id = buildNotificationIdPrefix(driverId) + eventId;
+      await notifications.schedule({ id, title, body, channel: 'updates' });
     }
   }
 
-  push.onMessage(presentMessage);
-  vehicleMotion.store.subscribe(({ isMoving }) => {
+  async function receiveMessage(message: PushMessage): Promise<void> {
+    const driver = session.getDriver();
+    if (!driver) return;
+    if (isDeferring) await insertDeferredNotice(database, driver.id, message);
+    else await presentMessage(driver.id, message);
+  }
+
+  async function endDeferral(): Promise<void> {
+    isDeferring = false;
+    const driver = session.getDriver();
+    if (!driver) return;
+    for (const message of await listDeferredNotices(database, driver.id)) {
+      // The vehicle can start to move during an `await`.
+      if (isDeferring) return;
+      await presentMessage(driver.id, message);
+      await deleteDeferredNotice(database, message.eventId);
+    }
+  }
+
+  function handleMotion({ isMoving }: { isMoving: boolean }): void {
+    cancelStopTimer?.();
     if (isMoving) {
+      isDeferring = true;
       dismissBanner();
     } else {
-      deferredMessages.forEach(presentMessage);
-      deferredMessages.clear();
+      cancelStopTimer = clock.startTimer(
+        () => void endDeferral().catch(reportError),
+        MIN_STOP_DURATION_MS,
+      );
     }
-  });
+  }
+
+  push.onMessage((message) => void receiveMessage(message).catch(reportError));
   session.store.subscribe((state, previousState) => {
-    if (state.driver?.id === previousState.driver?.id) return;
-    deferredMessages.clear();
-    dismissBanner();
+    if (state.driver?.id !== previousState.driver?.id) dismissBanner();
   });
 
   return {
     store,
     dismissBanner,
 
-    cancelNotice(eventId) {
-      deferredMessages.delete(eventId);
-      store.setState({ messages: listOtherMessages(eventId) });
-      notifications.cancel(NOTIFICATION_ID_PREFIX + eventId).catch(reportError);
+    watchMotion() {
+      handleMotion(vehicleMotion.store.getState());
+      vehicleMotion.store.subscribe(handleMotion);
     },
 
-    onNotificationPress: (listener) =>
-      notifications.onPress((id) => {
-        if (id.startsWith(NOTIFICATION_ID_PREFIX))
-          listener(id.slice(NOTIFICATION_ID_PREFIX.length));
-      }),
+    async cancelNotice(driverId, eventId) {
+      store.setState({ messages: listOtherMessages(eventId) });
+      await Promise.all([
+        deleteDeferredNotice(database, eventId),
+        notifications.cancel(buildNotificationIdPrefix(driverId) + eventId),
+      ]);
+    },
+
+    onNotificationPress(driverId, listener) {
+      const prefix = buildNotificationIdPrefix(driverId);
+      return notifications.onPress((id) => {
+        if (id.startsWith(prefix)) listener(id.slice(prefix.length));
+      });
+    },
   };
 }

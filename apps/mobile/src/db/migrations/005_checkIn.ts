@@ -12,4 +12,11 @@ export const CHECK_IN_MIGRATION = `
     text TEXT NOT NULL,
     created_at TEXT NOT NULL
   ) STRICT;
+
+  CREATE TABLE deferred_notice (
+    event_id TEXT PRIMARY KEY,
+    driver_id TEXT NOT NULL,
+    title TEXT NOT NULL,
+    body TEXT NOT NULL
+  ) STRICT;
 `;

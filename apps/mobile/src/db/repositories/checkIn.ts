@@ -6,6 +6,12 @@ interface ViewedMark {
   viewedAt: string;
 }
 
+interface DeferredNotice {
+  eventId: string;
+  title: string;
+  body: string;
+}
+
 /** Returns false when the event already has a mark. */
 export async function insertViewedMark(
   session: SqlSession,
@@ -50,10 +56,38 @@ export function listEventComments(session: SqlSession, eventId: string): Promise
   );
 }
 
+export function insertDeferredNotice(
+  session: SqlSession,
+  driverId: string,
+  { eventId, title, body }: DeferredNotice,
+): Promise<void> {
+  return session.run(
+    `INSERT INTO deferred_notice (event_id, driver_id, title, body) VALUES (?, ?, ?, ?)
+     ON CONFLICT DO NOTHING`,
+    [eventId, driverId, title, body],
+  );
+}
+
+/** In order of arrival. */
+export function listDeferredNotices(
+  session: SqlSession,
+  driverId: string,
+): Promise<DeferredNotice[]> {
+  return session.getAll(
+    'SELECT event_id AS eventId, title, body FROM deferred_notice WHERE driver_id = ? ORDER BY rowid',
+    [driverId],
+  );
+}
+
+export function deleteDeferredNotice(session: SqlSession, eventId: string): Promise<void> {
+  return session.run('DELETE FROM deferred_notice WHERE event_id = ?', [eventId]);
+}
+
 export async function deleteSyncedCheckInRows(
   session: SqlSession,
   driverId: string,
 ): Promise<void> {
+  await session.run('DELETE FROM deferred_notice WHERE driver_id = ?', [driverId]);
   await session.run(
     'DELETE FROM viewed_mark WHERE driver_id = ? AND event_id NOT IN (SELECT id FROM outbox)',
     [driverId],

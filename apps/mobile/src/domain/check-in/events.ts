@@ -16,8 +16,9 @@ export interface DrivingEvent {
   lon: number;
   speedMph: number;
   viewedAt: string | null;
-  /** Constant, whereas `thumbnailUrl` is signed anew in each response. */
   thumbKey: string;
+  thumbnailEtag: string | null;
+  /** Signed anew in each response, so it is no cache key. */
   thumbnailUrl: string;
   comments: EventComment[];
 }

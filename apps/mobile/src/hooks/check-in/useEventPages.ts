@@ -2,6 +2,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryClient,
+  type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
@@ -15,6 +16,7 @@ const STALE_TIME_MS = 60_000;
 const MAX_SAVED_PAGE_COUNT = 4;
 
 type EventPages = InfiniteData<ApiSchemas['EventPage']>;
+type CachedList = EventPages & { queryKey: QueryKey; updatedAtMs: number };
 export type EventPagesQuery = UseInfiniteQueryResult<EventPages>;
 
 export function useEventPages({ onlyNew = false, behaviour, range }: EventFilter): EventPagesQuery {
@@ -31,15 +33,24 @@ export function useEventPages({ onlyNew = false, behaviour, range }: EventFilter
   });
 }
 
+function getCachedLists(queryClient: QueryClient): CachedList[] {
+  return queryClient
+    .getQueriesData<EventPages>({ queryKey: EVENT_LISTS_KEY })
+    .flatMap(([queryKey, data]) => {
+      const state = queryClient.getQueryState(queryKey);
+      return data && state ? [{ ...data, queryKey, updatedAtMs: state.dataUpdatedAt }] : [];
+    });
+}
+
 export function findListedEvent(
   queryClient: QueryClient,
   eventId: string,
-): DrivingEvent | undefined {
-  return queryClient
-    .getQueriesData<EventPages>({ queryKey: EVENT_LISTS_KEY })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.events)
-    .find((event) => event.id === eventId);
+): { event: DrivingEvent; updatedAtMs: number } | undefined {
+  for (const { pages, updatedAtMs } of getCachedLists(queryClient)) {
+    const event = pages.flatMap((page) => page.events).find(({ id }) => id === eventId);
+    if (event) return { event, updatedAtMs };
+  }
+  return undefined;
 }
 
 /** Refetches lists, counts and statistics together, so that they agree. */
@@ -49,13 +60,15 @@ export function refetchEvents(queryClient: QueryClient): Promise<void> {
 
 /** A refetch requests every loaded page, so a long scroll must not outlive its screen. */
 export function trimEventLists(queryClient: QueryClient): void {
-  for (const { queryKey, state } of queryClient
-    .getQueryCache()
-    .findAll({ queryKey: EVENT_LISTS_KEY })) {
-    const data = queryClient.getQueryData<EventPages>(queryKey);
-    if (!data || data.pages.length <= MAX_SAVED_PAGE_COUNT) continue;
-    const pages = data.pages.slice(0, MAX_SAVED_PAGE_COUNT);
-    const pageParams = data.pageParams.slice(0, MAX_SAVED_PAGE_COUNT);
-    queryClient.setQueryData(queryKey, { pages, pageParams }, { updatedAt: state.dataUpdatedAt });
+  for (const { queryKey, pages, pageParams, updatedAtMs } of getCachedLists(queryClient)) {
+    if (pages.length <= MAX_SAVED_PAGE_COUNT) continue;
+    queryClient.setQueryData(
+      queryKey,
+      {
+        pages: pages.slice(0, MAX_SAVED_PAGE_COUNT),
+        pageParams: pageParams.slice(0, MAX_SAVED_PAGE_COUNT),
+      },
+      { updatedAt: updatedAtMs },
+    );
   }
 }

@@ -67,7 +67,11 @@ export function useDrivingEvent(eventId: string): UseQueryResult<DrivingEvent> {
     'events',
     ['detail', eventId],
     (api) => readBody(api.GET('/events/{event_id}', { params: { path: { event_id: eventId } } })),
-    { initialData: () => findListedEvent(queryClient, eventId), gcTime: 0 },
+    {
+      initialData: () => findListedEvent(queryClient, eventId)?.event,
+      initialDataUpdatedAt: () => findListedEvent(queryClient, eventId)?.updatedAtMs,
+      gcTime: 0,
+    },
   );
 }
 

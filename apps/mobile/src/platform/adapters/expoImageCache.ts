@@ -4,6 +4,7 @@ import type { ImageCache } from '../imageCache';
 
 export const expoImageCache: ImageCache = {
   async clearImages() {
-    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    if (!(await Image.clearDiskCache())) throw new Error('Image.clearDiskCache returned false');
+    if (!(await Image.clearMemoryCache())) throw new Error('Image.clearMemoryCache returned false');
   },
 };

@@ -55,9 +55,15 @@ export function createExpoNotifications(): Notifications {
     },
 
     onPress(listener) {
-      const subscription = ExpoNotifications.addNotificationResponseReceivedListener((response) =>
-        listener(response.notification.request.identifier),
-      );
+      function deliverResponse({ notification }: ExpoNotifications.NotificationResponse): void {
+        ExpoNotifications.clearLastNotificationResponse();
+        listener(notification.request.identifier);
+      }
+
+      const subscription =
+        ExpoNotifications.addNotificationResponseReceivedListener(deliverResponse);
+      const pendingResponse = ExpoNotifications.getLastNotificationResponse();
+      if (pendingResponse) deliverResponse(pendingResponse);
       return () => subscription.remove();
     },
   };

@@ -18,7 +18,7 @@ export function EventThumbnail({ event }: Readonly<{ event: DrivingEvent }>): Re
       <Image
         testID="event-thumbnail"
         accessibilityLabel=""
-        source={{ uri: event.thumbnailUrl, cacheKey: event.thumbKey }}
+        source={{ uri: event.thumbnailUrl, cacheKey: `${event.thumbKey}:${event.thumbnailEtag}` }}
         cachePolicy="memory-disk"
         style={StyleSheet.absoluteFill}
       />

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useDriver } from '../../hooks/useDriver';
 import { useRuntime } from '../../hooks/useRuntime';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics';
 
@@ -19,6 +20,7 @@ const DISMISS_TIMEOUT_MS = 8000;
 export function NewEventNotice(): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const driverId = useDriver().id;
   const { checkIn, services } = useRuntime();
   const { notices } = checkIn;
   const messages = useStore(notices.store, (state) => state.messages);
@@ -33,7 +35,14 @@ export function NewEventNotice(): ReactNode {
     [navigation, notices],
   );
 
-  useEffect(() => notices.onNotificationPress(openEvent), [notices, openEvent]);
+  useEffect(
+    () =>
+      notices.onNotificationPress(driverId, (eventId) => {
+        // The tap that launched the app arrives before the navigator's mount effects have run.
+        queueMicrotask(() => openEvent(eventId));
+      }),
+    [driverId, notices, openEvent],
+  );
   useEffect(() => {
     if (latestMessage) return services.clock.startTimer(notices.dismissBanner, DISMISS_TIMEOUT_MS);
   }, [latestMessage, notices, services]);

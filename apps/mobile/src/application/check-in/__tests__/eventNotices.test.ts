@@ -1,5 +1,5 @@
 import { buildDriver } from '../../../test-utils/builders';
-import { createTestApp, type TestApp } from '../../../test-utils/testApp';
+import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const MESSAGE = { title: 'New driving event', body: 'Watch the video.', eventId: 'event-1' };
 const NO_NOTICES = { bannerCount: 0, notificationCount: 0 };
@@ -10,6 +10,14 @@ async function createSignedInApp({ isInForeground = true, isMoving = false } = {
   app.fakes.appLifecycle.store.setState({ isInForeground });
   app.runtime.vehicleMotion.reportMotion('gps', isMoving);
   return app;
+}
+
+async function stopVehicle({ runtime, fakes }: TestApp, durationMs = 30_000) {
+  runtime.vehicleMotion.reportMotion('gps', false);
+  fakes.clock.advance(durationMs);
+  // In the background, timers run only during a location callback.
+  await fakes.location.emitFixes([]);
+  await flushAsyncWork();
 }
 
 function countNotices({ runtime, fakes }: TestApp) {
@@ -44,7 +52,7 @@ describe.each([
     const app = await createSignedInApp({ isInForeground, isMoving: true });
     app.fakes.push.emitMessage(MESSAGE);
 
-    app.runtime.vehicleMotion.reportMotion('gps', false);
+    await stopVehicle(app);
 
     expect(countNotices(app)).toEqual(expectedCounts);
   });
@@ -68,13 +76,68 @@ it('dismisses the banner when the vehicle starts to move', async () => {
   expect(countNotices(app)).toEqual(NO_NOTICES);
 });
 
-it('shows no deferred notice to the next driver', async () => {
-  const app = await createSignedInApp({ isMoving: true });
-  app.fakes.push.emitMessage(MESSAGE);
-  await app.runtime.session.signOut();
-  await app.signIn(buildDriver({ id: 'driver-2', entitlements: ['checkin'] }));
+describe('a deferred notice', () => {
+  async function createAppWithDeferredNotice() {
+    const app = await createSignedInApp({ isMoving: true });
+    app.fakes.push.emitMessage(MESSAGE);
+    await flushAsyncWork();
+    return app;
+  }
 
-  app.runtime.vehicleMotion.reportMotion('gps', false);
+  it('is not shown during a stop or signal loss of less than 30 seconds', async () => {
+    const app = await createAppWithDeferredNotice();
 
-  expect(countNotices(app)).toEqual(NO_NOTICES);
+    await stopVehicle(app, 29_000);
+
+    expect(countNotices(app)).toEqual(NO_NOTICES);
+  });
+
+  it('is shown after a restart', async () => {
+    const app = await createAppWithDeferredNotice();
+    const restartedApp = await app.restart();
+
+    await stopVehicle(restartedApp);
+
+    expect(restartedApp.runtime.checkIn.notices.store.getState().messages).toEqual([MESSAGE]);
+  });
+
+  it('is not shown after a restart while the vehicle still moves', async () => {
+    const app = await createAppWithDeferredNotice();
+    const restartedApp = await app.restart();
+    restartedApp.runtime.vehicleMotion.reportMotion('gps', true);
+
+    restartedApp.fakes.clock.advance(60_000);
+    await flushAsyncWork();
+
+    expect(countNotices(restartedApp)).toEqual(NO_NOTICES);
+  });
+
+  it('is not repeated at the next stop', async () => {
+    const app = await createAppWithDeferredNotice();
+    await stopVehicle(app);
+    app.runtime.vehicleMotion.reportMotion('gps', true);
+
+    await stopVehicle(app);
+
+    expect(countNotices(app)).toEqual(NO_NOTICES);
+  });
+
+  it('is not shown once its event is viewed', async () => {
+    const app = await createAppWithDeferredNotice();
+    await app.runtime.checkIn.markEventViewed(MESSAGE.eventId);
+
+    await stopVehicle(app);
+
+    expect(countNotices(app)).toEqual(NO_NOTICES);
+  });
+
+  it('is not shown to the next driver', async () => {
+    const app = await createAppWithDeferredNotice();
+    await app.runtime.session.signOut();
+    await app.signIn(buildDriver({ id: 'driver-2', entitlements: ['checkin'] }));
+
+    await stopVehicle(app);
+
+    expect(countNotices(app)).toEqual(NO_NOTICES);
+  });
 });

@@ -4,8 +4,11 @@ jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, LOW: 4 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -41,4 +44,26 @@ it('cancels both the scheduled and the shown notification', async () => {
 
   expect(mockModule.cancelScheduledNotificationAsync).toHaveBeenCalledWith('watchdog');
   expect(mockModule.dismissNotificationAsync).toHaveBeenCalledWith('watchdog');
+});
+
+describe('a tap', () => {
+  const response = { notification: { request: { identifier: 'watchdog' } } };
+
+  it('that launched the app is delivered on subscription', () => {
+    mockModule.getLastNotificationResponse.mockReturnValueOnce(response);
+    const listener = jest.fn();
+
+    createExpoNotifications().onPress(listener);
+
+    expect(listener.mock.calls).toEqual([['watchdog']]);
+  });
+
+  it('is cleared on delivery, so that a later subscription does not repeat it', () => {
+    createExpoNotifications().onPress(jest.fn());
+    const [emitResponse] = mockModule.addNotificationResponseReceivedListener.mock.lastCall;
+
+    emitResponse(response);
+
+    expect(mockModule.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+  });
 });

@@ -6,7 +6,7 @@ import {
   renderHomeWithCheckIn,
 } from '../../../test-utils/checkInScreens';
 import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
-import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
 import { createTestApp } from '../../../test-utils/testApp';
 
 const VIEWED_EVENT = buildEvent({
@@ -34,7 +34,7 @@ it.each(['online', 'offline'] as const)('the New filter omits viewed events %s',
   const app = await openActivity({ events: [buildEvent(), VIEWED_EVENT] });
   await runAndSettle(() => app.fakes.network.store.setState({ mode }));
 
-  await pressControl('New · 1', 'radio');
+  await pressControl('radio', 'New · 1');
 
   expect(screen.getByText('Hard braking')).toBeOnTheScreen();
   expect(screen.queryByText('Speeding')).toBeNull();
@@ -54,7 +54,7 @@ it('refetches at most 4 pages after a long list is closed', async () => {
   const events = Array.from({ length: 6 }, (_, index) => buildEvent({ id: `event-${index}` }));
   const app = await openActivity({ events, pageSize: 1 });
   for (let pageCount = 1; pageCount < events.length; pageCount += 1) await scrollToEnd();
-  await pressControl('Back');
+  await pressButton('Back');
   const initialRequestCount = app.server.getRequests('GET /events').length;
 
   await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
@@ -66,7 +66,7 @@ it('shows an error offline when the only new event is on an unsaved page', async
   const app = await openActivity({ events: [VIEWED_EVENT, buildEvent()], pageSize: 1 });
   await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
-  await pressControl('New · 1', 'radio');
+  await pressControl('radio', 'New · 1');
 
   expect(screen.getByText('Can’t load your events')).toBeOnTheScreen();
 });
@@ -85,27 +85,44 @@ it('shows the saved list under a banner when offline', async () => {
   const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
   await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
-  await pressControl(/Check-in/);
+  await pressButton(/Check-in/);
 
   expect(screen.getByText(/^Offline\. Last updated/)).toBeOnTheScreen();
   expect(screen.getByText('Hard braking')).toBeOnTheScreen();
 });
 
-it('caches a thumbnail by its storage key instead of its signed URL', async () => {
-  await openActivity({ events: [buildEvent({ thumbKey: 'events/1/thumbnail.jpg' })] });
+describe('the cache key of a thumbnail', () => {
+  function getCacheKey() {
+    const thumbnail = screen.getByTestId('event-thumbnail', { includeHiddenElements: true });
+    return thumbnail.props.source[0].cacheKey;
+  }
 
-  const thumbnail = screen.getByTestId('event-thumbnail', { includeHiddenElements: true });
-  expect(thumbnail.props.source).toMatchObject([{ cacheKey: 'events/1/thumbnail.jpg' }]);
+  it.each([
+    [
+      'is kept with a new signed URL',
+      { thumbnailUrl: 'https://storage.test/2' },
+      'thumbnail.jpg:etag-1',
+    ],
+    ['changes with a replaced image', { thumbnailEtag: 'etag-2' }, 'thumbnail.jpg:etag-2'],
+  ])('%s', async (_title, overrides, expectedKey) => {
+    const events = [buildEvent({ thumbKey: 'thumbnail.jpg', thumbnailEtag: 'etag-1' })];
+    const app = await openActivity({ events });
+    events[0] = buildEvent(overrides);
+
+    await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+
+    expect(getCacheKey()).toBe(expectedKey);
+  });
 });
 
 it('loads the list on Retry after a server error', async () => {
   const app = await createTestApp();
   await app.signIn();
   await renderApp(app);
-  await pressControl(/Check-in/);
+  await pressButton(/Check-in/);
   serveCheckIn(app.server, { events: [buildEvent()] });
 
-  await pressControl('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Hard braking')).toBeOnTheScreen();
 });

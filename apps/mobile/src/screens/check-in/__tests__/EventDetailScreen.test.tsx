@@ -1,19 +1,13 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import {
-  openActivity,
-  pressControl,
-  renderHomeWithCheckIn,
-} from '../../../test-utils/checkInScreens';
+import { openActivity } from '../../../test-utils/checkInScreens';
 import { buildEvent } from '../../../test-utils/checkInServer';
-import { runAndSettle } from '../../../test-utils/renderApp';
-
-const MESSAGE = { title: 'New driving event', body: 'Watch the video.', eventId: 'event-1' };
+import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
 
 async function openEvent({ events = [buildEvent()], isOffline = false } = {}) {
   const app = await openActivity({ events });
   if (isOffline) await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
-  await pressControl(/Hard braking/);
+  await pressButton(/Hard braking/);
   return app;
 }
 
@@ -39,18 +33,25 @@ it('says that the event was removed when the fleet retracts it', async () => {
   expect(screen.getByText('This event was removed')).toBeOnTheScreen();
 });
 
+it('shows a saved event under a banner when offline', async () => {
+  await openEvent({ isOffline: true });
+
+  expect(screen.getByText(/^Offline\. Last updated/)).toBeOnTheScreen();
+  expect(screen.getByText('5 mi ESE of Newton, IA')).toBeOnTheScreen();
+});
+
 describe('the viewed mark', () => {
   it('removes the badge offline', async () => {
     await openEvent({ isOffline: true });
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('button', { name: /Hard braking/ })).not.toHaveTextContent(/New/);
   });
 
   it('survives a refetch while it is still queued', async () => {
     const app = await openEvent();
-    await pressControl('Back');
+    await pressButton('Back');
 
     await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
@@ -63,24 +64,24 @@ describe('the video', () => {
   it('is unavailable offline', async () => {
     await openEvent({ isOffline: true });
 
-    await pressControl('Play video');
+    await pressButton('Play video');
 
     expect(screen.getByText('Video unavailable, retry')).toBeOnTheScreen();
   });
 
   it('gets a fresh URL on retry', async () => {
     await openEvent();
-    await pressControl('Play video');
+    await pressButton('Play video');
     await fireEvent(screen.getByTestId('video-player'), 'error');
 
-    await pressControl(/Video unavailable, retry/);
+    await pressButton(/Video unavailable, retry/);
 
     expect(screen.getByTestId('video-player')).toHaveTextContent(/signature=2$/);
   });
 
   it('stops when the vehicle moves', async () => {
     const app = await openEvent();
-    await pressControl('Play video');
+    await pressButton('Play video');
 
     await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
@@ -88,9 +89,18 @@ describe('the video', () => {
     expect(screen.getByText('Video is off while you’re driving')).toBeOnTheScreen();
   });
 
+  it('is off at speed without Driving Mode or a recorder', async () => {
+    const app = await openActivity({ events: [buildEvent()] });
+    await runAndSettle(() => app.fakes.vehicle.drive({ speedMph: 55, durationSec: 20 }));
+
+    await pressButton(/Hard braking/);
+
+    expect(screen.getByText('Video is off while you’re driving')).toBeOnTheScreen();
+  });
+
   it('does not resume when the vehicle stops', async () => {
     const app = await openEvent();
-    await pressControl('Play video');
+    await pressButton('Play video');
     await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
     await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', false));
@@ -100,9 +110,9 @@ describe('the video', () => {
 
   it('stops when another screen covers it', async () => {
     await openEvent();
-    await pressControl('Play video');
+    await pressButton('Play video');
 
-    await pressControl(/Hard braking/);
+    await pressButton(/Hard braking/);
 
     expect(screen.queryByTestId('video-player', { includeHiddenElements: true })).toBeNull();
   });
@@ -110,7 +120,7 @@ describe('the video', () => {
   it('restores alert ducking after it changes the audio session', async () => {
     const app = await openEvent();
     const restoreDucking = jest.spyOn(app.fakes.textToSpeech, 'restoreDucking');
-    await pressControl('Play video');
+    await pressButton('Play video');
 
     await fireEvent(screen.getByTestId('video-player'), 'audioSessionChange');
 
@@ -123,7 +133,7 @@ describe('a comment', () => {
     await openEvent({ isOffline: true });
     await userEvent.paste(screen.getByLabelText('Add a comment'), 'a car cut in');
 
-    await pressControl('Send comment');
+    await pressButton('Send comment');
 
     expect(screen.getByText('a car cut in')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
@@ -136,7 +146,7 @@ describe('a comment', () => {
     await openEvent();
     await userEvent.paste(screen.getByLabelText('Add a comment'), text);
 
-    await pressControl('Send comment');
+    await pressButton('Send comment');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -145,40 +155,21 @@ describe('a comment', () => {
     await openEvent();
     await userEvent.paste(screen.getByLabelText('Add a comment'), 'a car');
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
   });
 });
 
-describe('the screen opens', () => {
-  it('from "Next new event"', async () => {
-    const nextEvent = buildEvent({
-      id: 'event-2',
-      behaviours: ['speeding'],
-      occurredAt: '2027-01-07T17:02:00-06:00',
-    });
-    await openEvent({ events: [buildEvent(), nextEvent] });
-
-    await pressControl('Next new event');
-
-    expect(screen.getByRole('heading', { name: 'Yesterday, 5:02 PM' })).toBeOnTheScreen();
+it('opens the next new event', async () => {
+  const nextEvent = buildEvent({
+    id: 'event-2',
+    behaviours: ['speeding'],
+    occurredAt: '2027-01-07T17:02:00-06:00',
   });
+  await openEvent({ events: [buildEvent(), nextEvent] });
 
-  it('from the banner of a new event', async () => {
-    const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
-    await runAndSettle(() => app.fakes.push.emitMessage(MESSAGE));
+  await pressButton('Next new event');
 
-    await pressControl(/New driving event/);
-
-    expect(screen.getByRole('heading', { name: 'Today, 9:14 AM' })).toBeOnTheScreen();
-  });
-
-  it('from a system notification', async () => {
-    const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
-
-    await runAndSettle(() => app.fakes.notifications.pressNotification('event:event-1'));
-
-    expect(screen.getByRole('heading', { name: 'Today, 9:14 AM' })).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('heading', { name: 'Yesterday, 5:02 PM' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openActivity, pressControl } from '../../../test-utils/checkInScreens';
 import { buildEvent, type CheckInData } from '../../../test-utils/checkInServer';
-import { runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
 
 const SCORES = [
   { date: '2027-01-05', score: 0, eventCount: 4 },
@@ -34,7 +34,7 @@ const BEHAVIOUR_DATA = {
 
 async function openPerformance(data: CheckInData) {
   const app = await openActivity(data);
-  await pressControl(/Performance/, 'tab');
+  await pressControl('tab', /Performance/);
   return app;
 }
 
@@ -93,7 +93,7 @@ it.each(['online', 'offline'] as const)(
     const app = await openPerformance(BEHAVIOUR_DATA);
     await runAndSettle(() => app.fakes.network.store.setState({ mode }));
 
-    await pressControl('Wide turn, 2 events, 32 sec');
+    await pressButton('Wide turn, 2 events, 32 sec');
 
     expect(screen.getByTestId('behaviour-totals')).toHaveTextContent(
       ['2', 'Events', '16 sec', 'Average', '32 sec', 'Total time'].join(''),
@@ -107,9 +107,9 @@ it.each(['online', 'offline'] as const)(
 
 it('opens Event Detail from Behaviour Detail', async () => {
   await openPerformance(BEHAVIOUR_DATA);
-  await pressControl(/^Wide turn/);
+  await pressButton(/^Wide turn/);
 
-  await pressControl(/Oct 11/);
+  await pressButton(/Oct 11/);
 
   expect(screen.getByRole('heading', { name: 'Oct 11, 12:00 AM' })).toBeOnTheScreen();
 });

@@ -16,13 +16,14 @@ import { useToday } from '../../../hooks/check-in/useToday';
 import { useDriver } from '../../../hooks/useDriver';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { SavedDataBanner } from '../SavedDataBanner';
 import { CommentForm } from './CommentForm';
 import { EventComments } from './EventComments';
 import { EventSummary } from './EventSummary';
 import { EventVideo } from './EventVideo';
 
 export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string }>): ReactNode {
-  const { data: event, error, refetch } = useDrivingEvent(route.params.eventId);
+  const { data: event, dataUpdatedAt, error, refetch } = useDrivingEvent(route.params.eventId);
   const header = <ScreenHeader title="Event" />;
 
   if (hasStatus(error, 404)) {
@@ -37,7 +38,10 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string
       </Screen>
     );
   }
-  if (event) return <EventDetail event={event} />;
+  if (event) {
+    const banner = <SavedDataBanner error={error} updatedAtMs={dataUpdatedAt} onRetry={refetch} />;
+    return <EventDetail event={event} banner={banner} />;
+  }
   return (
     <Screen header={header}>
       {error ? (
@@ -49,7 +53,10 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string
   );
 }
 
-function EventDetail({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
+function EventDetail({
+  event,
+  banner,
+}: Readonly<{ event: DrivingEvent; banner: ReactNode }>): ReactNode {
   const navigation = useNavigation();
   const { checkIn, reportError } = useRuntime();
   const { timezone } = useDriver();
@@ -80,6 +87,7 @@ function EventDetail({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
       header={<ScreenHeader title={title} trailing={isWideLayout && nextButton} />}
       footer={!isWideLayout && nextButton}
     >
+      {banner}
       <EventVideo event={event} />
       <EventSummary event={event} />
       <SectionHeader title="Your side" />

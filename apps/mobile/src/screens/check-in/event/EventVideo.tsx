@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { useNativeComponents } from '../../../components/native/NativeComponents';
 import { Touchable } from '../../../components/Touchable';
 import type { DrivingEvent } from '../../../domain/check-in/events';
+import { useIsPhoneMoving } from '../../../hooks/check-in/useIsPhoneMoving';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { AppSizeContext, useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -23,8 +24,9 @@ const ASPECT_RATIO = 16 / 9;
 const RESERVED_HEIGHT = 90;
 
 export function EventVideo({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
-  const isMoving = useIsMoving();
   const isFocused = useIsFocused();
+  const isPhoneMoving = useIsPhoneMoving({ isEnabled: isFocused });
+  const isMoving = useIsMoving() || isPhoneMoving;
   const isWideLayout = useIsWideLayout();
   const maxWidth = (use(AppSizeContext).height - RESERVED_HEIGHT) * ASPECT_RATIO;
 

@@ -20,10 +20,6 @@ export function WeeklyChart({ weeks, firstDate }: Props): ReactNode {
   const colors = useColors();
   const today = useToday();
   const maxCount = Math.max(1, ...weeks.map(({ count }) => count));
-  const lastIndex = weeks.length - 1;
-  const labeledWeeks = weeks.filter((_week, index) =>
-    [0, Math.round(lastIndex / 2), lastIndex].includes(index),
-  );
 
   function isCurrentWeek({ windowStart }: WeeklyCount): boolean {
     return today < addDaysToIsoDate(windowStart, 7);
@@ -62,18 +58,33 @@ export function WeeklyChart({ weeks, firstDate }: Props): ReactNode {
           </View>
         ))}
       </View>
-      <View style={styles.axis}>
-        {labeledWeeks.map((week) => (
-          <AppText
-            key={week.windowStart}
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={1.5}
-          >
-            {formatWeek(week)}
-          </AppText>
-        ))}
-      </View>
+      <WeekAxis labels={weeks.map(formatWeek)} />
+    </View>
+  );
+}
+
+/** Shows the first, middle and last of `labels`, each under its own column. */
+function WeekAxis({ labels }: Readonly<{ labels: string[] }>): ReactNode {
+  const middleIndex = Math.floor((labels.length - 1) / 2);
+  // The middle label is centered on its column and the two adjacent ones.
+  const cells = [
+    { label: labels[0], flex: middleIndex - 1, textAlign: 'left' },
+    { label: labels[middleIndex], flex: 3, textAlign: 'center' },
+    { label: labels.at(-1), flex: labels.length - middleIndex - 2, textAlign: 'right' },
+  ] as const;
+  return (
+    <View style={styles.axis}>
+      {cells.map(({ label, ...style }) => (
+        <AppText
+          key={label}
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.5}
+          style={style}
+        >
+          {label}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -84,5 +95,5 @@ const styles = StyleSheet.create({
   column: { flex: 1, gap: 4 },
   bar: { marginHorizontal: '13%', borderRadius: 6 },
   pastBar: { opacity: 0.45 },
-  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  axis: { flexDirection: 'row' },
 });

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildDriver } from '../../../test-utils/builders';
+import { renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
+import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
+import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { createTestApp, type TestApp } from '../../../test-utils/testApp';
+
+const MESSAGE = { title: 'New driving event', body: 'Watch the video.', eventId: 'event-1' };
+const EVENT_TITLE = 'Today, 9:14 AM';
+
+async function createAppWithNotification() {
+  const app = await createTestApp();
+  serveCheckIn(app.server, { events: [buildEvent()] });
+  await app.signIn(buildDriver({ entitlements: ['checkin'] }));
+  app.fakes.appLifecycle.store.setState({ isInForeground: false });
+  app.fakes.push.emitMessage(MESSAGE);
+  return app;
+}
+
+function pressNotification({ fakes: { notifications } }: TestApp) {
+  const [notification] = notifications.getShownNotifications();
+  if (!notification) throw new Error('no notification is shown');
+  notifications.pressNotification(notification.id);
+}
+
+it('opens the event of a tapped banner', async () => {
+  const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
+  await runAndSettle(() => app.fakes.push.emitMessage(MESSAGE));
+
+  await pressButton(/New driving event/);
+
+  expect(screen.getByRole('heading', { name: EVENT_TITLE })).toBeOnTheScreen();
+});
+
+it('opens the event of a tapped notification', async () => {
+  const app = await createAppWithNotification();
+  await renderApp(app);
+
+  await runAndSettle(() => pressNotification(app));
+
+  expect(screen.getByRole('heading', { name: EVENT_TITLE })).toBeOnTheScreen();
+});
+
+it('opens the event of the notification that launched the app', async () => {
+  const app = await createAppWithNotification();
+  const restartedApp = await app.restart();
+  pressNotification(restartedApp);
+
+  await renderApp(restartedApp);
+
+  expect(await screen.findByRole('heading', { name: EVENT_TITLE })).toBeOnTheScreen();
+});
+
+it('stays on Home when the notification of the previous driver is tapped', async () => {
+  const app = await createAppWithNotification();
+  await app.runtime.session.signOut();
+  await app.signIn(buildDriver({ id: 'driver-2', entitlements: ['checkin'] }));
+  await renderApp(app);
+
+  await runAndSettle(() => pressNotification(app));
+
+  expect(screen.getByRole('button', { name: /Check-in/ })).toBeOnTheScreen();
+});
