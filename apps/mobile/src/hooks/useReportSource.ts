@@ -6,7 +6,7 @@ import { getInstantMs, getIsoDate } from '../domain/timeZone';
 import { useDriver } from './useDriver';
 import { useDutyLog } from './useDutyLog';
 import { useLocalQuery } from './useLocalQuery';
-import { useNowMs } from './useNowMs';
+import { useLogNowMs } from './useNowMs';
 import { useRuntime } from './useRuntime';
 
 const REFRESH_INTERVAL_MS = 15_000;
@@ -23,7 +23,7 @@ export function useReportSource(): ReportSourceResult {
   const { dutyLog, locationFeed } = useRuntime();
   const driver = useDriver();
   const driverLog = useDutyLog().log;
-  const nowMs = useNowMs(REFRESH_INTERVAL_MS);
+  const nowMs = useLogNowMs(REFRESH_INTERVAL_MS);
   const { fromDate } = getRoadsideRange(getIsoDate(nowMs, driver.timezone));
   const {
     data: deviceLog,

@@ -27,7 +27,7 @@ export interface OutputFiles {
 }
 
 export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFiles {
-  const { locationFeed, services, session } = core;
+  const { locationFeed, logClock, services, session } = core;
 
   /** A file made from part of the log would look complete. */
   async function requireCompleteLog(): Promise<void> {
@@ -47,7 +47,7 @@ export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFi
       driver,
       driverLog: await dutyLog.readLog(driver.id, fromMs),
       deviceLog: await dutyLog.readDeviceLog(driver.fleetId, fromMs),
-      nowMs: services.clock.getNowMs(),
+      nowMs: logClock.getNowMs(),
       lastFix: locationFeed.store.getState().lastFix,
       vehicleState: dutyLog.vehicleStore.getState(),
     };

@@ -72,7 +72,7 @@ async function fetchOutcome(api: ApiClient, id: string): Promise<TransferOutcome
 }
 
 export function createTransferSender(core: Core, outputFiles: OutputFiles): TransferSender {
-  const { liveUpdates, session, reportError } = core;
+  const { liveUpdates, logClock, session, reportError } = core;
   const { clock, generateId } = core.services;
   const store = createStore<{ transfer: Transfer | null }>(() => ({
     transfer: null,
@@ -119,7 +119,7 @@ export function createTransferSender(core: Core, outputFiles: OutputFiles): Tran
   return {
     store,
     async send(request) {
-      const startedAtMs = clock.getNowMs();
+      const startedAtMs = logClock.getNowMs();
       const transfer: Transfer = { ...request, id: generateId(), startedAtMs, status: 'sending' };
       store.setState({ transfer });
       await runTransfer(transfer).catch((error: unknown) => {

@@ -20,7 +20,7 @@ import { formatCount } from '../../../domain/text';
 import { formatIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { ViolationList } from '../hours/ViolationList';
 import { DayRecordList } from '../log/DayRecordList';
 
@@ -40,7 +40,7 @@ export function UncertifiedDayCard({ day, violations, onSign }: Props): ReactNod
   const navigation = useNavigation();
   const { timezone } = useDriver();
   const { log } = useDutyLog();
-  const nowMs = useNowMs(60_000);
+  const nowMs = useLogNowMs(60_000);
   const [areRecordsShown, setAreRecordsShown] = useState(false);
 
   const { date } = day;

@@ -16,12 +16,12 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/logReport';
 import { addDaysToIsoDate, getIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
-import { useNowMs } from '../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 export function LogCopyScreen(): ReactNode {
   const { DatePicker } = useNativeComponents();
-  const today = getIsoDate(useNowMs(60_000), useDriver().timezone);
+  const today = getIsoDate(useLogNowMs(60_000), useDriver().timezone);
   const [range, setRange] = useState(() => getRoadsideRange(today));
   const share = useMutation({ mutationFn: useRuntime().roadside.shareCopy });
 

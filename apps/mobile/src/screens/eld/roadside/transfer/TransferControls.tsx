@@ -9,7 +9,7 @@ import { Button } from '../../../../components/Button';
 import { formatInstant } from '../../../../domain/timeZone';
 import { useDriver } from '../../../../hooks/useDriver';
 import { useIsMoving } from '../../../../hooks/useIsMoving';
-import { useNowMs } from '../../../../hooks/useNowMs';
+import { useLogNowMs } from '../../../../hooks/useNowMs';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import type { TransferStep } from './TransferSheet';
 import { describeTransfer } from './transferText';
@@ -23,7 +23,7 @@ type Props = Readonly<{ leading: ReactNode; onOpen: (step: TransferStep) => void
 export function TransferControls({ leading, onOpen }: Props): ReactNode {
   const transfer = useStore(useRuntime().roadside.transfers.store, (state) => state.transfer);
   const isMoving = useIsMoving();
-  const nowMs = useNowMs(60_000);
+  const nowMs = useLogNowMs(60_000);
 
   return (
     <>
