@@ -1,6 +1,8 @@
 """Prepares the development database: `python -m dev --help`."""
 
 import asyncio
+import sys
+from datetime import UTC, datetime, timedelta
 
 import psycopg
 import typer
@@ -9,13 +11,16 @@ from sqlmodel import select
 from dev.databases import drop_database, prepare_database
 from dev.seeds.accounts import seed_accounts
 from dev.seeds.check_in import seed_check_in
-from dev.seeds.duty import seed_duty_log
+from dev.seeds.duty import find_seed_time, seed_duty_log
 from dev.seeds.inspections import seed_inspections
 from dev.seeds.route_risk import seed_hazards, seed_road_conditions
 from dev.settings import DATABASE_URL, build_dev_settings
 from mileward.adapters.storage import ObjectStorage
 from mileward.database import create_unpooled_engine, open_session
 from mileward.fleets.models import Fleet
+
+# The demo drivers are in mid-shift when seeded, and stay on duty from then on.
+MAX_SEED_AGE = timedelta(hours=12)
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
@@ -27,11 +32,32 @@ def migrate_database(recreate: bool = False) -> None:
         if recreate:
             drop_database(DATABASE_URL)
         prepare_database(DATABASE_URL)
+        if confirm_reseed(asyncio.run(read_seed_time())):
+            drop_database(DATABASE_URL)
+            prepare_database(DATABASE_URL)
     except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
         cause = str(error).splitlines()[0]
         raise SystemExit(
             f"Start PostgreSQL, or set DATABASE_URL to a role that may create databases ({cause})"
         ) from None
+
+
+async def read_seed_time() -> datetime | None:
+    async with open_session(create_unpooled_engine(build_dev_settings())) as session:
+        return await find_seed_time(session)
+
+
+def confirm_reseed(seeded_at: datetime | None) -> bool:
+    """Ask whether to replace stale demo data. Without a terminal, the answer is no."""
+    if seeded_at is None or datetime.now(UTC) - seeded_at < MAX_SEED_AGE:
+        return False
+    typer.echo(
+        f"The demo logs, inspections and events end on {seeded_at.astimezone():%b %d, %H:%M}."
+    )
+    if not sys.stdin.isatty():
+        typer.echo("`npm run dev -- --reset` recreates the database with current ones.")
+        return False
+    return typer.confirm("Recreate the database with current ones? This deletes what you entered")
 
 
 @cli.command()

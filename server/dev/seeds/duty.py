@@ -6,11 +6,13 @@ from operator import itemgetter
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.log_builder import HOME_TERMINAL, Location, LogBuilder
 from dev.seeds.accounts import DemoFleet
 from mileward.duty.events import LogEvent
+from mileward.duty.models import StoredLogEvent
 from mileward.duty.storage import append_events
 from mileward.fleets.models import Driver, Vehicle
 
@@ -41,6 +43,7 @@ SHIFT_MILES_BY_DAY = {
     0: (322, 134, 0),
 }
 CURRENT_SHIFT_DURATION = timedelta(hours=8, minutes=40)
+HISTORY_DURATION = timedelta(days=10)
 EDITED_DAY = 4
 UNCERTIFIED_DAY_COUNT = 2
 
@@ -53,12 +56,20 @@ async def seed_duty_log(session: AsyncSession, demo: DemoFleet) -> None:
         await append_events(session, driver, events)
 
 
+async def find_seed_time(session: AsyncSession) -> datetime | None:
+    """Derive when `seed_duty_log` ran from the first event that it stored."""
+    first_start_at = await session.scalar(
+        select(StoredLogEvent.start_at).order_by(col(StoredLogEvent.server_sequence)).limit(1)
+    )
+    return first_start_at + HISTORY_DURATION + CURRENT_SHIFT_DURATION if first_start_at else None
+
+
 def build_demo_log(
     driver: Driver, vehicle: Vehicle, now: datetime, timezone: ZoneInfo
 ) -> list[LogEvent]:
     current_shift_start = now.replace(second=0, microsecond=0) - CURRENT_SHIFT_DURATION
     first_uncertified_date = now.astimezone(timezone).date() - timedelta(UNCERTIFIED_DAY_COUNT)
-    builder = LogBuilder(driver, vehicle, current_shift_start - timedelta(days=10))
+    builder = LogBuilder(driver, vehicle, current_shift_start - HISTORY_DURATION)
     builder.add_event("session", action="login")
     builder.change_status("OFF", "Home time")
     for day, shift_miles in SHIFT_MILES_BY_DAY.items():

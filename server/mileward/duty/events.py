@@ -112,6 +112,9 @@ class DutyRecord(CategorizedStatus, BaseLogEvent):
 class IntermediateLogEvent(BaseLogEvent):
     type: Literal["intermediate"]
     driving_id: UUID | None
+    conflict_ids: RecordIds | None = Field(
+        None, description="Other devices' status changes that did not end this drive."
+    )
 
 
 class SpecialCategoryEvent(BaseLogEvent):

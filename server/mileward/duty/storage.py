@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records
@@ -59,7 +59,14 @@ async def read_log_page(
         StoredLogEvent.server_sequence > query.after,
     )
     if min_start_at:
-        statement = statement.where(StoredLogEvent.start_at >= min_start_at)
+        # An edit before `min_start_at` can replace a record after it.
+        statement = statement.where(
+            or_(
+                StoredLogEvent.start_at >= min_start_at,
+                col(StoredLogEvent.content)["editedFrom"].as_string().is_not(None),
+                StoredLogEvent.type == "proposalAnswer",
+            )
+        )
     statement = statement.order_by(col(StoredLogEvent.server_sequence)).limit(query.limit + 1)
     rows = (await session.exec(statement)).all()
     events = [

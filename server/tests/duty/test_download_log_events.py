@@ -20,7 +20,7 @@ def get_ids(events):
 @pytest.mark.parametrize(
     "fields",
     [
-        {"type": "intermediate", "drivingId": RECORD_ID},
+        {"type": "intermediate", "drivingId": RECORD_ID, "conflictIds": [RECORD_ID]},
         {"type": "specialCategory", "specialCategory": "PC", "statusRecordId": RECORD_ID},
         {"type": "certification", "date": "2027-01-07", "recordIds": [], "signature": None},
         {"type": "session", "action": "login", "note": "Dock 4 🚚'); DROP TABLE log_event; --"},
@@ -79,6 +79,16 @@ def test_history_starts_with_the_status_in_effect_190_days_ago(
     upload_events(records)
 
     assert get_ids(download_page()["events"]) == get_ids(records[1:])
+
+
+def test_history_includes_an_older_edit_of_one_of_its_records(
+    upload_events, download_page, build_record, format_past_instant
+):
+    original = build_record(startAt=format_past_instant(days=200))
+    edit = build_record(startAt=format_past_instant(days=201), editedFrom=original["id"])
+    upload_events([original, edit])
+
+    assert get_ids(download_page()["events"]) == get_ids([original, edit])
 
 
 def test_expired_entitlement_gets_403(client, driver_headers, expire_entitlements):

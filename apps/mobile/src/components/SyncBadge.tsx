@@ -9,6 +9,6 @@ const BADGES: Record<SyncState, ComponentProps<typeof Badge>> = {
   rejected: { label: 'Not accepted', tone: 'danger', icon: 'alert-circle-outline' },
 };
 
-export function SyncBadge({ state }: Readonly<{ state: SyncState }>): ReactNode {
-  return <Badge {...BADGES[state]} />;
+export function SyncBadge({ state }: Readonly<{ state: SyncState | undefined }>): ReactNode {
+  return state && <Badge {...BADGES[state]} />;
 }

@@ -10,13 +10,13 @@ import { useLogNowMs } from './useNowMs';
 /** Oldest first, ending with today. Empty while the log may be incomplete or the tool is locked. */
 export function useCertificationDays(): CertificationDay[] {
   const { timezone } = useDriver();
-  const { log, history } = useDutyLog();
+  const { log, history, keptFromMs } = useDutyLog();
   const canCertify = useEntitlement('eld') && history === 'restored';
   const todayIndex = getDayIndex(useLogNowMs(60_000), timezone);
-  return useMemo(
-    () => (canCertify ? listCertificationDays(log, todayIndex, timezone) : []),
-    [canCertify, log, todayIndex, timezone],
-  );
+  return useMemo(() => {
+    const days = canCertify ? listCertificationDays(log, todayIndex, timezone) : [];
+    return days.filter(({ startMs }) => startMs >= (keptFromMs ?? 0));
+  }, [canCertify, log, todayIndex, timezone, keptFromMs]);
 }
 
 /** The finished days that await a signature, oldest first. */

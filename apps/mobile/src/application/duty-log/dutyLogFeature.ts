@@ -1,7 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { deleteSyncedEventsBefore } from '../../db/repositories/logEvents';
 import { hasHeldEntitlement, type Driver } from '../../domain/driver';
 import { draftClaim, type ClaimAnswer } from '../../domain/eld/claims';
 import {
@@ -19,7 +17,9 @@ import type { VehicleState } from '../../domain/eld/vehicleState';
 import { getDayBounds, getIsoDate, type IsoDate } from '../../domain/timeZone';
 import type { Core, Feature } from '../core';
 import { createAsyncListeners } from '../listeners';
+import { createClockCorrector } from './clockCorrector';
 import { createLogDownloader } from './logDownload';
+import { createLogRetention, type LogRetention } from './logRetention';
 import {
   createLogStorage,
   type AppendHook,
@@ -29,9 +29,6 @@ import {
   type LogStorage,
 } from './logStorage';
 
-// The timers, a roadside inspection and a 6-month audit must work without signal.
-const RETAINED_HISTORY_MS = 190 * millisecondsInDay;
-
 export interface StatusChange {
   status: DutyStatus;
   specialCategory?: SpecialCategory | null;
@@ -40,7 +37,7 @@ export interface StatusChange {
   locationText?: string;
 }
 
-export interface DutyLogFeature extends Feature {
+export interface DutyLogFeature extends Pick<Feature, 'start'>, LogRetention {
   store: StoreApi<DutyLogState>;
   /** The recorder writes it, and each new event reads it. */
   vehicleStore: StoreApi<VehicleState>;
@@ -53,6 +50,8 @@ export interface DutyLogFeature extends Feature {
   changeStatus(change: StatusChange): Promise<void>;
   /** Replaces or adds a record. Rejects if `findEditRefusal` does not allow it. */
   editRecord(edit: RecordEdit): Promise<void>;
+  /** Moves future-dated records into the past. Call it once the driver confirms the clock. */
+  correctFutureRecords(): Promise<void>;
   /** Does nothing if the proposal is already answered. Rejects like `editRecord`. */
   answerProposal(proposalId: string, isAccepted: boolean): Promise<void>;
   /** Applies from now on, or only to `date` if that is a past log day. */
@@ -97,11 +96,8 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
     onBeforeStatusChange: statusChangeListeners.add,
     start: storage.load,
     download: createLogDownloader(core, storage),
-
-    async deleteLocalData(driverId) {
-      const fromMs = logClock.getNowMs() - RETAINED_HISTORY_MS;
-      await deleteSyncedEventsBefore(services.database, driverId, fromMs);
-    },
+    correctFutureRecords: createClockCorrector(core, storage),
+    ...createLogRetention(core, storage),
 
     async changeStatus(change) {
       const driver = session.requireDriver();

@@ -61,6 +61,9 @@ export function createLogDownloader(core: Core, storage: LogStorage): () => Prom
   }
 
   liveUpdates.subscribe('logs', startDownload);
-  entitlements.subscribe(startDownload);
+  entitlements.subscribe(() => {
+    // During start-up, a page must wait for the log and the recorder, which protect a current drive.
+    if (storage.store.getState().driverId) startDownload();
+  });
   return enqueueDownload;
 }

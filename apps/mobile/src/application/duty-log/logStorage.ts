@@ -6,6 +6,7 @@ import {
   listDeviceEvents,
   listDriverEvents,
   storedEldDevice,
+  storedKeptFromMs,
   storedLogDownload,
   upsertLogEvents,
 } from '../../db/repositories/logEvents';
@@ -28,6 +29,8 @@ export interface DutyLogState {
   log: ResolvedLog;
   /** Until it is `restored`, `log` can lack records, so no timer may be derived from it. */
   history: 'restored' | 'downloading' | 'unknown';
+  /** The start of the first log day that Delete local data kept, until the rest is downloaded. */
+  keptFromMs: number | null;
 }
 
 /** A driver, or a fleet's unidentified driver profile. */
@@ -49,6 +52,8 @@ export interface LogStorage {
   vehicleStore: StoreApi<VehicleState>;
   load(): Promise<void>;
   storePage(driver: Driver, page: LogPage): Promise<void>;
+  /** Reloads `store` after `changeRows` commits. */
+  runTransaction(changeRows: (transaction: SqlSession) => Promise<void>): Promise<void>;
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
   /** Captures the time, position and reading for an `append` that can run later, or be retried. */
   prepareAppend(
@@ -67,6 +72,7 @@ export function createLogStorage(core: Core): LogStorage {
     driverId: null,
     log: resolveLog([]),
     history: 'downloading',
+    keptFromMs: null,
   }));
   const vehicleStore = createStore(() => EMPTY_VEHICLE_STATE);
   const queue = outbox.createQueue(LOG_EVENT_UPLOADER);
@@ -148,8 +154,14 @@ export function createLogStorage(core: Core): LogStorage {
     if (!driverId) return;
     const log = await readLog(driverId, getHistoryStartMs());
     const download = await storedLogDownload.read(database, driverId);
+    const keptFromMs = await storedKeptFromMs.read(database, driverId);
     if (session.getDriver()?.id !== driverId) return;
-    store.setState({ driverId, log, ...(download?.isComplete && { history: 'restored' }) });
+    store.setState({
+      driverId,
+      log,
+      keptFromMs,
+      ...(download?.isComplete && { history: 'restored' }),
+    });
   }
 
   async function storePage(driver: Driver, page: LogPage): Promise<void> {
@@ -158,11 +170,10 @@ export function createLogStorage(core: Core): LogStorage {
     if (page.events.length === 0 && history === 'restored') return;
 
     const context = captureContext(driver);
-    const isVehicleObserved =
-      context.vehicleState.reading !== null || vehicleMotion.store.getState().isMoving;
+    const motion = { ...context.vehicleState, ...vehicleMotion.store.getState() };
     const drafts =
-      device && driverId === driver.id && isVehicleObserved
-        ? draftDriveContinuation(log, page.events, { ...context, ...device })
+      device && driverId === driver.id
+        ? draftDriveContinuation(log, page.events, { ...context, ...device, ...motion })
         : [];
     if (drafts.length > 0) await appendEvents(driver, context, drafts);
     await database.runTransaction(async (transaction) => {
@@ -198,6 +209,11 @@ export function createLogStorage(core: Core): LogStorage {
     prepareAppend,
     append: (profile, drafts, onStored) => prepareAppend(profile, drafts, onStored)(),
     storePage: (driver, page) => mutex.runExclusive(() => storePage(driver, page)),
+    runTransaction: (changeRows) =>
+      mutex.runExclusive(async () => {
+        await database.runTransaction(changeRows);
+        await loadLog();
+      }),
     load: () => mutex.runExclusive(loadLog),
   };
 }

@@ -9,6 +9,7 @@ import type { CurrentRecord } from '../../domain/recorder/currentRecord';
 import { getLoggedReading } from '../../domain/recorder/enginePower';
 import type { Faults } from '../../domain/recorder/faultDetection';
 import { getFaults, getMilesSinceFix, type MonitorState } from '../../domain/recorder/monitorState';
+import { getLastMovedAtMs } from '../../domain/recorder/motion';
 import type { Vehicle } from '../../domain/recorder/vehicle';
 import type { LogProfile } from '../duty-log/logStorage';
 import type { MonitorSnapshot } from './dutyMonitor';
@@ -84,6 +85,8 @@ export function buildVehicleState(recorder: RecorderState, monitor: MonitorState
     vehicle: { id, unitNumber, vin: engineVin ?? vin, isVinFromEngine: engineVin !== null },
     reading: reading && getLoggedReading(reading, monitor.powerUpReading ?? reading),
     milesSinceFix: reading && getMilesSinceFix(monitor),
+    lastMovedAtMs: getLastMovedAtMs(monitor.motion),
+    isClockVerified: recorder.clockOffsetMs !== null,
     malfunctionCodes: recorder.malfunctions,
     diagnosticCodes: recorder.diagnostics,
   };

@@ -2,7 +2,7 @@ import type { LogEvent } from '../../domain/eld/events';
 import type { SqlSession } from '../database';
 import { defineStoredValue, DEVICE_OWNER_ID } from './storedValues';
 
-// An edit moves a record by less than this, so a read with this margin includes all its versions.
+// An edit moves a record by less than this, unless it corrects a wrong clock.
 const EDIT_MARGIN_MS = 48 * 3_600_000;
 
 /** Owned by the device. `eventCount` is the source of the federal sequence ID. */
@@ -15,6 +15,9 @@ export const storedLogDownload = defineStoredValue<{ serverSequence: number; isC
   'logDownload',
 );
 
+/** Set while the log days before this instant are deleted from the phone. */
+export const storedKeptFromMs = defineStoredValue<number>('logKeptFromMs');
+
 function parseEvents(rows: { json: string }[]): LogEvent[] {
   return rows.map(({ json }) => JSON.parse(json) as LogEvent);
 }
@@ -26,9 +29,10 @@ export function upsertLogEvents(
   events: readonly LogEvent[],
 ): Promise<void> {
   return session.run(
-    `INSERT OR REPLACE INTO log_event (id, fleet_id, driver_id, type, start_at_ms, json)
+    `INSERT OR REPLACE INTO log_event (id, fleet_id, driver_id, type, start_at_ms, edited_from, json)
      SELECT value ->> 'id', ?, value ->> 'driverId', value ->> 'type',
-       CAST(value ->> 'startAt' AS INTEGER), json_replace(value, '$.signature', NULL)
+       CAST(value ->> 'startAt' AS INTEGER), value ->> 'editedFrom',
+       json_replace(value, '$.signature', NULL)
      FROM json_each(?)`,
     [fleetId, JSON.stringify(events)],
   );
@@ -54,6 +58,11 @@ const LAST_TRIP_DETAILS_ID = `SELECT id FROM log_event
   WHERE driver_id = ? AND start_at_ms < ? AND type = 'tripDetails' AND json ->> 'durationMs' IS NULL
   ORDER BY start_at_ms DESC LIMIT 1`;
 
+// The parameters are the driver's ID and an instant. Without its edit, a record would be active.
+const EDIT_IDS_OF_LATER_RECORDS = `SELECT edit.id FROM log_event AS edit
+  JOIN log_event AS parent ON parent.id = edit.edited_from
+  WHERE edit.driver_id = ? AND parent.start_at_ms >= ?`;
+
 /** Lists the events since `fromMs`, and enough earlier ones for the status and trip at `fromMs`. */
 export async function listDriverEvents(
   session: SqlSession,
@@ -64,8 +73,9 @@ export async function listDriverEvents(
   return parseEvents(
     await session.getAll(
       `SELECT json FROM log_event
-       WHERE (driver_id = ? AND start_at_ms >= ?) OR id IN (${LAST_TRIP_DETAILS_ID})`,
-      [driverId, startMs, driverId, startMs],
+       WHERE (driver_id = ? AND start_at_ms >= ?)
+         OR id IN (${LAST_TRIP_DETAILS_ID}) OR id IN (${EDIT_IDS_OF_LATER_RECORDS})`,
+      [driverId, startMs, driverId, startMs, driverId, startMs],
     ),
   );
 }
@@ -87,14 +97,13 @@ export async function listDeviceEvents(
   );
 }
 
-/** Deletes the driver's uploaded events that a read from `fromMs` or a device read does not need. */
-export async function deleteSyncedEventsBefore(
+/** Keeps unsent events, the trip details in effect, and the events that `listDeviceEvents` reads. */
+export function deleteSyncedEventsBefore(
   session: SqlSession,
   driverId: string,
-  fromMs: number,
+  startMs: number,
 ): Promise<void> {
-  const startMs = await findHistoryStartMs(session, driverId, fromMs);
-  await session.run(
+  return session.run(
     `DELETE FROM log_event
      WHERE driver_id = ? AND start_at_ms < ? AND type NOT IN ('claim', 'malfunction')
        AND id NOT IN (SELECT id FROM outbox) AND id NOT IN (${LAST_TRIP_DETAILS_ID})`,

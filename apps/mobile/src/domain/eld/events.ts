@@ -93,7 +93,8 @@ export interface StatusDetails {
 
 export type EventDetails =
   | StatusDetails
-  | { type: 'intermediate'; drivingId: string | null }
+  // `conflictIds` are other devices' status changes through which the drive continued.
+  | { type: 'intermediate'; drivingId: string | null; conflictIds?: string[] | null }
   // Accompanies the status record that starts or clears a category, and shares its record status.
   | { type: 'specialCategory'; specialCategory: SpecialCategory | null; statusRecordId: string }
   // `signature` is a PNG data URL. Only the outbox and the server keep it; a read returns null.

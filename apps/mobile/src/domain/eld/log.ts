@@ -6,7 +6,7 @@ import {
   type ResolvedEvent,
   type TripDetails,
 } from './events';
-import { findInactiveStatuses } from './recordStatuses';
+import { compareByServerSequence, findInactiveStatuses } from './recordStatuses';
 import { buildTimeline, type TimelineEntry } from './timeline';
 
 export interface ResolvedLog {
@@ -64,10 +64,14 @@ export function resolveLog(events: readonly LogEvent[]): ResolvedLog {
 
 /** Trip details stay in effect until the driver changes them. The default is the latest ones. */
 export function getTripDetails(log: ResolvedLog, instantMs = Infinity): TripDetails {
+  const candidates = filterEvents(log.events, 'tripDetails')
+    .filter(({ startAt }) => startAt <= instantMs)
+    .filter(({ startAt, durationMs }) => !durationMs || instantMs < startAt + durationMs);
+  // The order of entry on one device holds even if its clock was ahead for the earlier entry.
   return (
-    filterEvents(log.events, 'tripDetails')
-      .filter(({ startAt }) => startAt <= instantMs)
-      .filter(({ startAt, durationMs }) => !durationMs || instantMs < startAt + durationMs)
+    candidates
+      .filter(({ deviceId }) => deviceId === candidates.at(-1)?.deviceId)
+      .sort(compareByServerSequence)
       .at(-1) ?? EMPTY_TRIP_DETAILS
   );
 }

@@ -25,7 +25,7 @@ type AssignedField =
 export type EventDraft = Partial<Omit<EventBase, AssignedField>> &
   (
     | (Pick<StatusDetails, 'type' | 'status'> & Partial<StatusDetails>)
-    | { type: 'intermediate'; drivingId?: string | null }
+    | { type: 'intermediate'; drivingId?: string | null; conflictIds?: string[] }
     | Exclude<EventDetails, { type: 'status' | 'intermediate' }>
   ) & {
     /** For a draft that a later draft of the same call refers to. */

@@ -8,7 +8,7 @@ import {
 } from './events';
 
 /** An event that the server has not numbered yet will get a higher number than any known one. */
-function compareByServerSequence(first: LogEvent, second: LogEvent): number {
+export function compareByServerSequence(first: LogEvent, second: LogEvent): number {
   return (
     (first.serverSequence ?? Number.MAX_SAFE_INTEGER) -
       (second.serverSequence ?? Number.MAX_SAFE_INTEGER) ||

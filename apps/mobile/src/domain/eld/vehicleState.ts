@@ -7,6 +7,10 @@ export interface VehicleState {
   reading: EngineReading | null;
   /** Miles driven since the newest location fix. When null, the fix's age decides its validity. */
   milesSinceFix: number | null;
+  /** When the vehicle was last known to move, or 0. It outlasts a disconnect and a restart. */
+  lastMovedAtMs: number;
+  /** The vehicle unit is connected and reports the time. */
+  isClockVerified: boolean;
   malfunctionCodes: readonly MalfunctionCode[];
   diagnosticCodes: readonly DiagnosticCode[];
 }
@@ -15,6 +19,8 @@ export const EMPTY_VEHICLE_STATE: VehicleState = {
   vehicle: null,
   reading: null,
   milesSinceFix: null,
+  lastMovedAtMs: 0,
+  isClockVerified: false,
   malfunctionCodes: [],
   diagnosticCodes: [],
 };

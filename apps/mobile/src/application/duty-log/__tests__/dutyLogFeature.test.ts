@@ -157,30 +157,3 @@ it('applies trip details for a past day to that day only', async () => {
   );
   expect(documents).toEqual(['', 'BOL-1', '']);
 });
-
-describe('deleteLocalData', () => {
-  const history = buildDutyHistory([
-    ['SB', 100 * 24],
-    ['OFF', 100 * 24],
-    ['ON', 100 * 24],
-  ]);
-
-  it('deletes only the records that the last 6 months do not need', async () => {
-    const { dutyLog, driver } = await startWithLog(history);
-
-    await dutyLog.deleteLocalData?.(driver.id);
-
-    const { timeline } = await dutyLog.readLog(driver.id, 0);
-    expect(timeline.map(({ status }) => status)).toEqual(['OFF', 'ON']);
-  });
-
-  it('keeps an old record that is not uploaded', async () => {
-    const { dutyLog, driver } = await startWithLog(history);
-    await dutyLog.append(driver, [{ ...ENGINE_DRAFT, startAt: TEST_START_MS - 400 * DAY_MS }]);
-
-    await dutyLog.deleteLocalData?.(driver.id);
-
-    const { events } = await dutyLog.readLog(driver.id, 0);
-    expect(events[0]).toMatchObject(ENGINE_DRAFT);
-  });
-});

@@ -1,4 +1,4 @@
-import { buildDutyHistory, HOUR_MS } from '../../../test-utils/logEvents';
+import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
 import { draftEdit, findEditRefusal, previewTimeline, type RecordEdit } from '../edits';
 import { resolveLog } from '../log';
 
@@ -51,6 +51,18 @@ describe('findEditRefusal', () => {
     ['an edit of an inactive record', buildEdit(16, { editedFrom: 'inactive' }), 'replacedRecord'],
   ])('refuses %s', (_name, edit, expectedRefusal) => {
     expect(findEditRefusal(log, edit, NOW_MS)).toBe(expectedRefusal);
+  });
+
+  it.each([
+    [1, 'automaticDriving'],
+    [2, null],
+  ])('%d h into a drive whose phone stopped recording gives %s', (startHour, expectedRefusal) => {
+    const interruptedLog = resolveLog([
+      buildDutyRecord({ status: 'D', startAt: 0 }),
+      buildDutyRecord({ startAt: 14 * HOUR_MS, deviceId: 'other' }),
+    ]);
+
+    expect(findEditRefusal(interruptedLog, buildEdit(startHour), NOW_MS)).toBe(expectedRefusal);
   });
 });
 

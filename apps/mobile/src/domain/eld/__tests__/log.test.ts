@@ -75,6 +75,14 @@ describe('automatic driving', () => {
   it('is ended by another device when its own device never reports a stop', () => {
     expect(listPeriods([drive, otherDeviceRecord]).at(-1)).toEqual(['OFF', 30]);
   });
+
+  it('is not ended by a future-dated record that was corrected', () => {
+    const correction = buildDutyRecord({ startAt: 5, editedFrom: otherDeviceRecord.id });
+
+    const { drivingIntervals } = resolveLog([otherDeviceRecord, correction, drive]);
+
+    expect(drivingIntervals).toMatchObject([{ endAt: null }]);
+  });
 });
 
 describe('trip details for a past day', () => {

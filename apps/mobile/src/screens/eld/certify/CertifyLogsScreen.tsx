@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../../components/Screen';
@@ -13,6 +13,8 @@ import { useCertificationDays } from '../../../hooks/useCertification';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useHours } from '../../../hooks/useHours';
 import { useIsMoving } from '../../../hooks/useIsMoving';
+import { SPACING } from '../../../theme/metrics';
+import { DeletedDaysBanner } from '../log/DeletedDaysBanner';
 import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
 import { IncompleteLogState } from '../roadside/IncompleteLogState';
 import { SignDaySheet } from './SignDaySheet';
@@ -43,7 +45,8 @@ export function CertifyLogsScreen(): ReactNode {
 }
 
 function UncertifiedDayList(): ReactNode {
-  const currentEntry = useDutyLog().log.timeline.at(-1);
+  const { log, keptFromMs } = useDutyLog();
+  const currentEntry = log.timeline.at(-1);
   const violations = useHours()?.hours.violations ?? [];
   const [requestedDate, setRequestedDate] = useState<string>();
   const [signing, setSigning] = useState<{ day: CertificationDay; isVisible: boolean }>();
@@ -72,9 +75,11 @@ function UncertifiedDayList(): ReactNode {
             onSign={() => setSigning({ day, isVisible: true })}
           />
         )}
+        ListHeaderComponentStyle={styles.listHeader}
         ListHeaderComponent={
           <>
             <ProposedEditsBanner />
+            <DeletedDaysBanner />
             {listedDays.length > 0 && (
               <SectionHeader title={`${formatCount(listedDays.length, 'day')} to sign`} />
             )}
@@ -83,7 +88,7 @@ function UncertifiedDayList(): ReactNode {
         ListEmptyComponent={
           <StateView
             icon="check-decagram-outline"
-            title="All days are signed"
+            title={keptFromMs === null ? 'All days are signed' : 'Recent days are signed'}
             message={
               today || !currentEntry
                 ? 'Today’s log will be ready to sign at the end of the day.'
@@ -110,3 +115,5 @@ function UncertifiedDayList(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { gap: SPACING.gap } });

@@ -11,6 +11,7 @@ import { getDateOfDay, getDayIndex } from '../../../domain/hours/logDays';
 import { formatIsoDate } from '../../../domain/timeZone';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { DayRecordList } from '../log/DayRecordList';
+import { DeletedDaysBanner } from '../log/DeletedDaysBanner';
 import { ViolationList } from './ViolationList';
 
 /** The loaded log covers 30 days, and a day's cycle violations depend on the 7 days before it. */
@@ -24,11 +25,13 @@ const MemoizedRecordList = memo(DayRecordList);
 export function DayLogSection({ snapshot }: Readonly<{ snapshot: HoursSnapshot }>): ReactNode {
   const { hours, timezone } = snapshot;
   const { nowMs, violations } = hours;
-  const { timeline } = useDutyLog().log;
+  const { log, keptFromMs } = useDutyLog();
+  const { timeline } = log;
   const [daysBack, setDaysBack] = useState(0);
 
   const todayIndex = getDayIndex(nowMs, timezone);
-  const loggedDaysBack = todayIndex - getDayIndex(timeline[0]?.startAt ?? nowMs, timezone);
+  const logStartMs = keptFromMs ?? timeline[0]?.startAt ?? nowMs;
+  const loggedDaysBack = todayIndex - getDayIndex(logStartMs, timezone);
   const date = getDateOfDay(todayIndex - daysBack);
   const day = getDayLog({ dutyRecords: timeline, date, timezone, nowMs });
   const dayName = RELATIVE_DAY_NAMES[daysBack] ?? formatIsoDate(date, 'EEEE');
@@ -56,6 +59,7 @@ export function DayLogSection({ snapshot }: Readonly<{ snapshot: HoursSnapshot }
         <DutyGrid day={day} violations={violations} />
         <ViolationList violations={clipViolationsToDay(violations, day)} timezone={timezone} />
       </Card>
+      {daysBack >= loggedDaysBack && <DeletedDaysBanner />}
       <MemoizedRecordList date={date} />
     </>
   );

@@ -11,6 +11,7 @@ import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { SPACING } from '../../../theme/metrics';
 import { DayRecordList } from '../log/DayRecordList';
+import { FutureRecordsBanner } from '../log/FutureRecordsBanner';
 import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
 import { TripDetailsCard } from '../log/TripDetailsCard';
 import { RecorderBanners } from '../recorder/RecorderBanners';
@@ -45,6 +46,7 @@ function StationaryContent({ isWide }: Readonly<{ isWide: boolean }>): ReactNode
   const columnStyle = [styles.stack, isWide && styles.column];
   return (
     <>
+      <FutureRecordsBanner />
       <UnidentifiedDrivingBanner />
       <ProposedEditsBanner />
       <View style={[styles.stack, isWide && styles.columns]}>

@@ -41,10 +41,11 @@ function listDetails({ record, startAt, endAt }: DayRecord): [label: string, val
 
 export function RecordDetailsSheet({ dayRecord, isVisible, onClose, onEdit }: Props): ReactNode {
   const { timezone } = useDriver();
-  const { log, history } = useDutyLog();
+  const { log, history, keptFromMs } = useDutyLog();
   const { record, startAt, isConflict } = dayRecord;
   const earlierVersions = listEarlierVersions(log, record);
-  const canEdit = history === 'restored' && !isConflict && !isAutomaticDriving(record);
+  const hasKnownNeighbors = history === 'restored' && startAt > (keptFromMs ?? -Infinity);
+  const canEdit = hasKnownNeighbors && !isConflict && !isAutomaticDriving(record);
 
   function startEdit(): void {
     onClose();

@@ -30,7 +30,7 @@ export function FeedbackReceipt({ feedbackId }: Readonly<{ feedbackId: string }>
   const navigation = useNavigation();
   const getSyncState = useSyncStates();
   return (
-    <StateView {...RECEIPTS[getSyncState(feedbackId)]}>
+    <StateView {...RECEIPTS[getSyncState(feedbackId) ?? 'pending']}>
       <Button label="Done" onPress={() => navigation.goBack()} />
     </StateView>
   );

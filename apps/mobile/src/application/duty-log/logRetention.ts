@@ -1,0 +1,72 @@
+import { Mutex } from 'async-mutex';
+
+import {
+  deleteSyncedEventsBefore,
+  listDriverEvents,
+  storedKeptFromMs,
+  upsertLogEvents,
+} from '../../db/repositories/logEvents';
+import { resolveLog } from '../../domain/eld/log';
+import { getRoadsideRange } from '../../domain/eld/report/logReport';
+import { findDeletionBoundaryMs, needsDeletedDays } from '../../domain/eld/retention';
+import { getInstantMs, getIsoDate } from '../../domain/timeZone';
+import { fetchLogPage, type LogPage } from '../../sync/logEvents';
+import type { Core } from '../core';
+import type { LogStorage } from './logStorage';
+
+export interface LogRetention {
+  /** Deletes the signed-in driver's uploaded events that the last 8 log days do not need. */
+  deleteLocalData(): Promise<void>;
+  /** Downloads what `deleteLocalData` deleted, if anything. Rejects without a response. */
+  downloadDeletedDays(): Promise<void>;
+}
+
+export function createLogRetention(core: Core, storage: LogStorage): LogRetention {
+  const { liveUpdates, logClock, session, reportError } = core;
+  const mutex = new Mutex();
+
+  async function fetchAllPages(driverId: string, afterSequence = 0): Promise<LogPage[]> {
+    const page = await fetchLogPage(session.getApiClient(driverId), afterSequence);
+    return page.hasMore ? [page, ...(await fetchAllPages(driverId, page.lastSequence))] : [page];
+  }
+
+  function downloadDeletedDays(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      if (storage.store.getState().keptFromMs === null) return;
+      const { id, fleetId } = session.requireDriver();
+      // All pages are stored at once, because a status would extend over a missing page.
+      const pages = await fetchAllPages(id);
+      await storage.runTransaction(async (transaction) => {
+        for (const { events } of pages) await upsertLogEvents(transaction, fleetId, events);
+        await storedKeptFromMs.delete(transaction, id);
+      });
+    });
+  }
+
+  function downloadNeededDays(): void {
+    const { log, keptFromMs } = storage.store.getState();
+    if (needsDeletedDays(log, keptFromMs) && !mutex.isLocked()) {
+      downloadDeletedDays().catch(reportError);
+    }
+  }
+
+  storage.store.subscribe(downloadNeededDays);
+  liveUpdates.subscribe('logs', downloadNeededDays);
+
+  return {
+    downloadDeletedDays,
+
+    deleteLocalData() {
+      const { id, timezone } = session.requireDriver();
+      const { fromDate } = getRoadsideRange(getIsoDate(logClock.getNowMs(), timezone));
+      const keptFromMs = getInstantMs(fromDate, timezone);
+      return storage.runTransaction(async (transaction) => {
+        const log = resolveLog(await listDriverEvents(transaction, id, 0));
+        const boundaryMs = findDeletionBoundaryMs(log, keptFromMs);
+        if (boundaryMs === null) return;
+        await deleteSyncedEventsBefore(transaction, id, boundaryMs);
+        await storedKeptFromMs.write(transaction, id, keptFromMs);
+      });
+    },
+  };
+}
