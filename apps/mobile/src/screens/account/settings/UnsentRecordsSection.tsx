@@ -33,7 +33,7 @@ export function UnsentRecordsSection(): ReactNode {
           <ListRow
             key={`${kind}.${state}`}
             title={label}
-            subtitle={`${formatCount(recordCount, 'record')} since ${format(oldestCreatedAtMs, 'MMM d')}`}
+            subtitle={`${formatCount(recordCount, 'record')} since ${format(oldestCreatedAtMs, 'MMM\u00a0d')}`}
             trailing={<SyncBadge state={state} />}
           />
         ))}

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { SECOND_DRIVER } from '../../../test-utils/accountServer';
+import { pressControl, renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
+import { buildEvent } from '../../../test-utils/checkInServer';
+import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { runAndSettle } from '../../../test-utils/renderApp';
+
+/** The server fails afterwards, so only saved data can show the event again. */
+async function renderHomeWithSavedEvent() {
+  const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
+  await screen.findByText('1 new');
+  app.server.route('GET /events', () => buildErrorResponse(500));
+  return app;
+}
+
+it('shows the next driver none of the previous driver’s saved events', async () => {
+  const app = await renderHomeWithSavedEvent();
+
+  await runAndSettle(app.runtime.session.signOut);
+  await runAndSettle(() => app.signIn(SECOND_DRIVER));
+
+  expect(await screen.findByText('Check-in')).toBeOnTheScreen();
+  expect(screen.queryByText('1 new')).not.toBeOnTheScreen();
+});
+
+it('forgets saved events on Delete local data', async () => {
+  await renderHomeWithSavedEvent();
+
+  for (const name of ['Settings', /Delete local data/, 'Delete'])
+    await pressControl('button', name);
+  await screen.findByText('Local data deleted');
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('Check-in')).toBeOnTheScreen();
+  expect(screen.queryByText('1 new')).not.toBeOnTheScreen();
+});
