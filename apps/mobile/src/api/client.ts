@@ -7,7 +7,8 @@ export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
 
 const REQUEST_TIMEOUT_MS = 15_000;
-export const NOT_MODIFIED_STATUS = 304;
+const OK_STATUS = 200;
+const NOT_MODIFIED_STATUS = 304;
 
 interface Options {
   baseUrl: string;
@@ -19,12 +20,21 @@ interface Options {
 
 /** A call rejects with `ApiError` or `NetworkError`, so it never resolves with an `error`. */
 export function createApiClient({ baseUrl, fetch, getToken, onStatus }: Options): ApiClient {
+  async function fetchWholeResponse(request: Request, signal: AbortSignal): Promise<Response> {
+    const response = await fetch(request, { signal });
+    if (response.status !== OK_STATUS) return response;
+    // When the connection drops, expo/fetch on Android resolves with the part that has arrived.
+    const body = await response.text();
+    JSON.parse(body); // Throws if `body` is truncated.
+    return new Response(body, { headers: response.headers });
+  }
+
   async function sendRequest(request: Request): Promise<Response> {
     const token = await getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
 
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await fetch(request, { signal }).catch((cause: unknown) => {
+    const response = await fetchWholeResponse(request, signal).catch((cause: unknown) => {
       onStatus(null);
       // expo/fetch rejects a timeout with a plain Error, so the signal tells the two cases apart.
       throw new NetworkError(signal.aborted, { cause });

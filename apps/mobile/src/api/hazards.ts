@@ -1,6 +1,6 @@
 import { formatBoundingBox, type BoundingBox } from '../domain/geometry';
 import type { Hazard } from '../domain/hazards/hazard';
-import { NOT_MODIFIED_STATUS, readBody, type ApiClient } from './client';
+import { readBody, type ApiClient } from './client';
 import { hasStatus } from './errors';
 
 /** The hazard and road condition routes answer 410 while the preview is withdrawn. */
@@ -25,14 +25,12 @@ export async function fetchChangedHazards(
   bounds: BoundingBox,
   knownEtag: string | null,
 ): Promise<{ hazards: Hazard[]; etag: string | null } | null> {
-  const request = api.GET('/hazards', {
+  const { data: firstPage, response } = await api.GET('/hazards', {
     params: { query: { bbox: formatBoundingBox(bounds) } },
     headers: { 'If-None-Match': knownEtag },
   });
-  const { response } = await request;
-  if (response.status === NOT_MODIFIED_STATUS) return null;
+  if (!firstPage) return null;
 
-  const firstPage = await readBody(request);
   const laterHazards = firstPage.nextCursor
     ? await fetchHazards(api, bounds, firstPage.nextCursor)
     : [];

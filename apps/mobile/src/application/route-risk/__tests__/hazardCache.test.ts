@@ -1,3 +1,4 @@
+import { NetworkError } from '../../../api/errors';
 import { evictCells, listCellVersions, saveCell } from '../../../db/repositories/hazards';
 import { getCellAt } from '../../../domain/hazards/grid';
 import {
@@ -92,13 +93,13 @@ it.each([
   },
 );
 
-it('does not take a response that lost its body for an unchanged cell', async () => {
+it.each(['', '{"hazards": ['])('reports the truncated body %j as a network error', async (body) => {
   const app = await createRouteRiskApp();
-  app.server.route('GET /hazards', () => new Response(''));
+  app.server.route('GET /hazards', () => new Response(body));
 
   const refresh = app.runtime.routeRisk.hazardCache.refreshAround(TEST_ORIGIN);
 
-  await expect(refresh).rejects.toThrow('has no body');
+  await expect(refresh).rejects.toThrow(NetworkError);
 });
 
 it('saves every page of a cell', async () => {
