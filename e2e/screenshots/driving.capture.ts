@@ -99,6 +99,12 @@ test('limited alerts', async ({ page, createAccount }) => {
   await setLocationAccess(page, 'background');
 
   await setNetworkMode(page, 'offline');
+  await controlApp(page, ({ runtime }) =>
+    runtime.voiceQueue.store.setState({ voiceFailure: 'refused' }),
+  );
+  await captureScreen(page, 'driving-audio-refused');
+  await pressButton(page, 'Try again');
+
   await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
   await expect(page.getByRole('status').getByText('No hazard data')).toBeVisible();
   await captureScreen(page, 'driving-no-data');

@@ -25,6 +25,13 @@ test('Hazard Map', async ({ page }) => {
   await captureScreen(page, 'hazard-map-selected', { isMainScreen: true });
 });
 
+test('Hazard Map loading', async ({ page }) => {
+  await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
+  await setNetworkMode(page, 'stalled');
+  await pressButton(page, 'Open hazard map');
+  await captureScreen(page, 'hazard-map-loading');
+});
+
 test('Hazard Map offline', async ({ page }) => {
   await setNetworkMode(page, 'offline');
   await openHazardMap(page);
@@ -106,4 +113,10 @@ test('Feedback', async ({ page }) => {
   await setNetworkMode(page, 'online');
   await expect(page.getByText('Feedback sent')).toBeVisible();
   await captureScreen(page, 'feedback-sent');
+});
+
+test('Feedback chooser', async ({ page }) => {
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Send feedback');
+  await captureScreen(page, 'feedback-chooser');
 });

@@ -5,7 +5,8 @@ import { Path } from 'react-native-svg';
 
 import type { ConditionLine } from '../../../src/components/native/mapView';
 import type { BoundingBox } from '../../../src/domain/geometry';
-import { CONDITION_COLORS, SHADE_COLORS } from '../../../src/theme/mapColors';
+import { getConditionStroke } from '../../../src/theme/conditionLines';
+import { SHADE_COLORS } from '../../../src/theme/mapColors';
 import { ThemeContext } from '../../../src/theme/ThemeContext';
 import type { Point } from './camera';
 import { buildPath } from './paths';
@@ -14,17 +15,14 @@ export function ConditionLines({
   projection,
   lines,
 }: Readonly<{ projection: GeoProjection; lines: ConditionLine[] }>): ReactNode {
-  const conditionColors = CONDITION_COLORS[use(ThemeContext)];
+  const scheme = use(ThemeContext);
   return lines.map(({ segmentId, geometry, condition }) => (
     <Path
       key={segmentId}
       testID={`${condition}-line`}
       d={buildPath(projection, geometry)}
       fill="none"
-      stroke={conditionColors[condition]}
-      strokeWidth={5}
-      strokeLinejoin="round"
-      {...(condition === 'unknown' ? { strokeDasharray: '5 5' } : { strokeLinecap: 'round' })}
+      {...getConditionStroke(condition, scheme)}
     />
   ));
 }

@@ -58,7 +58,7 @@ export function startRecorderNotifications(core: Core, store: StoreApi<RecorderS
   function updateNotice({ id, title, body }: Notice, showAtMs: number | null): Promise<void> {
     if (showAtMs === null) return notifications.cancel(id);
     const delayMs = showAtMs - core.logClock.getNowMs();
-    const channel = core.voiceQueue.store.getState().isSilenced ? 'updates' : 'alerts';
+    const channel = core.voiceQueue.getNotificationChannel();
     return notifications.schedule({ id, title, body, channel, ...(delayMs > 0 && { delayMs }) });
   }
 

@@ -13,8 +13,8 @@ const MAX_OFFLINE_CELL_COUNT = 400;
 const EMPTY_ARRAY: never[] = [];
 
 export interface AreaHazards {
-  /** `offline`: the download failed, and `hazards` holds what is saved on the phone. */
-  status: 'loading' | 'current' | 'offline' | 'tooWide';
+  /** `saved`: the download failed, and `hazards` holds what is saved on the phone. */
+  status: 'loading' | 'current' | 'saved' | 'tooWide';
   hazards: Hazard[];
   /** Where the hazards are unknown, because the download failed and nothing is saved. */
   missingCells: BoundingBox[];
@@ -67,7 +67,7 @@ export function useAreaHazards(bounds: BoundingBox | null): AreaHazards {
   if (download.isError && gridBounds && !isReadingSaved) {
     // `saved` is undefined when SQLite could not be read.
     const { hazards = EMPTY_ARRAY, missingCells = [gridBounds], checkedAtMs = null } = saved ?? {};
-    return { ...defaults, status: 'offline', hazards, missingCells, savedAtMs: checkedAtMs };
+    return { ...defaults, status: 'saved', hazards, missingCells, savedAtMs: checkedAtMs };
   }
   return { ...defaults, status: 'loading', hazards: interimHazards };
 }

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-nativ
 
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
+import { SavedDataBanner } from '../../components/SavedDataBanner';
 import { SCREEN_CONTENT_STYLE } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
@@ -15,7 +16,6 @@ import { useToday } from '../../hooks/check-in/useToday';
 import { useDriver } from '../../hooks/useDriver';
 import { SPACING } from '../../theme/metrics';
 import { EventRow } from './EventRow';
-import { SavedDataBanner } from './SavedDataBanner';
 import { useRefreshControl } from './useRefreshControl';
 
 const ROW_HEIGHT = 104;

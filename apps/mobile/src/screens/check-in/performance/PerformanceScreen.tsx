@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorState } from '../../../components/ErrorState';
+import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -9,7 +10,6 @@ import { StateView } from '../../../components/StateView';
 import { listBehaviourTotals, type BehaviourTotal } from '../../../domain/check-in/behaviourStats';
 import { hasScore, TREND_DAY_COUNT, type TrendDay } from '../../../domain/check-in/scoreTrend';
 import { useBehaviourStats, useScoreTrend } from '../../../hooks/check-in/usePerformance';
-import { SavedDataBanner } from '../SavedDataBanner';
 import { useRefreshControl } from '../useRefreshControl';
 import { BehaviourTotals } from './BehaviourTotals';
 import { ScoreCard } from './ScoreCard';

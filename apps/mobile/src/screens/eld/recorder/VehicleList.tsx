@@ -6,7 +6,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
@@ -52,7 +52,7 @@ export function VehicleList({ selectedVehicle, onSelect }: Props): ReactNode {
   const matches = searchVehicles(otherVehicles, query);
   return (
     <>
-      {error && <OfflineBanner updatedAtMs={dataUpdatedAt} onRetry={refetch} />}
+      {error && <SavedDataBanner error={error} updatedAtMs={dataUpdatedAt} onRetry={refetch} />}
       <SectionHeader title={selectedVehicle ? 'Switch to another truck' : 'Your fleet’s trucks'} />
       {otherVehicles.length > MAX_COUNT_WITHOUT_SEARCH && (
         <TextField

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import type { BoundingBox } from '../../../domain/geometry';
 import { containsPosition } from '../../../domain/mapArea';
 import type { AreaHazards } from '../../../hooks/map/useAreaHazards';
@@ -13,7 +13,13 @@ type Props = Readonly<{ area: AreaHazards; bounds: BoundingBox }>;
 export function AreaBanner({ area, bounds }: Props): ReactNode {
   if (area.savedAtMs === null) return null;
   if (!hasMissingCells(area, bounds)) {
-    return <OfflineBanner updatedAtMs={area.savedAtMs} onRetry={area.retryDownload} />;
+    return (
+      <SavedDataBanner
+        error={area.error}
+        updatedAtMs={area.savedAtMs}
+        onRetry={area.retryDownload}
+      />
+    );
   }
   if (!area.hazards.some((hazard) => containsPosition(bounds, hazard))) return null;
   return (

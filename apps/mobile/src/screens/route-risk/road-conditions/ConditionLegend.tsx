@@ -6,7 +6,8 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { CONDITION_LABELS, DISPLAYED_CONDITIONS } from '../../../domain/roadConditions';
-import { CONDITION_COLORS, MAP_CONTROL_SHADOW } from '../../../theme/mapColors';
+import { getConditionStroke } from '../../../theme/conditionLines';
+import { MAP_CONTROL_SHADOW } from '../../../theme/mapColors';
 import { ThemeContext } from '../../../theme/ThemeContext';
 import type { ConditionLayer } from './useConditionLayer';
 
@@ -14,7 +15,7 @@ const STATUS_MESSAGES: Record<ConditionLayer['status'], string> = {
   tooWide: 'Zoom in to see conditions',
   loading: 'Loading reports…',
   failed: 'Reports could not load',
-  saved: 'Offline. Showing saved reports',
+  saved: 'Can’t refresh. Showing saved reports',
   empty: 'No reports in this area',
   current: 'Uncolored roads have no report',
 };
@@ -22,21 +23,14 @@ const STATUS_MESSAGES: Record<ConditionLayer['status'], string> = {
 type Props = Readonly<{ layer: ConditionLayer; onPress: () => void }>;
 
 export function ConditionLegend({ layer, onPress }: Props): ReactNode {
-  const conditionColors = CONDITION_COLORS[use(ThemeContext)];
+  const scheme = use(ThemeContext);
   return (
     <Card fill="background" onPress={onPress} style={styles.card}>
       <View style={styles.entries}>
         {DISPLAYED_CONDITIONS.map((condition) => (
-          <View key={condition} style={styles.row}>
-            <Svg width={16} height={6}>
-              <Line
-                x2={16}
-                y1={3}
-                y2={3}
-                stroke={conditionColors[condition]}
-                strokeWidth={5}
-                strokeDasharray={condition === 'unknown' ? '4 2' : undefined}
-              />
+          <View key={condition} style={styles.entry}>
+            <Svg width={48} height={10}>
+              <Line x1={5} x2={43} y1={5} y2={5} {...getConditionStroke(condition, scheme)} />
             </Svg>
             <AppText variant="badge">{CONDITION_LABELS[condition]}</AppText>
           </View>
@@ -69,6 +63,7 @@ const styles = StyleSheet.create({
     boxShadow: MAP_CONTROL_SHADOW,
   },
   entries: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  entry: { alignItems: 'center', gap: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   status: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ErrorState } from '../../../components/ErrorState';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import { SCREEN_CONTENT_STYLE } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
@@ -55,7 +55,9 @@ export function SegmentList({ origin, originLabel }: Props): ReactNode {
       renderItem={({ item }) => <SegmentRow segment={item} origin={origin} nowMs={nowMs} />}
       ListHeaderComponent={
         <View style={styles.spacing}>
-          {data && error && <OfflineBanner updatedAtMs={dataUpdatedAt} onRetry={refetch} />}
+          {data && error && (
+            <SavedDataBanner error={error} updatedAtMs={dataUpdatedAt} onRetry={refetch} />
+          )}
           {segments.length > 0 && (
             <>
               <AppText variant="secondary" color="textMuted">

@@ -4,6 +4,8 @@ import { memo, use, type ReactNode } from 'react';
 
 import type { BoundingBox } from '../../../../domain/geometry';
 import type { Position } from '../../../../domain/location';
+import { DISPLAYED_CONDITIONS } from '../../../../domain/roadConditions';
+import { CONDITION_PATTERNS } from '../../../../theme/conditionLines';
 import { CONDITION_COLORS, OWN_POSITION_COLORS, SHADE_COLORS } from '../../../../theme/mapColors';
 import { ThemeContext } from '../../../../theme/ThemeContext';
 import type { ConditionLine } from '../../mapView';
@@ -49,21 +51,23 @@ export const ConditionLayers = memo(function ConditionLayers({
   const shape = buildShape(
     lines.map(({ geometry, condition }) => ({
       geometry: { type: 'MultiLineString', coordinates: geometry },
-      properties: { condition, color: conditionColors[condition] },
+      properties: { condition },
     })),
   );
   return (
     <ShapeSource id="road-conditions" shape={shape}>
-      <LineLayer
-        id="unknown-condition-lines"
-        filter={['==', ['get', 'condition'], 'unknown']}
-        style={{ lineColor: ['get', 'color'], lineWidth: 5, lineDasharray: [1, 1] }}
-      />
-      <LineLayer
-        id="reported-condition-lines"
-        filter={['!=', ['get', 'condition'], 'unknown']}
-        style={{ lineColor: ['get', 'color'], lineWidth: 5, lineCap: 'round', lineJoin: 'round' }}
-      />
+      {DISPLAYED_CONDITIONS.map((condition) => (
+        <LineLayer
+          key={condition}
+          id={`${condition}-condition-lines`}
+          filter={['==', ['get', 'condition'], condition]}
+          style={{
+            ...CONDITION_PATTERNS[condition],
+            lineColor: conditionColors[condition],
+            lineJoin: 'round',
+          }}
+        />
+      ))}
     </ShapeSource>
   );
 });

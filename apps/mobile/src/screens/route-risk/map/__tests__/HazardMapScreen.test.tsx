@@ -117,6 +117,16 @@ describe('requests', () => {
   });
 });
 
+it('names a server error as the reason for showing saved hazards', async () => {
+  const app = await createRouteRiskApp([buildHazard()]);
+  await app.runtime.routeRisk.hazardCache.refreshAround(TEST_ORIGIN);
+  app.server.route('GET /hazards', () => buildErrorResponse(500));
+
+  await openHazardMap(app);
+
+  expect(screen.getByText(/^Mileward is having trouble/)).toBeOnTheScreen();
+});
+
 describe('without signal', () => {
   async function openOfflineMap(hazards = [buildHazard()]) {
     const app = await createRouteRiskApp(hazards);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../components/Banner';
-import { getErrorMessage } from '../../components/errorMessage';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useRuntime } from '../hooks/useRuntime';
+import { Banner } from './Banner';
+import { getErrorMessage } from './errorMessage';
+import { OfflineBanner } from './OfflineBanner';
 
 type Props = Readonly<{ error: Error | null; updatedAtMs: number; onRetry: () => void }>;
 
