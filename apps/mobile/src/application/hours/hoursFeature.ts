@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { DutyStatus } from '../../domain/eld/events';
-import type { HoursOfService } from '../../domain/hours/hoursOfService';
+import type { HoursSnapshot } from '../../domain/hours/hoursSummary';
 import { findRestShortfall, type RestShortfall } from '../../domain/hours/restMilestones';
 import type { Core, Feature } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
@@ -21,21 +21,21 @@ export function createHoursFeature(core: Core, dutyLog: DutyLogFeature): HoursFe
   const { entitlements, locationFeed, reportError, session, vehicleMotion, voiceQueue } = core;
   const { notifications } = core.services;
   const store = createHoursStore(core, dutyLog);
-  const speakDueWarning = createWarningSpeaker(core, getMonitoredHours);
+  const speakDueWarning = createWarningSpeaker(core, () => getMonitoredSnapshot()?.hours);
   const notificationMutex = new Mutex();
 
   /** A locked ELD gives no warnings, except during the drive that it records to its end. */
-  function getMonitoredHours(): HoursOfService | null {
+  function getMonitoredSnapshot(): HoursSnapshot | null {
     const { history } = store.getState();
     if (!history) return null;
-    const { hours } = getHoursSnapshot(history, core.logClock.getNowMs());
-    return hours.status === 'D' || entitlements.get().includes('eld') ? hours : null;
+    const snapshot = getHoursSnapshot(history, core.logClock.getNowMs());
+    return snapshot.hours.status === 'D' || entitlements.get().includes('eld') ? snapshot : null;
   }
 
   function refreshWarnings(): void {
     speakDueWarning().catch(reportError);
     notificationMutex
-      .runExclusive(() => scheduleWarningNotifications(notifications, getMonitoredHours()))
+      .runExclusive(() => scheduleWarningNotifications(notifications, getMonitoredSnapshot()))
       .catch(reportError);
   }
 

@@ -11,7 +11,7 @@ const CHECK_INTERVAL_MS = 15_000;
  */
 export function createWarningSpeaker(
   { services, voiceQueue, reportError }: Core,
-  getHours: () => HoursOfService | null,
+  getHours: () => HoursOfService | undefined,
 ): () => Promise<void> {
   let announcedKey: string | undefined;
   let announcement: Promise<unknown> | undefined;

@@ -1,5 +1,5 @@
 import { BREAK_MS, DRIVING_BEFORE_BREAK_MS } from './limits';
-import { appendViolation, findViolations, type LinkedViolations } from './violation';
+import { appendViolation, findViolation, type LinkedViolations } from './violation';
 import type { WorkPeriod } from './workPeriods';
 
 export interface BreakState {
@@ -19,8 +19,8 @@ export function advanceBreak(state: BreakState, period: WorkPeriod): BreakState 
   let drivingEndMs: number | undefined;
   for (const span of period.spans) {
     if (span.status === 'D') {
-      const newViolations = findViolations('BREAK_30', span, DRIVING_BEFORE_BREAK_MS - drivingMs);
-      violations = newViolations.reduce(appendViolation, violations);
+      const violation = findViolation('BREAK_30', span, DRIVING_BEFORE_BREAK_MS - drivingMs);
+      if (violation) violations = appendViolation(violations, violation);
       drivingMs += span.endMs - span.startMs;
       drivingEndMs = span.endMs;
     } else if (drivingEndMs !== undefined && span.endMs - drivingEndMs >= BREAK_MS) {

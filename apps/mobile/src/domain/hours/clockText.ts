@@ -1,3 +1,4 @@
+import { tzName, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { formatInstant } from '../timeZone';
@@ -16,7 +17,13 @@ export function formatClockTime(instantMs: number, nowMs: number, timezone: stri
   return formatInstant(instantMs, timezone, isWithinWeek ? 'EEE h:mm a' : 'MMM d, h:mm a');
 }
 
-/** Rounds up, so that a driver who starts at the displayed time has completed the rest. */
+/**
+ * Rounds up, so that a driver who starts at the displayed time has completed the rest. Names the
+ * zone if the clocks change before then, because one hour occurs twice in the fall.
+ */
 export function formatCompletionTime(instantMs: number, nowMs: number, timezone: string): string {
-  return formatClockTime(roundUpToMinute(instantMs), nowMs, timezone);
+  const completion = new Date(roundUpToMinute(instantMs));
+  const timeText = formatClockTime(completion.getTime(), nowMs, timezone);
+  const hasSameOffset = tzOffset(timezone, completion) === tzOffset(timezone, new Date(nowMs));
+  return hasSameOffset ? timeText : `${timeText} ${tzName(timezone, completion, 'short')}`;
 }

@@ -1,12 +1,7 @@
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { CYCLES, RESTART_MS } from './limits';
 import { getDayIndex, getDayStartMs, type DayIndex } from './logDays';
-import {
-  appendViolation,
-  findViolations,
-  type LinkedViolations,
-  type Violation,
-} from './violation';
+import { appendViolation, findViolation, type LinkedViolations, type Violation } from './violation';
 import type { WorkPeriod } from './workPeriods';
 
 type CycleSettings = Pick<DutyHistory, 'timezone' | 'cycleRule'>;
@@ -43,7 +38,7 @@ export function advanceCycle(
       days = rollCycleDays(days, startMs, settings);
       const endMs = Math.min(span.endMs, days.dayEndMs);
       if (span.status === 'D') {
-        const [violation] = findViolations('CYCLE', { startMs, endMs }, limitMs - days.totalMs);
+        const violation = findViolation('CYCLE', { startMs, endMs }, limitMs - days.totalMs);
         if (violation) violations = mergeViolation(violations, violation);
       }
       const onDutyMs = endMs - startMs;

@@ -32,12 +32,19 @@ export function findFirstLimit(hours: HoursOfService, rules = RULE_PRECEDENCE): 
     .reduce((first, limit) => (limit.remainingMs < first.remainingMs ? limit : first));
 }
 
-/** Finds the first limit of a driver who is past the window, but can drive by finishing a split. */
-export function findSplitLimit(hours: HoursOfService): FirstLimit | undefined {
+export function hasDrivingTime(hours: HoursOfService): boolean {
+  return getTimerLevel(findFirstLimit(hours).remainingMs) !== 'expired';
+}
+
+/** For a driver past the window, returns the hours that apply if they later finish a split. */
+export function applyPendingSplit(hours: HoursOfService): HoursOfService | undefined {
   const { pendingSplit, timers, windowRemainingMs } = hours;
   if (!pendingSplit || getTimerLevel(windowRemainingMs) !== 'expired') return undefined;
-  const limit = findFirstLimit({ ...hours, timers: { ...timers, WINDOW_14: pendingSplit.window } });
-  return getTimerLevel(limit.remainingMs) === 'expired' ? undefined : limit;
+  return {
+    ...hours,
+    windowRemainingMs: pendingSplit.window.remainingMs,
+    timers: { ...timers, WINDOW_14: pendingSplit.window },
+  };
 }
 
 /** A cycle that lasts until midnight continues with the hours that return then. */

@@ -15,21 +15,31 @@ import {
   WINDOW_LIMIT_MS,
   type HoursRule,
 } from './limits';
-import { advanceShift, INITIAL_SHIFT_STATE, type ShiftState } from './shiftRules';
+import { advanceShifts, INITIAL_SHIFT_STATE, type ShiftState } from './shiftRules';
 import {
   markProvisionalViolations,
   removeDominatedShifts,
   selectBestShift,
   selectPendingShift,
 } from './shiftSelection';
+import type { SplitRest } from './splitRests';
 import { flattenViolations, type Violation } from './violation';
-import { buildWorkPeriods, type Rest, type WorkPeriod } from './workPeriods';
+import { buildWorkPeriods, type WorkPeriod } from './workPeriods';
 
 export interface HoursTimer {
   limitMs: number;
   usedMs: number;
   /** Floored at 0, and not clamped by another limit. */
   remainingMs: number;
+}
+
+/** A split that lacks its second rest, so its first rest still counts against the window. */
+interface PendingSplit {
+  firstRest: SplitRest;
+  /** The current window, if a later rest pairs with `firstRest`. */
+  window: HoursTimer;
+  /** A second rest that starts now would leave time to drive. */
+  restoresDriving: boolean;
 }
 
 export interface HoursOfService {
@@ -43,15 +53,14 @@ export interface HoursOfService {
   violations: Violation[];
   timers: Record<HoursRule, HoursTimer>;
   shift: Pick<ShiftState, 'startMs' | 'isSplit' | 'extensionMs'>;
-  /** A rest that still counts against the window, and the window if a later rest pairs with it. */
-  pendingSplit: { firstRest: Rest; window: HoursTimer } | undefined;
+  pendingSplit: PendingSplit | undefined;
   cycleDays: CycleDays;
   /** When the driving that counts toward the break ended. Undefined if there is none. */
   drivingEndMs: number | undefined;
   /** Undefined if the log holds no work. */
   latestPeriod: WorkPeriod | undefined;
   /** Earlier rests with which the rest of `latestPeriod` could form a split. */
-  pairableRests: Rest[];
+  pairableRests: SplitRest[];
 }
 
 export type HoursCalculator = (nowMs: number) => HoursOfService;
@@ -110,7 +119,7 @@ function advanceRules(
     (states, period) => ({
       break: advanceBreak(states.break, period),
       cycle: advanceCycle(states.cycle, period, history),
-      shifts: removeDominatedShifts(states.shifts.flatMap((shift) => advanceShift(shift, period))),
+      shifts: removeDominatedShifts(advanceShifts(states.shifts, period)),
       previousShifts: states.shifts,
       latestPeriod: period,
     }),
@@ -131,7 +140,7 @@ function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory)
   const violations = [
     ...flattenViolations(states.break.violations),
     ...flattenViolations(states.cycle.violations),
-    ...markProvisionalViolations(shift, states.shifts),
+    ...markProvisionalViolations(shift, pendingShift),
   ].sort((first, second) => first.startAt - second.startAt || (first.rule < second.rule ? -1 : 1));
 
   return {
@@ -144,15 +153,28 @@ function summarizeRules(states: RuleStates, nowMs: number, history: DutyHistory)
     violations,
     timers,
     shift: { startMs: shift.startMs, isSplit: shift.isSplit, extensionMs: shift.extensionMs },
-    pendingSplit: pendingShift?.firstRest && {
-      firstRest: pendingShift.firstRest,
-      window: createWindowTimer(pendingShift),
-    },
+    pendingSplit: pendingShift && createPendingSplit(pendingShift, nowMs),
     cycleDays,
     drivingEndMs: states.break.drivingEndMs,
     latestPeriod: states.latestPeriod,
-    pairableRests: states.previousShifts.flatMap(({ firstRest }) => firstRest ?? []),
+    pairableRests: listPairableRests(states.previousShifts, shift),
   };
+}
+
+/** Omits a rest whose split would not advance the calculation point of `current`. */
+function listPairableRests(previousShifts: ShiftState[], current: ShiftState): SplitRest[] {
+  const { startMs = Infinity } = current;
+  return previousShifts
+    .flatMap(({ firstRest }) => firstRest ?? [])
+    .filter(({ endMs }) => endMs > startMs);
+}
+
+function createPendingSplit(shift: ShiftState, nowMs: number): PendingSplit | undefined {
+  const { firstRest, drivingSinceFirstRestMs } = shift;
+  if (!firstRest) return undefined;
+  const elapsedMs = nowMs - firstRest.endMs;
+  const restoresDriving = elapsedMs < WINDOW_LIMIT_MS && drivingSinceFirstRestMs < DRIVE_LIMIT_MS;
+  return { firstRest, window: createWindowTimer(shift), restoresDriving };
 }
 
 function createWindowTimer({ extensionMs, windowUsedMs }: ShiftState): HoursTimer {

@@ -1,26 +1,20 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { formatCompletionTime } from './clockText';
-import { formatDuration } from './durationText';
+import { formatDuration, roundUpToMinute } from './durationText';
 import {
+  applyPendingSplit,
   findFirstLimit,
-  findSplitLimit,
   getTimerLevel,
+  hasDrivingTime,
   type FirstLimit,
   type TimerLevel,
 } from './firstLimit';
 import type { HoursCalculator, HoursOfService } from './hoursOfService';
-import type { HoursRule } from './limits';
 import { getDayStartMs } from './logDays';
+import { describeReachedLimit, describeRemedy } from './remedyText';
 import { listRestMilestones } from './restMilestones';
 import { getLimitName } from './ruleText';
-
-const REMEDIES: Record<HoursRule, string> = {
-  DRIVE_11: 'rest 10 hours',
-  WINDOW_14: 'rest 10 hours',
-  BREAK_30: 'take 30 minutes',
-  CYCLE: 'rest until hours return',
-};
 
 export interface HoursSummary {
   level: TimerLevel;
@@ -48,37 +42,30 @@ export function summarizeHours(snapshot: HoursSnapshot): HoursSummary {
     };
   }
 
-  const { title, message } = describeExpiredLimit(limit, hours.status === 'D');
-  return { level, title, message: describeNextDrive(snapshot) ?? message };
+  return {
+    level,
+    title: describeExpiredLimit(limit, hours.status === 'D'),
+    message: describeNextStep(snapshot),
+  };
 }
 
-function describeNextDrive(snapshot: HoursSnapshot): string | undefined {
+function describeExpiredLimit(limit: FirstLimit, isDriving: boolean): string {
+  const excessMs = limit.usedMs - limit.limitMs;
+  if (!isDriving || excessMs < millisecondsInMinute) return describeReachedLimit(limit);
+  const relation = limit.rule === 'BREAK_30' ? 'late for' : 'over';
+  return `${formatDuration(excessMs)} ${relation} the ${getLimitName(limit)}.`;
+}
+
+function describeNextStep(snapshot: HoursSnapshot): string {
   const { hours, timezone } = snapshot;
   const resumeAtMs = findResumeTimeMs(snapshot);
   if (resumeAtMs !== undefined) {
     return `You can drive again at ${formatCompletionTime(resumeAtMs, hours.nowMs, timezone)}.`;
   }
-  const splitLimit = findSplitLimit(hours);
-  return (
-    splitLimit &&
-    `You can drive ${formatDuration(splitLimit.remainingMs)} if you then finish a split.`
-  );
-}
-
-export function describeExpiredLimit(
-  limit: FirstLimit,
-  isDriving: boolean,
-): Omit<HoursSummary, 'level'> {
-  const remedy = REMEDIES[limit.rule];
-  const message = isDriving ? `Stop when safe and ${remedy}.` : `To drive, ${remedy}.`;
-  const name = getLimitName(limit);
-  const isBreak = limit.rule === 'BREAK_30';
-  const excessMs = limit.usedMs - limit.limitMs;
-  if (isDriving && excessMs >= millisecondsInMinute) {
-    const title = `${formatDuration(excessMs)} ${isBreak ? 'late for' : 'over'} the ${name}.`;
-    return { title, message };
-  }
-  return { title: `Your ${name} is ${isBreak ? 'due' : 'used up'}.`, message };
+  const { rule, remainingMs } = findFirstLimit(applyPendingSplit(hours) ?? hours);
+  return getTimerLevel(remainingMs) === 'expired'
+    ? describeRemedy(rule, hours)
+    : `You can drive ${formatDuration(remainingMs)} if you then finish a split.`;
 }
 
 /** Finds when staying in the current status restores driving time, through a rest or the recap. */
@@ -89,9 +76,7 @@ function findResumeTimeMs({ hours, calculateHours, timezone }: HoursSnapshot): n
     getDayStartMs(hours.cycleDays.dayIndex + dayOffset, timezone),
   );
   return [...listRestMilestones(hours).map(({ completesAtMs }) => completesAtMs), ...midnightsMs]
+    .map(roundUpToMinute)
     .sort((firstMs, secondMs) => firstMs - secondMs)
-    .find(
-      (instantMs) =>
-        getTimerLevel(findFirstLimit(calculateHours(instantMs)).remainingMs) !== 'expired',
-    );
+    .find((instantMs) => hasDrivingTime(calculateHours(instantMs)));
 }

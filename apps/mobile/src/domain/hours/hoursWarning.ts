@@ -1,19 +1,18 @@
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 
-import type { DutyStatus } from '../eld/events';
 import { formatSpokenDuration } from './durationText';
 import {
+  applyPendingSplit,
   findFirstLimit,
-  findSplitLimit,
-  getTimerLevel,
   WARNING_THRESHOLD_MIN,
   type FirstLimit,
 } from './firstLimit';
 import type { HoursOfService } from './hoursOfService';
-import { describeExpiredLimit } from './hoursSummary';
+import { describeReachedLimit, describeRemedy } from './remedyText';
 import { getLimitName } from './ruleText';
 
 const SPOKEN_THRESHOLDS_MIN = [0, 5, 15, WARNING_THRESHOLD_MIN];
+const SPLIT_CONDITION = 'Drive only if you will finish a split.';
 
 interface HoursWarning {
   /** Identifies the status, limit and threshold. Of warnings with one key, only the first is spoken. */
@@ -32,35 +31,28 @@ export function findRunningLimit(hours: HoursOfService): FirstLimit | undefined 
 
 /** Past the window, a driver who can finish a split is warned of the limits under that split. */
 export function findDueWarning(hours: HoursOfService): HoursWarning | undefined {
-  const limit = findRunningLimit(hours);
+  const splitHours = applyPendingSplit(hours);
+  const limit = findRunningLimit(splitHours ?? hours);
   if (!limit) return undefined;
-  const splitLimit = findSplitLimit(hours);
-  if (!splitLimit) return findThresholdWarning(limit, hours.status);
-  return (
-    findThresholdWarning(splitLimit, hours.status) ?? {
-      key: `${hours.status} pendingSplit`,
-      text: `Your ${getLimitName(limit)} is used up. Drive only if you will finish a split.`,
-    }
-  );
-}
 
-function findThresholdWarning(limit: FirstLimit, status: DutyStatus): HoursWarning | undefined {
   const remainingMin = millisecondsToMinutes(limit.remainingMs);
   const thresholdMin = SPOKEN_THRESHOLDS_MIN.find((candidateMin) => remainingMin <= candidateMin);
-  if (thresholdMin === undefined) return undefined;
-  return {
-    key: `${status} ${limit.rule} ${thresholdMin}`,
-    text: describeWarning(limit, status === 'D'),
-  };
+  if (thresholdMin === undefined) return splitHours && createSplitWarning(hours);
+
+  const key = `${hours.status} ${limit.rule} ${thresholdMin}`;
+  if (thresholdMin === 0) {
+    return { key, text: `${describeReachedLimit(limit)} ${describeRemedy(limit.rule, hours)}` };
+  }
+  const text = describeTimeLeft(limit);
+  return splitHours ? { key: `${key} split`, text: `${text} ${SPLIT_CONDITION}` } : { key, text };
 }
 
-/** The text of a spoken warning or a notification. */
-export function describeWarning(limit: FirstLimit, isDriving: boolean): string {
-  if (getTimerLevel(limit.remainingMs) === 'expired') {
-    // The excess is left out, because a speech engine misreads its abbreviated units.
-    const { title, message } = describeExpiredLimit({ ...limit, usedMs: limit.limitMs }, isDriving);
-    return `${title} ${message}`;
-  }
+function createSplitWarning({ status, timers }: HoursOfService): HoursWarning {
+  const reachedText = describeReachedLimit({ ...timers.WINDOW_14, rule: 'WINDOW_14' });
+  return { key: `${status} split`, text: `${reachedText} ${SPLIT_CONDITION}` };
+}
+
+function describeTimeLeft(limit: FirstLimit): string {
   const timeText = formatSpokenDuration(limit.remainingMs);
   return limit.rule === 'BREAK_30'
     ? `Your break is due in ${timeText}.`

@@ -5,20 +5,14 @@ import { formatCompletionTime } from './clockText';
 import { formatDuration, roundUpToMinute } from './durationText';
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
-import {
-  BREAK_MS,
-  RESET_MS,
-  RESTART_MS,
-  SPLIT_MIN_REST_MS,
-  SPLIT_MIN_SLEEPER_MS,
-  SPLIT_MIN_TOTAL_MS,
-} from './limits';
+import { BREAK_MS, RESET_MS, RESTART_MS, SPLIT_MIN_REST_MS, SPLIT_MIN_SLEEPER_MS } from './limits';
+import { getSecondRestMs, type SplitRest } from './splitRests';
 import type { DutySpan, Rest } from './workPeriods';
 
-export type RestMilestoneKind =
+type RestMilestoneKind =
   'break' | 'shortSplitRest' | 'longSplitRest' | 'split' | 'reset' | 'restart';
 
-interface RestMilestone {
+export interface RestMilestone {
   kind: RestMilestoneKind;
   completesAtMs: number;
 }
@@ -98,30 +92,35 @@ export function findRestShortfall(
 function listSplitMilestones(
   rest: Rest,
   currentSpan: DutySpan,
-  pairableRests: Rest[],
+  pairableRests: SplitRest[],
 ): RestMilestone[] {
-  const shortRestAtMs = rest.startMs + SPLIT_MIN_REST_MS;
-  const longRestAtMs = getSleeperCompletionMs(rest, currentSpan);
-  const splitAtMs = Math.min(
-    ...pairableRests.map((firstRest) =>
-      Math.max(
-        firstRest.longestSleeperMs >= SPLIT_MIN_SLEEPER_MS ? shortRestAtMs : longRestAtMs,
-        rest.startMs + SPLIT_MIN_TOTAL_MS - firstRest.durationMs,
-      ),
-    ),
-  );
+  const sleeperStartMs = currentSpan.status === 'SB' ? currentSpan.startMs : Infinity;
+  const splitTimesMs = listSplitTimesMs(pairableRests, rest.startMs, sleeperStartMs);
+  const [earliestSplitMs = Infinity] = splitTimesMs;
   const firstParts: RestMilestone[] = [
-    { kind: 'shortSplitRest', completesAtMs: shortRestAtMs },
-    { kind: 'longSplitRest', completesAtMs: longRestAtMs },
+    { kind: 'shortSplitRest', completesAtMs: rest.startMs + SPLIT_MIN_REST_MS },
+    { kind: 'longSplitRest', completesAtMs: sleeperStartMs + SPLIT_MIN_SLEEPER_MS },
   ];
   return [
-    ...firstParts.filter(({ completesAtMs }) => completesAtMs < splitAtMs),
-    { kind: 'split', completesAtMs: splitAtMs },
+    ...firstParts.filter(({ completesAtMs }) => completesAtMs < earliestSplitMs),
+    ...splitTimesMs.map((completesAtMs): RestMilestone => ({ kind: 'split', completesAtMs })),
   ];
 }
 
-/** Returns an instant by which `rest` holds 7 consecutive hours of SB, or Infinity if it will not. */
-function getSleeperCompletionMs(rest: Rest, currentSpan: DutySpan): number {
-  if (rest.longestSleeperMs >= SPLIT_MIN_SLEEPER_MS) return currentSpan.endMs;
-  return currentSpan.status === 'SB' ? currentSpan.startMs + SPLIT_MIN_SLEEPER_MS : Infinity;
+/** Earliest first. A later split is listed only if its first rest is more recent, so it gives more. */
+function listSplitTimesMs(
+  firstRests: SplitRest[],
+  restStartMs: number,
+  sleeperStartMs: number,
+): number[] {
+  const splits = firstRests
+    .map((firstRest) => ({
+      firstRestEndMs: firstRest.endMs,
+      completesAtMs: (firstRest.isLong ? restStartMs : sleeperStartMs) + getSecondRestMs(firstRest),
+    }))
+    .sort((first, second) => first.completesAtMs - second.completesAtMs);
+  const improvingSplits = splits.filter((split, index) =>
+    splits.slice(0, index).every((earlier) => earlier.firstRestEndMs < split.firstRestEndMs),
+  );
+  return [...new Set(improvingSplits.map(({ completesAtMs }) => completesAtMs))];
 }

@@ -1,6 +1,8 @@
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 
+import { formatSpokenDuration, roundUpToMinute } from './durationText';
 import type { HoursRule } from './limits';
+import { getSecondRestMs, type SplitRest } from './splitRests';
 
 export const TIMER_LABELS: Record<HoursRule, string> = {
   DRIVE_11: 'Drive left',
@@ -23,4 +25,10 @@ export function getLimitName({ rule, limitMs }: { rule: HoursRule; limitMs: numb
   return rule === 'BREAK_30'
     ? '30-minute break'
     : `${millisecondsToHours(limitMs)}-hour ${LIMIT_NOUNS[rule]}`;
+}
+
+/** For example "2 hours of rest" or "8 hours in the sleeper". */
+export function describeSecondRest(firstRest: SplitRest): string {
+  const durationText = formatSpokenDuration(roundUpToMinute(getSecondRestMs(firstRest)));
+  return `${durationText} ${firstRest.isLong ? 'of rest' : 'in the sleeper'}`;
 }

@@ -1,22 +1,10 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import {
-  ADVERSE_EXTENSION_MS,
-  DRIVE_LIMIT_MS,
-  RESET_MS,
-  SPLIT_MIN_REST_MS,
-  SPLIT_MIN_SLEEPER_MS,
-  SPLIT_MIN_TOTAL_MS,
-  WINDOW_LIMIT_MS,
-} from './limits';
+import { ADVERSE_EXTENSION_MS, DRIVE_LIMIT_MS, RESET_MS, WINDOW_LIMIT_MS } from './limits';
 import { addPenalty, NO_PENALTY, type Penalty } from './penalty';
-import {
-  appendViolation,
-  findViolations,
-  type LinkedViolations,
-  type Violation,
-} from './violation';
-import type { Rest, WorkPeriod } from './workPeriods';
+import { canPairRests, listSplitRests, type SplitRest } from './splitRests';
+import { appendViolation, findViolation, type LinkedViolations, type Violation } from './violation';
+import type { DutySpan, Rest, WorkPeriod } from './workPeriods';
 
 /** Bounds the number of states in a log that goes for days with no reset and no split. */
 const MAX_PAIR_GAP_MS = hoursToMilliseconds(72);
@@ -35,7 +23,7 @@ export interface ShiftState {
   /** The time that adverse driving conditions add to both limits. */
   extensionMs: number;
   /** A rest taken as the first of a split. The state is not valid until a second one pairs with it. */
-  firstRest: Rest | undefined;
+  firstRest: SplitRest | undefined;
   drivingSinceFirstRestMs: number;
   violations: LinkedViolations;
   penalty: Penalty;
@@ -53,23 +41,26 @@ export const INITIAL_SHIFT_STATE: ShiftState = {
   penalty: NO_PENALTY,
 };
 
-/** Returns one state for each role that the rest at the end of `period` can have. */
-export function advanceShift(state: ShiftState, period: WorkPeriod): ShiftState[] {
-  return applyRest(applyWork(state, period), period.rest);
+/** Returns, for each of `states`, one state for each role that the rest ending `period` can have. */
+export function advanceShifts(states: ShiftState[], period: WorkPeriod): ShiftState[] {
+  const drivingSpans = period.spans.filter(({ status }) => status === 'D');
+  const splitRests = listSplitRests(period.rest);
+  return states.flatMap((state) =>
+    applyRest(applyWork(state, period, drivingSpans), period.rest, splitRests),
+  );
 }
 
-function applyWork(state: ShiftState, period: WorkPeriod): ShiftState {
+function applyWork(state: ShiftState, period: WorkPeriod, drivingSpans: DutySpan[]): ShiftState {
   const extensionMs = period.hasAdverseConditions ? ADVERSE_EXTENSION_MS : state.extensionMs;
   const driveRemainingMs = DRIVE_LIMIT_MS + extensionMs - state.driveUsedMs;
   const windowEndMs = period.startMs + WINDOW_LIMIT_MS + extensionMs - state.windowUsedMs;
   const newViolations: Violation[] = [];
   let drivingMs = 0;
-  for (const span of period.spans) {
-    if (span.status !== 'D') continue;
-    newViolations.push(
-      ...findViolations('DRIVE_11', span, driveRemainingMs - drivingMs),
-      ...findViolations('WINDOW_14', span, windowEndMs - span.startMs),
-    );
+  for (const span of drivingSpans) {
+    const driveViolation = findViolation('DRIVE_11', span, driveRemainingMs - drivingMs);
+    const windowViolation = findViolation('WINDOW_14', span, windowEndMs - span.startMs);
+    if (driveViolation) newViolations.push(driveViolation);
+    if (windowViolation) newViolations.push(windowViolation);
     drivingMs += span.endMs - span.startMs;
   }
   return {
@@ -85,44 +76,39 @@ function applyWork(state: ShiftState, period: WorkPeriod): ShiftState {
   };
 }
 
-function applyRest(state: ShiftState, rest: Rest): ShiftState[] {
+function applyRest(state: ShiftState, rest: Rest, splitRests: SplitRest[]): ShiftState[] {
   const { firstRest, violations, penalty } = state;
   if (rest.durationMs >= RESET_MS) {
     // A reset can be the second rest of a split, but never the first.
-    const isValid = !firstRest || canPairRests(firstRest, rest);
+    const isValid = !firstRest || firstRest.isLong || rest.longSleeper !== undefined;
     return isValid ? [{ ...INITIAL_SHIFT_STATE, violations, penalty }] : [];
   }
 
   const unpaired = { ...state, windowUsedMs: state.windowUsedMs + rest.durationMs };
-  if (rest.durationMs < SPLIT_MIN_REST_MS) return [unpaired];
-  if (!firstRest) return [unpaired, startSplit(state, rest)];
+  if (!firstRest) return [unpaired, ...splitRests.map((next) => startSplit(unpaired, next, 0))];
 
-  const firstRestEndMs = firstRest.startMs + firstRest.durationMs;
-  const gapMs = rest.startMs - firstRestEndMs;
-  if (!canPairRests(firstRest, rest)) return gapMs < MAX_PAIR_GAP_MS ? [unpaired] : [];
+  const elapsedMs = rest.startMs + rest.durationMs - firstRest.endMs;
+  const secondRest = splitRests.find((candidate) => canPairRests(firstRest, candidate));
+  if (!secondRest) return elapsedMs < MAX_PAIR_GAP_MS ? [unpaired] : [];
 
   // 49 CFR 395.1(g)(1)(iii): count from the end of the first rest, and leave out the second.
   const paired: ShiftState = {
     ...state,
-    startMs: firstRestEndMs,
+    startMs: firstRest.endMs,
     isSplit: true,
     driveUsedMs: state.drivingSinceFirstRestMs,
-    windowUsedMs: gapMs,
+    windowUsedMs: elapsedMs - secondRest.durationMs,
     extensionMs: 0,
     firstRest: undefined,
   };
+  const chained = splitRests.map((next) => startSplit(paired, next, secondRest.durationMs));
   // A later partner can be the better one only if that pair would leave some of the window.
-  const canPairLater = gapMs + rest.durationMs < WINDOW_LIMIT_MS + ADVERSE_EXTENSION_MS;
-  return [paired, startSplit(paired, rest), ...(canPairLater ? [unpaired] : [])];
+  const canPairLater = elapsedMs < WINDOW_LIMIT_MS + ADVERSE_EXTENSION_MS;
+  return canPairLater ? [paired, ...chained, unpaired] : [paired, ...chained];
 }
 
-function startSplit(state: ShiftState, firstRest: Rest): ShiftState {
-  return { ...state, firstRest, drivingSinceFirstRestMs: 0 };
-}
-
-function canPairRests(first: Rest, second: Rest): boolean {
-  return (
-    Math.max(first.longestSleeperMs, second.longestSleeperMs) >= SPLIT_MIN_SLEEPER_MS &&
-    first.durationMs + second.durationMs >= SPLIT_MIN_TOTAL_MS
-  );
+/** `excludedMs` is how much of the same rest the window of `state` already excludes. */
+function startSplit(state: ShiftState, firstRest: SplitRest, excludedMs: number): ShiftState {
+  const windowUsedMs = state.windowUsedMs - Math.max(firstRest.durationMs - excludedMs, 0);
+  return { ...state, windowUsedMs, firstRest, drivingSinceFirstRestMs: 0 };
 }

@@ -24,7 +24,7 @@ export function selectBestShift(states: ShiftState[]): ShiftState {
     .reduce((best, state) => (compareShifts(state, best) < 0 ? state : best));
 }
 
-/** Finds the state with an unpaired first rest that leaves the most window, if more than `best`. */
+/** Finds the best state with an unpaired first rest, if it leaves more window than `best`. */
 export function selectPendingShift(best: ShiftState, states: ShiftState[]): ShiftState | undefined {
   return states
     .filter(
@@ -33,24 +33,22 @@ export function selectPendingShift(best: ShiftState, states: ShiftState[]): Shif
         state.windowUsedMs < best.windowUsedMs &&
         isNoWorseShift(state, best),
     )
-    .sort((first, second) => first.windowUsedMs - second.windowUsedMs)[0];
+    .sort(compareShifts)[0];
 }
 
-/** Returns the violations of `best`, marking those that a pending split among `states` removes. */
-export function markProvisionalViolations(best: ShiftState, states: ShiftState[]): Violation[] {
+/** Returns the violations of `best`, marking those that finishing the split of `pending` removes. */
+export function markProvisionalViolations(best: ShiftState, pending?: ShiftState): Violation[] {
   const bestViolations = flattenViolations(best.violations);
-  const shorterLists = states
-    .filter(({ penalty }) => penalty.violationCount < best.penalty.violationCount)
-    .map(({ violations }) => flattenViolations(violations));
-  if (shorterLists.length === 0) return bestViolations;
+  if (!pending || pending.violations === best.violations) return bestViolations;
 
+  const pendingViolations = flattenViolations(pending.violations);
   return bestViolations.map((violation, index) => {
-    const isProvisional = shorterLists.some(
-      (violations) =>
-        // States share the violations from before their pairings differ, which need no search.
-        violations[index] !== violation &&
-        violations.every(({ rule, endAt }) => rule !== violation.rule || endAt !== violation.endAt),
-    );
+    // Both states share the violations from before their pairings differ, which need no search.
+    const isProvisional =
+      pendingViolations[index] !== violation &&
+      !pendingViolations.some(
+        ({ rule, endAt }) => rule === violation.rule && endAt === violation.endAt,
+      );
     return isProvisional ? { ...violation, isProvisional } : violation;
   });
 }

@@ -1,15 +1,11 @@
 import { formatClockTime } from './clockText';
 import { formatDuration, roundUpToMinute } from './durationText';
-import { findFirstLimit } from './firstLimit';
-import type { HoursOfService, HoursTimer } from './hoursOfService';
-import {
-  SPLIT_MIN_REST_MS,
-  SPLIT_MIN_SLEEPER_MS,
-  SPLIT_MIN_TOTAL_MS,
-  type HoursRule,
-} from './limits';
-import { listRestMilestones, type RestMilestoneKind } from './restMilestones';
-import type { Rest } from './workPeriods';
+import { findFirstLimit, getTimerLevel } from './firstLimit';
+import type { HoursCalculator, HoursOfService, HoursTimer } from './hoursOfService';
+import { BREAK_MS, type HoursRule } from './limits';
+import { listRestMilestones, type RestMilestone } from './restMilestones';
+import { describeSecondRest } from './ruleText';
+import { listSplitRests } from './splitRests';
 
 /** States what each timer has counted, from when, and what restores it. */
 export function explainTimers(hours: HoursOfService, timezone: string): Record<HoursRule, string> {
@@ -22,21 +18,33 @@ export function explainTimers(hours: HoursOfService, timezone: string): Record<H
   };
 }
 
-/** States the hours that a rest gives. `completedHours` is calculated at its completion. */
-export function explainMilestone(kind: RestMilestoneKind, completedHours: HoursOfService): string {
-  const rest = completedHours.latestPeriod?.rest;
-  if (rest && (kind === 'shortSplitRest' || kind === 'longSplitRest')) {
-    return `Counts with ${describeSecondRest(rest)} later`;
+/** States what a rest gives a driver who ends it at its displayed completion time. */
+export function explainMilestone(
+  { kind, completesAtMs }: RestMilestone,
+  calculateHours: HoursCalculator,
+): string {
+  const hours = calculateHours(roundUpToMinute(completesAtMs));
+  const firstRest = hours.latestPeriod && listSplitRests(hours.latestPeriod.rest).at(-1);
+  if (firstRest && (kind === 'shortSplitRest' || kind === 'longSplitRest')) {
+    return `Counts with ${describeSecondRest(firstRest)} later`;
   }
-  if (kind === 'restart')
-    return `${formatDuration(completedHours.cycleRemainingMs)} in a new cycle`;
+  if (kind === 'restart') return `${formatDuration(hours.cycleRemainingMs)} in a new cycle`;
 
-  const { remainingMs } = findFirstLimit(completedHours, ['CYCLE', 'DRIVE_11', 'WINDOW_14']);
-  if (remainingMs === 0) return 'Gives no driving time yet';
-  const driveText = `${formatDuration(remainingMs)} to drive`;
+  const drivableMs = getShiftDrivableMs(hours);
+  if (getTimerLevel(drivableMs) === 'expired') return 'Gives no driving time yet';
+  const driveText = `${formatDuration(drivableMs)} to drive`;
   return kind === 'break'
     ? driveText
-    : `${driveText}, ${formatDuration(completedHours.windowRemainingMs)} window`;
+    : `${driveText}, ${formatDuration(hours.windowRemainingMs)} window`;
+}
+
+/** Returns the driving left in the shift. A break on the way uses up part of the window. */
+function getShiftDrivableMs(hours: HoursOfService): number {
+  const withBreakMs = Math.min(
+    findFirstLimit(hours, ['CYCLE', 'DRIVE_11']).remainingMs,
+    hours.windowRemainingMs - BREAK_MS,
+  );
+  return Math.max(findFirstLimit(hours).remainingMs, withBreakMs);
 }
 
 function explainShiftTimers(
@@ -52,36 +60,28 @@ function explainShiftTimers(
   }
   const drivenText = `You have driven ${formatUsedTime(timers.DRIVE_11)}`;
   const startText = formatClockTime(shift.startMs, nowMs, timezone);
+  const splitText = describePendingSplit(hours);
   if (shift.isSplit) {
     return {
       DRIVE_11: `${drivenText} since ${startText}, when the first rest of your split ended.`,
-      WINDOW_14: `Your split moved the start to ${startText}. Its second rest does not count.`,
+      WINDOW_14: `Your split moved the start to ${startText}. ${splitText ?? 'Its second rest does not count.'}`,
     };
   }
   const endText = formatClockTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
   return {
     DRIVE_11: `${drivenText} since ${startText}. It resets after 10 hours of rest.`,
-    WINDOW_14: `Your window is ${startText} to ${endText}. ${describeWindowRule(hours)}`,
+    WINDOW_14: `Your window is ${startText} to ${endText}. ${splitText ?? 'Stops do not pause it. After it you may work, but not drive.'}`,
   };
 }
 
-function describeWindowRule(hours: HoursOfService): string {
+function describePendingSplit(hours: HoursOfService): string | undefined {
   if (listRestMilestones(hours).some(({ kind }) => kind === 'split')) {
     return 'Its start moves once this rest completes your split.';
   }
   const { pendingSplit } = hours;
-  if (!pendingSplit?.window.remainingMs) {
-    return 'Stops do not pause it. After it you may work, but not drive.';
-  }
+  if (!pendingSplit?.window.remainingMs) return undefined;
   const remainingText = formatDuration(pendingSplit.window.remainingMs);
   return `You have ${remainingText} left if you later finish a split with ${describeSecondRest(pendingSplit.firstRest)}.`;
-}
-
-function describeSecondRest({ durationMs, longestSleeperMs }: Rest): string {
-  const missingMs = roundUpToMinute(SPLIT_MIN_TOTAL_MS - durationMs);
-  return longestSleeperMs >= SPLIT_MIN_SLEEPER_MS
-    ? `${formatDuration(Math.max(missingMs, SPLIT_MIN_REST_MS))} of rest`
-    : `${formatDuration(Math.max(missingMs, SPLIT_MIN_SLEEPER_MS))} in the sleeper`;
 }
 
 /** Rounds up, so that the time used and the displayed time left add up to the limit. */

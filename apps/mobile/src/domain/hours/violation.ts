@@ -10,18 +10,18 @@ export interface Violation {
 }
 
 /**
- * Returns the part of `driving` that is beyond the limit, as a list of at most one violation.
- * `remainingMs` is the time left when `driving` starts, negative if the limit is already exceeded.
+ * Returns the part of `driving` that is beyond the limit. `remainingMs` is the time left when
+ * `driving` starts, negative if the limit is already exceeded.
  */
-export function findViolations(
+export function findViolation(
   rule: HoursRule,
   driving: { startMs: number; endMs: number },
   remainingMs: number,
-): Violation[] {
+): Violation | undefined {
   const startAt = driving.startMs + Math.max(remainingMs, 0);
   return startAt < driving.endMs
-    ? [{ rule, startAt, endAt: driving.endMs, isProvisional: false }]
-    : [];
+    ? { rule, startAt, endAt: driving.endMs, isProvisional: false }
+    : undefined;
 }
 
 /** An immutable linked list, newest first. Unlike an array, it grows without being copied. */

@@ -1,6 +1,6 @@
 import type { DutyStatus } from '../eld/events';
 import { isRestStatus, type DutyStatusChange } from './dutyHistory';
-import { SPLIT_MIN_REST_MS } from './limits';
+import { SPLIT_MIN_REST_MS, SPLIT_MIN_SLEEPER_MS } from './limits';
 
 /** Consecutive time in one status. `endMs` is exclusive. */
 export interface DutySpan {
@@ -13,7 +13,8 @@ export interface DutySpan {
 export interface Rest {
   startMs: number;
   durationMs: number;
-  longestSleeperMs: number;
+  /** Its SB span of at least 7 h, if any. */
+  longSleeper: DutySpan | undefined;
 }
 
 /**
@@ -66,11 +67,11 @@ function appendSpan(period: WorkPeriod, nextSpan: DutySpan): void {
   }
   const { rest } = period;
   rest.durationMs = span.endMs - rest.startMs;
-  if (span.status === 'SB') {
-    rest.longestSleeperMs = Math.max(rest.longestSleeperMs, span.endMs - span.startMs);
+  if (span.status === 'SB' && span.endMs - span.startMs >= SPLIT_MIN_SLEEPER_MS) {
+    rest.longSleeper = span;
   }
 }
 
 function createEmptyRest(startMs: number): Rest {
-  return { startMs, durationMs: 0, longestSleeperMs: 0 };
+  return { startMs, durationMs: 0, longSleeper: undefined };
 }

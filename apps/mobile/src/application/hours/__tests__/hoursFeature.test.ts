@@ -1,7 +1,9 @@
 import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
+import { startDrive } from '../../../test-utils/driving';
 import { signInWithLog } from '../../../test-utils/dutyLogServer';
+import { serveFlags, serveHazards } from '../../../test-utils/hazards';
 import { createAppWithSchedule } from '../../../test-utils/hoursApp';
-import { buildDutyHistory } from '../../../test-utils/logEvents';
+import { buildDutyHistory, HOUR_MS } from '../../../test-utils/logEvents';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const FORTY_MINUTES_LEFT = 'D 6, OFF 1, D 4:20';
@@ -20,6 +22,14 @@ function listNotificationBodies({ fakes }: TestApp) {
 
 function announceHazard({ runtime }: TestApp) {
   return runtime.voiceQueue.announce({ channel: 'hazard', priority: 0, getText: () => 'Hazard' });
+}
+
+async function createAppInDrivingMode() {
+  const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
+  serveHazards(app.server, []);
+  serveFlags(app.server);
+  await startDrive(app);
+  return app;
 }
 
 describe('spoken warnings', () => {
@@ -70,16 +80,26 @@ describe('spoken warnings', () => {
     expect(fakes.textToSpeech.getSpokenTexts()).toEqual([FIRST_WARNING]);
   });
 
-  it('follow a hazard alert that the driver mutes', async () => {
-    const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
-    app.fakes.textToSpeech.store.setState({ isBlocked: true });
-    void announceHazard(app);
+  it('continue while hazard alerts are muted', async () => {
+    const app = await createAppInDrivingMode();
+    await app.runtime.routeRisk.drive.setMuted(true);
+
     await advanceMinutes(app, 10);
 
-    app.runtime.voiceQueue.cancelChannel('hazard');
-    await flushAsyncWork();
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([FIRST_WARNING]);
+  });
 
-    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(['Hazard', FIRST_WARNING]);
+  it('continue after the preview is withdrawn', async () => {
+    const app = await createAppInDrivingMode();
+    serveFlags(app.server, { previewWithdrawn: true });
+    await app.runtime.routeRisk.preview.refresh();
+
+    await advanceMinutes(app, 10);
+
+    expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
+      expect.stringContaining('preview has ended'),
+      FIRST_WARNING,
+    ]);
   });
 
   it.each([
@@ -109,6 +129,20 @@ describe('warning notifications', () => {
     app.fakes.clock.advance(10 * 60_000);
 
     expect(listNotificationBodies(app)).toEqual([FIRST_WARNING]);
+  });
+
+  it('continue past the window to the limit of a pending split', async () => {
+    const app = await createAppWithSchedule('D 5, SB 8, D 0:10');
+    app.fakes.clock.suspendTimersWhile(() => true);
+
+    app.fakes.clock.advance(6 * HOUR_MS);
+
+    expect(listNotificationBodies(app)).toEqual([
+      '30 minutes left on your 14-hour window.',
+      'Your 14-hour window is used up. Drive only if you will finish a split.',
+      '30 minutes left on your 11-hour limit. Drive only if you will finish a split.',
+      'Your 11-hour limit is used up. Stop when safe and finish your split with 2 hours of rest.',
+    ]);
   });
 
   it('are canceled when the driver goes off duty', async () => {

@@ -83,6 +83,28 @@ describe('driving past the window after the first rest of a split', () => {
   });
 });
 
+describe('OFF time that adjoins 7 hours of SB', () => {
+  it.each(['D 5, SB 7, OFF 1, D 1, OFF 2', 'D 5, OFF 2, D 1, OFF 1, SB 7'])(
+    'does not count toward the 10 hours of a split in %s',
+    (schedule) => {
+      expect(buildHoursSnapshot(schedule).hours.shift.isSplit).toBe(false);
+    },
+  );
+
+  it.each(['D 5, SB 7, OFF 1, D 1, OFF 3', 'D 5, OFF 3, D 1, SB 7, OFF 1'])(
+    'counts against the window in %s',
+    (schedule) => {
+      expect(buildHoursSnapshot(schedule).hours.windowRemainingMs).toBe(12 * HOUR_MS);
+    },
+  );
+
+  it('is excluded from the window if the other rest is the long one', () => {
+    const { hours } = buildHoursSnapshot('D 5, SB 7, D 1, SB 7, OFF 1');
+
+    expect(hours.windowRemainingMs).toBe(13 * HOUR_MS);
+  });
+});
+
 describe('the recap', () => {
   // 1 hour of work on January 1, 2 hours on January 2, and so on up to 8 hours today.
   const SCHEDULE = `${[1, 2, 3, 4, 5, 6, 7].map((hours) => `ON ${hours}, OFF ${24 - hours}`).join()}, ON 8`;

@@ -36,15 +36,13 @@ const historyArbitrary = fc
     return { ...settings, dutyRecords, nowMs };
   });
 
-const completeDayArbitrary = fc
-  .tuple(historyArbitrary, fc.nat(4))
-  .map(([history, dayOffset]) =>
-    getDayLog({
-      ...history,
-      date: addDaysToIsoDate(history.startDate, dayOffset),
-      nowMs: Infinity,
-    }),
-  );
+const completeDayArbitrary = fc.tuple(historyArbitrary, fc.nat(4)).map(([history, dayOffset]) =>
+  getDayLog({
+    ...history,
+    date: addDaysToIsoDate(history.startDate, dayOffset),
+    nowMs: Infinity,
+  }),
+);
 
 function sumTotals(totalsMs: Record<string, number>) {
   return Object.values(totalsMs).reduce((sumMs, totalMs) => sumMs + totalMs, 0);
@@ -81,6 +79,20 @@ it('gives a timer tick the result of a full calculation', () => {
   fc.assert(
     fc.property(historyArbitrary, (history) => {
       expect(createHoursCalculator(history)(history.nowMs)).toEqual(
+        calculateHoursOfService(history),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+it('ignores a record that starts after nowMs, wherever it is in the list', () => {
+  fc.assert(
+    fc.property(historyArbitrary, (history) => {
+      const futureRecord = { status: 'D' as const, startAt: history.nowMs + 1 };
+      const dutyRecords = [futureRecord, ...history.dutyRecords];
+
+      expect(calculateHoursOfService({ ...history, dutyRecords })).toEqual(
         calculateHoursOfService(history),
       );
     }),

@@ -57,6 +57,12 @@ it('rounds the time at which driving resumes up', () => {
   expect(getSummaryText('D 8, ON 0:09:59')).toContain('2:33 PM');
 });
 
+it('names the zone of a completion time in the hour that occurs twice', () => {
+  const nowMs = Date.parse('2027-11-06T20:30:00-05:00');
+
+  expect(getSummaryText('D 6, ON 1, D 5, OFF 4', { nowMs })).toContain('Sun 1:30 AM CST');
+});
+
 it.each([
   ['D 7:29', 'normal'],
   ['D 7:30', 'warning'],

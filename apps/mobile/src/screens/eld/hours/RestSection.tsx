@@ -28,9 +28,9 @@ export function RestSection({ snapshot }: Readonly<{ snapshot: HoursSnapshot }>)
       <ListCard>
         {milestones.map(({ kind, completesAtMs }) => (
           <ListRow
-            key={kind}
+            key={completesAtMs}
             title={REST_MILESTONE_NAMES[kind]}
-            subtitle={explainMilestone(kind, calculateHours(completesAtMs))}
+            subtitle={explainMilestone({ kind, completesAtMs }, calculateHours)}
             trailing={
               <View style={styles.completion}>
                 <AppText variant="bodyStrong" color="accent">
