@@ -12,6 +12,7 @@ import {
 } from '../../db/repositories/logEvents';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import type { Driver } from '../../domain/driver';
+import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
 import { draftDriveContinuation } from '../../domain/eld/driveContinuation';
 import { UNIDENTIFIED_USERNAME, type LogEvent } from '../../domain/eld/events';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
@@ -20,12 +21,13 @@ import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicle
 import { LOG_EVENT_UPLOADER, type LogPage } from '../../sync/logEvents';
 import type { Core } from '../core';
 
-const LOADED_HISTORY_MS = 30 * 24 * 3_600_000;
+// The cycle violations of the oldest certifiable day depend on the 7 days before it.
+const LOADED_HISTORY_MS = (CERTIFIABLE_DAY_COUNT + 8) * 24 * 3_600_000;
 
 export interface DutyLogState {
   /** Whose log this is. Null while nobody is signed in, and until the log is read. */
   driverId: string | null;
-  /** At least the last 30 days. It is a new object only after a change. */
+  /** At least the last 38 days. It is a new object only after a change. */
   log: ResolvedLog;
   /** Until it is `restored`, `log` can lack records, so no timer may be derived from it. */
   history: 'restored' | 'downloading' | 'unknown';

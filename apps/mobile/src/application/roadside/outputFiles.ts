@@ -30,16 +30,16 @@ export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFi
   const { locationFeed, logClock, services, session } = core;
 
   /** A file made from part of the log would look complete. */
-  async function requireCompleteLog(): Promise<void> {
-    if (dutyLog.store.getState().history === 'restored') return;
-    await dutyLog.download();
-    const { history } = dutyLog.store.getState();
+  async function requireCompleteLog(fromMs: number): Promise<void> {
+    if (dutyLog.store.getState().history !== 'restored') await dutyLog.download();
+    const { history, keptFromMs } = dutyLog.store.getState();
     if (history !== 'restored') throw new Error(`history must be restored, got ${history}`);
+    if (keptFromMs !== null && fromMs < keptFromMs) await dutyLog.downloadDeletedDays();
   }
 
   async function draftFile(range: DateRange): Promise<OutputFileDraft> {
     const driver = session.requireDriver();
-    await requireCompleteLog();
+    await requireCompleteLog(getInstantMs(range.fromDate, driver.timezone));
     // A recertification's event code counts the earlier certifications of its day.
     const readFromDate = addDaysToIsoDate(range.fromDate, -CERTIFIABLE_DAY_COUNT);
     const fromMs = getInstantMs(readFromDate, driver.timezone);

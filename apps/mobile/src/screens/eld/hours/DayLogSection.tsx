@@ -14,7 +14,7 @@ import { DayRecordList } from '../log/DayRecordList';
 import { DeletedDaysBanner } from '../log/DeletedDaysBanner';
 import { ViolationList } from './ViolationList';
 
-/** The loaded log covers 30 days, and a day's cycle violations depend on the 7 days before it. */
+/** The loaded log covers 38 days, and a day's cycle violations depend on the 7 days before it. */
 const MAX_DAYS_BACK = 21;
 const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
 

@@ -1,0 +1,50 @@
+import { NetworkError } from '../../../api/errors';
+import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/logReport';
+import { serveDutyLog } from '../../../test-utils/dutyLogServer';
+import { createRoadsideApp } from '../../../test-utils/roadside';
+import { simulateLog } from '../../../test-utils/simulatedLog';
+import type { TestApp } from '../../../test-utils/testApp';
+
+const TODAY = '2027-01-08';
+
+async function createSyncedApp() {
+  const { events } = simulateLog(20);
+  const app = await createRoadsideApp(events);
+  serveDutyLog(app.server).addEvents(events);
+  return app;
+}
+
+async function shareContent(app: TestApp, range = getRetentionRange(TODAY)) {
+  await app.runtime.roadside.shareCopy(range);
+  return app.fakes.fileSharing.store.getState().sharedFiles.at(-1)?.content;
+}
+
+describe('after deleteLocalData', () => {
+  it('downloads the deleted days of the range', async () => {
+    const app = await createSyncedApp();
+    const expected = await shareContent(app);
+
+    await app.runtime.dutyLog.deleteLocalData();
+
+    expect(await shareContent(app)).toBe(expected);
+  });
+
+  it('builds the same 8-day file without signal', async () => {
+    const app = await createSyncedApp();
+    app.fakes.network.store.setState({ mode: 'offline' });
+    const expected = await shareContent(app, getRoadsideRange(TODAY));
+
+    await app.runtime.dutyLog.deleteLocalData();
+
+    expect(await shareContent(app, getRoadsideRange(TODAY))).toBe(expected);
+  });
+
+  it('refuses a longer range without signal', async () => {
+    const app = await createSyncedApp();
+    app.fakes.network.store.setState({ mode: 'offline' });
+
+    await app.runtime.dutyLog.deleteLocalData();
+
+    await expect(shareContent(app)).rejects.toThrow(NetworkError);
+  });
+});
