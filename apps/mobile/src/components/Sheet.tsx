@@ -1,23 +1,27 @@
-import type { ReactNode } from 'react';
+import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/ThemeContext';
 import { AppText } from './AppText';
+import { canPresentSheet, SheetStackContext } from './sheetStack';
 
 const SLIDE_DURATION_MS = 250;
 
 type Props = Readonly<{
   isVisible: boolean;
+  /** Stays in front of sheets that open later. */
+  isUrgent?: boolean;
   title: string;
   message?: string;
   /** Called for the backdrop and Android's Back. Without it, only a button closes the sheet. */
   onDismiss?: () => void;
-  /** iOS shows one modal at a time, so open the next sheet or modal screen from here. */
+  /** Called once the sheet has closed. Open a system dialog or leave the screen from here. */
   onHidden?: () => void;
   /** False while the content needs drags, as a signature pad does. */
   isScrollEnabled?: boolean;
@@ -25,8 +29,13 @@ type Props = Readonly<{
   children?: ReactNode;
 }>;
 
+/**
+ * One sheet shows at a time: a newer one replaces it until that closes. `children` are unmounted
+ * meanwhile, so keep input state, and any further sheet, in the component that renders this one.
+ */
 export function Sheet({
   isVisible,
+  isUrgent = false,
   title,
   message,
   onDismiss,
@@ -38,19 +47,36 @@ export function Sheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const durationMs = useReducedMotion() ? 1 : SLIDE_DURATION_MS;
+  const id = useId();
+  const stack = use(SheetStackContext);
+  const canPresent = useStore(stack.store, (state) => canPresentSheet(state, id));
+
+  useLayoutEffect(
+    () => (isVisible ? stack.addRequest({ id, isUrgent }) : undefined),
+    [stack, id, isVisible, isUrgent],
+  );
+  useLayoutEffect(() => () => stack.markDismissed(id), [stack, id]);
+
+  function handleHide(): void {
+    stack.markDismissed(id);
+    if (!isVisible) onHidden?.();
+  }
 
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && canPresent}
       aria-label={title}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      onModalWillShow={() => stack.markPresented(id)}
+      onModalHide={handleHide}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.55}
+      // By default an iPhone rotates to portrait for a modal.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       statusBarTranslucent
       useNativeDriverForBackdrop
       style={styles.modal}

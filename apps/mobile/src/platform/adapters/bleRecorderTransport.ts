@@ -13,6 +13,8 @@ const SERVICE_UUID = '7d1e0001-5c3b-4f6a-9e27-b84a60d3c915';
 const TELEMETRY_UUID = '7d1e0002-5c3b-4f6a-9e27-b84a60d3c915';
 const VIN_UUID = '7d1e0003-5c3b-4f6a-9e27-b84a60d3c915';
 const ANDROID_12_API_LEVEL = 31;
+// Android demotes a scan after 10 or 30 minutes, and the truck can be out of range for a night.
+const SCAN_RESTART_INTERVAL_MS = 9 * 60_000;
 
 // `Unknown` and `Resetting` are transient: another state follows.
 const ACCESS_BY_STATE: Partial<Record<State, BluetoothAccess>> = {
@@ -57,18 +59,29 @@ async function findDevice(manager: BleManager, options: ConnectOptions): Promise
   if (connectedDevice) return connectedDevice;
 
   throwIfAborted(options);
+  let restartTimerId: ReturnType<typeof setInterval> | undefined;
   return new Promise<Device>((resolve, reject) => {
     signal.addEventListener('abort', () =>
       reject(new Error(`The scan for recorderId ${recorderId} was aborted`)),
     );
-    // Both systems deliver background scan results only for a service filter.
-    manager
-      .startDeviceScan([SERVICE_UUID], null, (error, device) => {
-        if (error) reject(error);
-        else if (device && isRecorder(device)) resolve(device);
-      })
-      .catch(reject);
-  }).finally(() => manager.stopDeviceScan());
+    function startScan(): void {
+      // Both systems deliver background scan results only for a service filter.
+      manager
+        .startDeviceScan([SERVICE_UUID], null, (error, device) => {
+          if (error) reject(error);
+          else if (device && isRecorder(device)) resolve(device);
+        })
+        .catch(reject);
+    }
+    startScan();
+    restartTimerId = setInterval(
+      () => void manager.stopDeviceScan().then(startScan, reject),
+      SCAN_RESTART_INTERVAL_MS,
+    );
+  }).finally(() => {
+    clearInterval(restartTimerId);
+    return manager.stopDeviceScan();
+  });
 }
 
 function subscribeToDevice(

@@ -38,12 +38,15 @@ beforeEach(() => {
   jest.clearAllMocks();
   Object.assign(Platform, { OS: 'ios' });
   mockManager.connectedDevices.mockResolvedValue([]);
+  mockManager.stopDeviceScan.mockResolvedValue(undefined);
   mockManager.onDeviceDisconnected.mockReturnValue({ remove: jest.fn() });
   mockManager.monitorCharacteristicForDevice.mockReturnValue({ remove: jest.fn() });
   mockManager.startDeviceScan.mockImplementation(async (_uuids, _options, listener) => {
     [OTHER_RECORDER, RECORDER].forEach((device) => listener(null, device));
   });
 });
+
+afterEach(() => jest.useRealTimers());
 
 function buildOptions(signal = new AbortController().signal) {
   return { recorderId: 'MW-214', signal, onFrame: jest.fn(), onDisconnect: jest.fn() };
@@ -103,6 +106,17 @@ describe('connect', () => {
 
     expect(mockManager.startDeviceScan.mock.lastCall[0]).toEqual([SERVICE_UUID]);
     expect(mockManager.connectToDevice).toHaveBeenCalledWith(RECORDER.id, { autoConnect: false });
+  });
+
+  it('restarts a scan that has found nothing for 9 minutes', async () => {
+    jest.useFakeTimers();
+    mockManager.startDeviceScan.mockResolvedValueOnce(undefined);
+    const connection = createBleRecorderTransport().connect(buildOptions());
+
+    await jest.advanceTimersByTimeAsync(9 * 60_000);
+    await connection;
+
+    expect(mockManager.startDeviceScan).toHaveBeenCalledTimes(2);
   });
 
   it('takes over a restored connection without a scan', async () => {

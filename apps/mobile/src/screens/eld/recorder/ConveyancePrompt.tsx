@@ -6,13 +6,14 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { getErrorMessage } from '../../../components/errorMessage';
 import { Sheet } from '../../../components/Sheet';
+import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { PromptProps } from './promptProps';
 
 type Answer = 'PC' | 'OFF' | 'ON';
 
-export function ConveyancePrompt(props: PromptProps): ReactNode {
+export function ConveyancePrompt(): ReactNode {
   const { dutyLog, recorder, services } = useRuntime();
+  const isDue = useRecorder((state) => state.needsConveyanceConfirmation);
   const answer = useMutation({
     mutationFn: (status: Answer) =>
       status === 'PC'
@@ -22,12 +23,14 @@ export function ConveyancePrompt(props: PromptProps): ReactNode {
   });
 
   function selectStatus(status: Answer): void {
-    if (props.isVisible && !answer.isPending) answer.mutate(status);
+    if (isDue && !answer.isPending) answer.mutate(status);
   }
 
   return (
     <Sheet
-      {...props}
+      isVisible={isDue}
+      isUrgent
+      onHidden={answer.reset}
       title="Still on personal conveyance?"
       message="The engine was restarted. If you move without answering, your status changes to Driving."
       footer={

@@ -17,10 +17,10 @@ import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { SPACING } from '../../../theme/metrics';
-import type { PromptProps } from './promptProps';
 
-export function StopPrompt(props: PromptProps): ReactNode {
+export function StopPrompt(): ReactNode {
   const { dutyLog, recorder, services } = useRuntime();
+  const isDue = useRecorder((state) => state.isStopPromptDue);
   const answer = useMutation({
     mutationFn: (status: DutyStatus) =>
       status === 'D' ? recorder.continueDriving() : dutyLog.changeStatus({ status }),
@@ -28,11 +28,17 @@ export function StopPrompt(props: PromptProps): ReactNode {
   });
 
   function selectStatus(status: DutyStatus): void {
-    if (props.isVisible && !answer.isPending) answer.mutate(status);
+    if (isDue && !answer.isPending) answer.mutate(status);
   }
 
   return (
-    <Sheet {...props} title="Are you still driving?" message="You’ve been stopped for 5 minutes.">
+    <Sheet
+      isVisible={isDue}
+      isUrgent
+      onHidden={answer.reset}
+      title="Are you still driving?"
+      message="You’ve been stopped for 5 minutes."
+    >
       <Countdown />
       {answer.error && <Banner tone="danger" title={getErrorMessage(answer.error)} />}
       <View style={styles.answers}>

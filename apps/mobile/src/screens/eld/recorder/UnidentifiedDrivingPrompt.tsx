@@ -7,14 +7,15 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { getErrorMessage } from '../../../components/errorMessage';
 import { Sheet } from '../../../components/Sheet';
+import { useCanReviewDrives } from '../../../hooks/useCanReviewDrives';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { PromptProps } from './promptProps';
 import { UnidentifiedDriveCard, type DriveAnswer } from './UnidentifiedDriveCard';
 
-export function UnidentifiedDrivingPrompt(props: PromptProps): ReactNode {
+export function UnidentifiedDrivingPrompt(): ReactNode {
   const { recorder, services } = useRuntime();
   const { driveReview } = recorder;
-  const drives = useStore(driveReview.store, (state) => state.drives);
+  const { drives, isPostponed } = useStore(driveReview.store);
+  const canReviewDrives = useCanReviewDrives();
   const [answersById, setAnswersById] = useState<Record<string, DriveAnswer>>({});
   const answeredDrives = drives.filter(({ start }) => answersById[start.id]);
   const submission = useMutation({
@@ -29,7 +30,8 @@ export function UnidentifiedDrivingPrompt(props: PromptProps): ReactNode {
 
   return (
     <Sheet
-      {...props}
+      isVisible={canReviewDrives && !isPostponed}
+      onHidden={submission.reset}
       title="Was this you driving?"
       message="The truck moved with nobody signed in. A drive that you claim counts toward your hours and can’t be removed."
       onDismiss={postponeReview}

@@ -5,7 +5,7 @@ export const FAULT_REMEDIES: Record<FaultCode, string> = {
   E: 'Keep your phone in the cab with Bluetooth on while the engine runs, and check the unit’s cable.',
   T: 'It’s more than 10 minutes off. Turn on automatic date and time in your phone’s settings, and connect to the truck.',
   L: 'Allow precise location all the time, and mount the phone where it can see the sky.',
-  R: 'Free up storage on this phone. Don’t delete Mileward: it holds your records.',
+  R: 'Free up storage on this phone. Don’t close or delete Mileward: it holds your records, and saves them once there’s room.',
   S: 'Get a signal and open Mileward. If this stays, your fleet must check its transfer setup. An officer can still read your logs in the Roadside tab.',
   O: 'Ask your fleet to check the vehicle unit.',
   1: 'Open Mileward before you start the engine, and check your log for missing driving.',

@@ -8,7 +8,7 @@ import {
   parkFor,
   setEngineOn,
 } from '../../../../test-utils/recorder';
-import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
 
 describe('stop prompt', () => {
   async function renderStoppedApp() {
@@ -27,6 +27,20 @@ describe('stop prompt', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/30 sec/);
   });
 
+  it('replaces a sheet that is already open', async () => {
+    const app = await createConnectedApp();
+    await driveFor(app, 10);
+    await parkFor(app, 4);
+    await renderApp(app);
+    await pressButton('Settings');
+    await pressButton(/Sign out/);
+
+    await runAndSettle(() => parkFor(app, 1));
+
+    expect(await screen.findByText('Are you still driving?')).toBeOnTheScreen();
+    expect(screen.queryByText('Sign out?')).toBeNull();
+  });
+
   it.each([
     { label: 'Go On Duty', expectedStatus: ['ON', 15] },
     { label: 'Off Duty', expectedStatus: ['OFF', 15] },
@@ -35,7 +49,7 @@ describe('stop prompt', () => {
   ])('records the answer "$label"', async ({ label, expectedStatus }) => {
     const app = await renderStoppedApp();
 
-    await userEvent.press(screen.getByRole('button', { name: label }));
+    await pressButton(label);
     await runAndSettle(() => parkFor(app, 2));
 
     expect(listStatuses(app).at(-1)).toEqual(expectedStatus);
@@ -50,7 +64,7 @@ it('keeps personal conveyance that the driver confirms after a power cycle', asy
   await setEngineOn(app, true);
   await renderApp(app);
 
-  await userEvent.press(screen.getByText('Keep personal conveyance'));
+  await pressButton('Keep personal conveyance');
   await runAndSettle(() => driveFor(app, 1));
 
   expect(listStatuses(app)).toEqual([['PC', 0]]);
@@ -84,7 +98,7 @@ describe('unidentified driving', () => {
     const app = await renderAfterSignIn();
 
     await userEvent.press(screen.getByText('That was me'));
-    await userEvent.press(screen.getByText('Save'));
+    await pressButton('Save');
 
     expect(listStatuses(app)).toContainEqual(['D', 1]);
   });
@@ -92,8 +106,8 @@ describe('unidentified driving', () => {
   it('stays on the Hours screen when the driver puts it off', async () => {
     await renderAfterSignIn();
 
-    await userEvent.press(screen.getByText('Later'));
-    await userEvent.press(await screen.findByText('ELD'));
+    await pressButton('Later');
+    await pressButton(/ELD/);
 
     expect(await screen.findByText('1 unidentified drive')).toBeOnTheScreen();
   });

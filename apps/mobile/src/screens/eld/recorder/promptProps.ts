@@ -1,1 +1,0 @@
-export type PromptProps = Readonly<{ isVisible: boolean; onHidden: () => void }>;
