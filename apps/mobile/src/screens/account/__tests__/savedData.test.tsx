@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { SECOND_DRIVER } from '../../../test-utils/accountServer';
-import { pressControl, renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
+import { renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
 import { buildEvent } from '../../../test-utils/checkInServer';
 import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
 
 /** The server fails afterwards, so only saved data can show the event again. */
 async function renderHomeWithSavedEvent() {
@@ -27,10 +27,9 @@ it('shows the next driver none of the previous driver’s saved events', async (
 it('forgets saved events on Delete local data', async () => {
   await renderHomeWithSavedEvent();
 
-  for (const name of ['Settings', /Delete local data/, 'Delete'])
-    await pressControl('button', name);
+  for (const name of ['Settings', /Delete local data/, 'Delete']) await pressButton(name);
   await screen.findByText('Local data deleted');
-  await pressControl('button', 'Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Check-in')).toBeOnTheScreen();
   expect(screen.queryByText('1 new')).not.toBeOnTheScreen();
