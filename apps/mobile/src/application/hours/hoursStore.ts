@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getDriveShiftMs } from '../../domain/eld/automaticDriving';
 import type { TimelineEntry } from '../../domain/eld/timeline';
 import type { DutyHistory } from '../../domain/hours/dutyHistory';
 import { createHoursCalculator, type HoursCalculator } from '../../domain/hours/hoursOfService';
@@ -41,9 +42,10 @@ export function createHoursStore({ session }: Core, dutyLog: DutyLogFeature): Ho
   return store;
 }
 
-/** A `clockMs` before the latest record is raised to it, so a clock set back hides no record. */
+/** A `clockMs` that is behind the log hides no record, and does not pause the timers of a drive. */
 export function getHoursSnapshot(history: RestoredHistory, clockMs: number): HoursSnapshot {
   const { calculateHours, dutyRecords, timezone } = history;
-  const nowMs = Math.max(clockMs, dutyRecords.at(-1)?.startAt ?? clockMs);
+  const entry = dutyRecords.at(-1);
+  const nowMs = entry ? Math.max(clockMs + getDriveShiftMs(entry.record), entry.startAt) : clockMs;
   return { hours: calculateHours(nowMs), calculateHours, timezone };
 }

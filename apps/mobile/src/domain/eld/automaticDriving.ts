@@ -18,6 +18,11 @@ export function isAutomaticDriving({
   return status === 'D' && (origin === 'auto' || origin === 'unidentified');
 }
 
+/** How much later than the clock an automatic drive had to start, to follow the previous record. */
+export function getDriveShiftMs(record: DutyRecord): number {
+  return isAutomaticDriving(record) ? Math.max(record.startAt - record.recordedAt, 0) : 0;
+}
+
 /** Excludes a status change that a drive continued through, or that was edited before its start. */
 function listDriveEndCandidates(sortedEvents: readonly LogEvent[]): DutyRecord[] {
   const records = filterEvents(sortedEvents, 'status');

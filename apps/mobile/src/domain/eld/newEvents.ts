@@ -1,4 +1,4 @@
-import { isAutomaticDriving } from './automaticDriving';
+import { getDriveShiftMs, isAutomaticDriving } from './automaticDriving';
 import { getEventLocation, type PositionContext } from './eventLocation';
 import {
   filterEvents,
@@ -107,10 +107,7 @@ function createEvent(
  */
 function getStatusChangeTimes(clockTimes: EventTimes, currentEntry: TimelineEntry): EventTimes {
   const { record } = currentEntry;
-  const driveShiftMs = isAutomaticDriving(record)
-    ? Math.max(record.startAt - record.recordedAt, 0)
-    : 0;
-  const startAt = clockTimes.startAt + driveShiftMs;
+  const startAt = clockTimes.startAt + getDriveShiftMs(record);
   const { recordedAt } = clockTimes;
   if (startAt > currentEntry.startAt) return { startAt, recordedAt };
   if (recordedAt < currentEntry.startAt) return { startAt: currentEntry.startAt + 1, recordedAt };

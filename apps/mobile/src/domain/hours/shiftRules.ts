@@ -4,7 +4,7 @@ import { ADVERSE_EXTENSION_MS, DRIVE_LIMIT_MS, RESET_MS, WINDOW_LIMIT_MS } from 
 import { addPenalty, NO_PENALTY, type Penalty } from './penalty';
 import { canPairRests, listSplitRests, type SplitRest } from './splitRests';
 import { appendViolation, findViolation, type LinkedViolations, type Violation } from './violation';
-import type { DutySpan, Rest, WorkPeriod } from './workPeriods';
+import type { Rest, WorkPeriod } from './workPeriods';
 
 /** Bounds the number of states in a log that goes for days with no reset and no split. */
 const MAX_PAIR_GAP_MS = hoursToMilliseconds(72);
@@ -43,37 +43,45 @@ export const INITIAL_SHIFT_STATE: ShiftState = {
 
 /** Returns, for each of `states`, one state for each role that the rest ending `period` can have. */
 export function advanceShifts(states: ShiftState[], period: WorkPeriod): ShiftState[] {
-  const drivingSpans = period.spans.filter(({ status }) => status === 'D');
   const splitRests = listSplitRests(period.rest);
-  return states.flatMap((state) =>
-    applyRest(applyWork(state, period, drivingSpans), period.rest, splitRests),
-  );
+  const nextStates: ShiftState[] = [];
+  for (const state of states) {
+    nextStates.push(...applyRest(applyWork(state, period), period.rest, splitRests));
+  }
+  return nextStates;
 }
 
-function applyWork(state: ShiftState, period: WorkPeriod, drivingSpans: DutySpan[]): ShiftState {
+function applyWork(state: ShiftState, period: WorkPeriod): ShiftState {
   const extensionMs = period.hasAdverseConditions ? ADVERSE_EXTENSION_MS : state.extensionMs;
-  const driveRemainingMs = DRIVE_LIMIT_MS + extensionMs - state.driveUsedMs;
-  const windowEndMs = period.startMs + WINDOW_LIMIT_MS + extensionMs - state.windowUsedMs;
-  const newViolations: Violation[] = [];
-  let drivingMs = 0;
-  for (const span of drivingSpans) {
-    const driveViolation = findViolation('DRIVE_11', span, driveRemainingMs - drivingMs);
-    const windowViolation = findViolation('WINDOW_14', span, windowEndMs - span.startMs);
-    if (driveViolation) newViolations.push(driveViolation);
-    if (windowViolation) newViolations.push(windowViolation);
-    drivingMs += span.endMs - span.startMs;
-  }
-  return {
+  const next: ShiftState = {
     startMs: state.startMs ?? period.startMs,
     isSplit: state.isSplit,
-    driveUsedMs: state.driveUsedMs + drivingMs,
+    driveUsedMs: state.driveUsedMs,
     windowUsedMs: state.windowUsedMs + period.rest.startMs - period.startMs,
     extensionMs,
     firstRest: state.firstRest,
-    drivingSinceFirstRestMs: state.drivingSinceFirstRestMs + drivingMs,
-    violations: newViolations.reduce(appendViolation, state.violations),
-    penalty: newViolations.reduce(addPenalty, state.penalty),
+    drivingSinceFirstRestMs: state.drivingSinceFirstRestMs,
+    violations: state.violations,
+    penalty: state.penalty,
   };
+  const windowEndMs = period.startMs + WINDOW_LIMIT_MS + extensionMs - state.windowUsedMs;
+  for (const span of period.spans) {
+    if (span.status !== 'D') continue;
+    addViolation(
+      next,
+      findViolation('DRIVE_11', span, DRIVE_LIMIT_MS + extensionMs - next.driveUsedMs),
+    );
+    addViolation(next, findViolation('WINDOW_14', span, windowEndMs - span.startMs));
+    next.driveUsedMs += span.endMs - span.startMs;
+  }
+  next.drivingSinceFirstRestMs += next.driveUsedMs - state.driveUsedMs;
+  return next;
+}
+
+function addViolation(state: ShiftState, violation: Violation | undefined): void {
+  if (!violation) return;
+  state.violations = appendViolation(state.violations, violation);
+  state.penalty = addPenalty(state.penalty, violation);
 }
 
 function applyRest(state: ShiftState, rest: Rest, splitRests: SplitRest[]): ShiftState[] {

@@ -3,7 +3,7 @@ import { startDrive } from '../../../test-utils/driving';
 import { signInWithLog } from '../../../test-utils/dutyLogServer';
 import { serveFlags, serveHazards } from '../../../test-utils/hazards';
 import { createAppWithSchedule } from '../../../test-utils/hoursApp';
-import { buildDutyHistory, HOUR_MS } from '../../../test-utils/logEvents';
+import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const FORTY_MINUTES_LEFT = 'D 6, OFF 1, D 4:20';
@@ -170,6 +170,19 @@ it.each([
     expect(outcome).toBe(expected);
   },
 );
+
+it('counts a drive down while the clock is behind the log', async () => {
+  const app = await createTestApp();
+  await signInWithLog(app, [buildDutyRecord({ status: 'ON', startAt: TEST_START_MS + HOUR_MS })]);
+  const { dutyLog, session } = app.runtime;
+  await dutyLog.append(session.requireDriver(), [{ type: 'status', status: 'D' }]);
+  app.fakes.clock.suspendTimersWhile(() => true);
+
+  app.fakes.clock.advance(7.5 * HOUR_MS);
+  await app.fakes.location.emitFixes([]);
+
+  expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(['Your break is due in 30 minutes.']);
+});
 
 it('applies a changed cycle rule to the loaded log', async () => {
   const { runtime } = await createAppWithSchedule('ON 5');
