@@ -15,15 +15,18 @@ export interface Account {
 /** The seeded driver, who has a log, inspections and events. */
 export const DEMO_CREDENTIALS = { email: 'driver@example.com', password: 'mileward-demo' };
 
-export const test = base.extend<{ createAccount(entitlements: string[]): Promise<Account> }>({
-  /** Creates a new fleet with one driver and the vehicle "214". */
+export const test = base.extend<{
+  createAccount(entitlements: string[], colleague?: Account): Promise<Account>;
+}>({
+  /** Creates a driver in the fleet of `colleague`, or in a new fleet with the vehicle "214". */
   createAccount: async ({ request, playwright }, provide) => {
-    await provide(async (entitlements) => {
+    await provide(async (entitlements, colleague) => {
       const response = await request.post(`${API_URL}/dev/accounts`, {
-        data: { entitlements },
+        data: { entitlements, colleagueId: colleague?.driverId },
         failOnStatusCode: true,
       });
       const { apiKey, ...account } = await response.json();
+      if (colleague) return { ...account, fleetApi: colleague.fleetApi };
       const fleetApi = await playwright.request.newContext({
         baseURL: API_URL,
         extraHTTPHeaders: { 'X-API-Key': apiKey },

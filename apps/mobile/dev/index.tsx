@@ -16,6 +16,7 @@ import { createFakeMapView } from './views/FakeMapView';
 import { FakeDatePicker } from './views/FakeDatePicker';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 import { FakeTimePicker } from './views/FakeTimePicker';
+import { drawTruckPhoto } from './views/truckPhotos';
 
 const fakes = createFakes({
   storage: localStorage,
@@ -23,6 +24,7 @@ const fakes = createFakes({
   sendRequest: (request, init) => fetch(request, init),
   socketTransport: webSocketFactory,
 });
+fakes.imagePicker.drawPhoto = drawTruckPhoto;
 const runtime = createAppRuntime(
   createFakeServices(fakes, {
     apiUrl: getDevApiUrl(location.host),

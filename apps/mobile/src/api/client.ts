@@ -33,7 +33,7 @@ export function createApiClient({ baseUrl, fetch, getToken, onStatus }: Options)
     const token = await getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
 
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    const signal = AbortSignal.timeout(getTimeoutMs(request));
     const response = await fetchWholeResponse(request, signal).catch((cause: unknown) => {
       onStatus(null);
       // expo/fetch rejects a timeout with a plain Error, so the signal tells the two cases apart.
@@ -54,6 +54,11 @@ export async function readBody<Body>(
   const { data, response } = await call;
   if (data === undefined) throw new Error(`The HTTP ${response.status} response has no body`);
   return data;
+}
+
+/** openapi-fetch copies a call's custom options, such as `timeoutMs`, to its request. */
+function getTimeoutMs(request: Request & { timeoutMs?: number }): number {
+  return request.timeoutMs ?? REQUEST_TIMEOUT_MS;
 }
 
 async function readApiError(response: Response): Promise<ApiError> {

@@ -15,6 +15,8 @@ type Props = Readonly<{
   /** The color while selected. */
   tone?: Tone;
   icon?: IconName;
+  /** For a gloved finger. */
+  isLarge?: boolean;
   accessibilityLabel?: string;
 }>;
 
@@ -24,6 +26,7 @@ export function Chip({
   onPress,
   tone = 'accent',
   icon,
+  isLarge = false,
   accessibilityLabel = label,
 }: Props): ReactNode {
   const colors = useColors();
@@ -38,6 +41,7 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        isLarge && styles.large,
         isSelected
           ? { borderColor: colors[foreground], backgroundColor: colors[background] }
           : { borderColor: colors.border },
@@ -63,4 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.full,
   },
+  large: { flexGrow: 1, minHeight: 56, minWidth: 76 },
 });

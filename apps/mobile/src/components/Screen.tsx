@@ -24,6 +24,8 @@ type Props = Readonly<{
   footer?: ReactNode;
   /** False when `children` is a virtualized list or fills the screen. */
   isScrollable?: boolean;
+  /** False while the content needs drags, as a signature pad does. */
+  isScrollEnabled?: boolean;
   /** Lifts the width limit, for a two-column layout. */
   isFullWidth?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
@@ -36,6 +38,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  isScrollEnabled,
   isFullWidth = false,
   refreshControl,
   scrollRef,
@@ -54,6 +57,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            scrollEnabled={isScrollEnabled}
             bottomOffset={96}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"

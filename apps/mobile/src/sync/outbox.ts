@@ -46,12 +46,17 @@ interface Dependencies {
   reportError(error: unknown): void;
 }
 
+interface QueueState {
+  uploader: Uploader<unknown>;
+  mutex: Mutex;
+  nextAttemptAtMs: number | null;
+  cancelRetryTimer?: () => void;
+}
+
 export function createOutbox(dependencies: Dependencies): Outbox {
   const { database, clock, getSignedInDriver, getApiClient, reportError } = dependencies;
-  const queues: { uploader: Uploader<unknown>; mutex: Mutex }[] = [];
+  const queues: QueueState[] = [];
   const flushListeners: (() => void)[] = [];
-  let nextAttemptAtMs: number | null = null;
-  let cancelRetryTimer: (() => void) | undefined;
 
   async function storeOutcome(
     transaction: SqlSession,
@@ -102,35 +107,37 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     return true;
   }
 
-  async function scheduleRetry(): Promise<void> {
-    nextAttemptAtMs = await getNextAttemptAtMs(database, getSignedInDriver()?.fleetId ?? null);
-    cancelRetryTimer?.();
-    if (nextAttemptAtMs !== null) {
-      const delayMs = Math.min(nextAttemptAtMs - clock.getNowMs(), MAX_RETRY_DELAY_MS);
-      cancelRetryTimer = clock.startTimer(() => void flush().catch(reportError), delayMs);
+  async function scheduleRetry(queue: QueueState): Promise<void> {
+    const fleetId = getSignedInDriver()?.fleetId ?? null;
+    queue.nextAttemptAtMs = await getNextAttemptAtMs(database, queue.uploader.kind, fleetId);
+    queue.cancelRetryTimer?.();
+    if (queue.nextAttemptAtMs !== null) {
+      const delayMs = Math.min(queue.nextAttemptAtMs - clock.getNowMs(), MAX_RETRY_DELAY_MS);
+      queue.cancelRetryTimer = clock.startTimer(() => void flush().catch(reportError), delayMs);
     }
   }
 
   /** Returns the number of batches sent. */
-  async function drainQueue(uploader: Uploader<unknown>): Promise<number> {
+  async function drainQueue(queue: QueueState): Promise<number> {
+    queue.nextAttemptAtMs = null;
     let batchCount = 0;
-    while (await sendNextBatch(uploader)) batchCount += 1;
+    while (await sendNextBatch(queue.uploader)) batchCount += 1;
+    await scheduleRetry(queue);
     return batchCount;
   }
 
   async function flush(): Promise<void> {
     const batchCounts = await Promise.all(
-      queues.map(({ uploader, mutex }) => mutex.runExclusive(() => drainQueue(uploader))),
+      queues.map((queue) => queue.mutex.runExclusive(() => drainQueue(queue))),
     );
     // An uploaded parent can release an entry of a queue that had already finished.
     if (batchCounts.some((batchCount) => batchCount > 0)) return flush();
-    await scheduleRetry();
     flushListeners.forEach((listener) => listener());
   }
 
   return {
     createQueue(uploader) {
-      queues.push({ uploader, mutex: new Mutex() });
+      queues.push({ uploader, mutex: new Mutex(), nextAttemptAtMs: null });
       return {
         async enqueue(transaction, entry) {
           await insertOutboxEntry(transaction, uploader.kind, entry, clock.getNowMs());
@@ -144,9 +151,9 @@ export function createOutbox(dependencies: Dependencies): Outbox {
     getLabel: (kind) =>
       queues.find(({ uploader }) => uploader.kind === kind)?.uploader.label ?? 'Record',
     async flushIfRetryIsDue() {
-      if (nextAttemptAtMs === null || clock.getNowMs() < nextAttemptAtMs) return;
-      nextAttemptAtMs = null;
-      await flush();
+      const nowMs = clock.getNowMs();
+      if (queues.some(({ nextAttemptAtMs }) => (nextAttemptAtMs ?? Infinity) <= nowMs))
+        await flush();
     },
     async retryNow() {
       await clearRetryDelays(database);

@@ -32,3 +32,7 @@ export function buildDriver(overrides: Partial<Driver> = {}): Driver {
     ...overrides,
   };
 }
+
+/** A PNG of one black pixel. */
+export const TEST_SIGNATURE =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR4nGNgYGD4DwABBAEAX+XDSwAAAABJRU5ErkJggg==';

@@ -59,11 +59,13 @@ export function listDueEntries(
 
 export async function getNextAttemptAtMs(
   session: SqlSession,
+  kind: string,
   fleetId: string | null,
 ): Promise<number | null> {
   const [row] = await session.getAll<{ atMs: number | null }>(
-    `SELECT MIN(next_attempt_at_ms) AS atMs FROM outbox WHERE ${IS_SENDABLE} AND attempt_count > 0`,
-    [fleetId],
+    `SELECT MIN(next_attempt_at_ms) AS atMs FROM outbox
+     WHERE ${IS_SENDABLE} AND kind = ? AND attempt_count > 0`,
+    [fleetId, kind],
   );
   return row?.atMs ?? null;
 }

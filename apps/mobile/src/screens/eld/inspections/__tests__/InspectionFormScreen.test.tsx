@@ -1,0 +1,185 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type { PriorDefect } from '../../../../domain/inspections/priorDefects';
+import { buildDefect } from '../../../../test-utils/inspections';
+import { openInspections, pressControl } from '../../../../test-utils/inspectionScreens';
+import { listEvents, VEHICLE_214 } from '../../../../test-utils/recorder';
+import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { drawSignature } from '../../../../test-utils/signature';
+
+async function openForm(defects: PriorDefect[] = []) {
+  const app = await openInspections({ defects });
+  await pressButton('New inspection');
+  return app;
+}
+
+async function passAndSubmit() {
+  await pressButton('Mark all 11 OK');
+  await drawSignature();
+  await pressButton('Submit inspection');
+}
+
+it('takes the truck and odometer from the recorder', async () => {
+  await openForm();
+
+  expect(screen.getByRole('heading', { name: 'Pre-trip · Unit 214' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Odometer (miles)')).toHaveDisplayValue('412,078');
+});
+
+it('clears the odometer for another truck', async () => {
+  const app = await openForm();
+  app.server.route('GET /vehicles', () => [{ ...VEHICLE_214, id: 'other', unitNumber: '307' }]);
+
+  await pressButton(/Unit 214/);
+  await pressButton(/Unit 307/);
+
+  expect(await screen.findByLabelText('Odometer (miles)')).toHaveDisplayValue('');
+});
+
+it('adds the items of the trailer in the trip details', async () => {
+  const app = await openInspections({});
+  const details = { trailerNumbers: ['5310'], shippingDocument: '', coDriver: null };
+  await runAndSettle(() => app.runtime.dutyLog.saveTripDetails(details));
+
+  await pressButton('New inspection');
+
+  expect(screen.getByRole('radio', { name: 'Landing gear · Trailer 5310: OK' })).toBeOnTheScreen();
+});
+
+it('keeps a defect when the other items are marked OK', async () => {
+  await openForm();
+  await pressControl('radio', 'Tires: defect');
+
+  await pressButton('Mark the other 10 OK');
+
+  expect(screen.getByRole('radio', { name: 'Tires: defect' })).toBeChecked();
+  expect(screen.getByText('11 of 11')).toBeOnTheScreen();
+});
+
+it('blocks the submission and names each missing input', async () => {
+  const app = await openForm();
+  await userEvent.clear(screen.getByLabelText('Odometer (miles)'));
+  await pressControl('radio', 'Tires: defect');
+
+  await pressButton('Submit inspection');
+
+  expect(screen.getByText('Enter the odometer reading')).toBeOnTheScreen();
+  expect(screen.getByText('Describe the defect')).toBeOnTheScreen();
+  expect(screen.getAllByText('Answer this item')).toHaveLength(10);
+  expect(screen.getByText('Sign in the box first')).toBeOnTheScreen();
+  expect(app.server.getRequests('POST /inspections')).toEqual([]);
+});
+
+it('returns to the list after submitting', async () => {
+  await openForm();
+
+  await passAndSubmit();
+
+  expect(await screen.findByRole('button', { name: /No defects.*Pending/ })).toBeOnTheScreen();
+});
+
+it('keeps the form open when the submission cannot be saved', async () => {
+  const app = await openForm();
+  jest.spyOn(app.database, 'runTransaction').mockRejectedValue(new Error('disk full'));
+
+  await passAndSubmit();
+
+  expect(screen.getByText('Can’t save on this phone')).toBeOnTheScreen();
+  expect(screen.getByText('11 of 11')).toBeOnTheScreen();
+});
+
+it('warns when a change cannot be saved', async () => {
+  const app = await openForm();
+  jest.spyOn(app.database, 'run').mockRejectedValue(new Error('disk full'));
+
+  await pressControl('radio', 'Horn: OK');
+
+  expect(screen.getByText('Can’t save on this phone')).toBeOnTheScreen();
+});
+
+it('lists a closed form as a draft', async () => {
+  await openForm();
+  await pressControl('radio', 'Horn: OK');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: /1 of 11 checked.*Draft/ })).toBeOnTheScreen();
+});
+
+it('lists no draft for a form that was not changed', async () => {
+  await openForm();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
+});
+
+it('leads to Settings when camera access is denied', async () => {
+  const app = await openForm();
+  app.fakes.imagePicker.store.setState({ hasCameraAccess: false });
+  await pressControl('radio', 'Tires: defect');
+
+  await pressButton('Tires: take a photo');
+  await pressButton('Open Settings');
+
+  expect(app.fakes.appLifecycle.store.getState().settingsOpenCount).toBe(1);
+});
+
+it('offers no fifth photo', async () => {
+  await openForm();
+  await pressControl('radio', 'Tires: defect');
+
+  await pressButton('Tires: choose photos');
+  await pressButton('Tires: choose photos');
+
+  expect(screen.getByText('4 of 4 photos')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Tires: take a photo' })).toBeNull();
+});
+
+it('removes a photo', async () => {
+  await openForm();
+  await pressControl('radio', 'Tires: defect');
+  await pressButton('Tires: choose photos');
+
+  await pressButton('Tires: photo 1');
+  await pressButton('Remove photo');
+
+  expect(await screen.findByText('1 of 4 photos')).toBeOnTheScreen();
+});
+
+it('warns of an open defect that was reported as unsafe', async () => {
+  await openForm([buildDefect({ isSafeToOperate: false })]);
+
+  expect(screen.getByText('Reported unsafe to operate')).toBeOnTheScreen();
+});
+
+it('uploads the review that the signature acknowledges', async () => {
+  const defect = buildDefect({ status: 'repaired' });
+  const app = await openForm([defect]);
+  const records = app.server.acceptBatches('POST /inspections');
+
+  await passAndSubmit();
+
+  expect(records).toMatchObject([{ reviewedDefects: [{ id: defect.id, status: 'repaired' }] }]);
+});
+
+it('says so when earlier defects were never downloaded', async () => {
+  await openInspections();
+
+  await pressButton('New inspection');
+
+  expect(screen.getByText('Ask your fleet whether any are open.')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Go On Duty', { status: 'ON', note: 'Pre-trip inspection' }],
+  ['Not now', { status: 'OFF' }],
+])('offers On Duty to an Off Duty driver, who answers "%s"', async (answer, expectedRecord) => {
+  const app = await openInspections({});
+  await runAndSettle(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
+  await pressButton('New inspection');
+
+  await pressButton(answer);
+
+  expect(listEvents(app, 'status').at(-1)).toMatchObject(expectedRecord);
+});

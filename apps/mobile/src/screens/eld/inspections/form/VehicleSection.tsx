@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../../components/Button';
+import { Card } from '../../../../components/Card';
+import { IconTile } from '../../../../components/IconTile';
+import { ListRow } from '../../../../components/ListRow';
+import { SectionHeader } from '../../../../components/SectionHeader';
+import { Sheet } from '../../../../components/Sheet';
+import { TextField } from '../../../../components/TextField';
+import { formatOdometerInput } from '../../../../domain/inspections/draft';
+import type { Vehicle } from '../../../../domain/recorder/vehicle';
+import { useRuntime } from '../../../../hooks/useRuntime';
+import { VehicleList } from '../../recorder/VehicleList';
+import type { SectionProps } from './draftForm';
+import { FieldError } from './FieldError';
+
+export function VehicleSection({ form }: SectionProps): ReactNode {
+  const { draft, errors, changeDraft, getFieldRef } = form;
+  const { recorder } = useRuntime();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  function selectVehicle(vehicle: Vehicle): void {
+    const { vehicle: connectedVehicle, reading } = recorder.store.getState();
+    const recordedOdometer = formatOdometerInput(
+      vehicle.id === connectedVehicle?.id ? reading : null,
+    );
+    // A reading typed before any truck was chosen is kept. Another truck's reading is not.
+    const typedOdometer = draft.vehicle ? '' : draft.odometer;
+    changeDraft((current) => ({
+      ...current,
+      vehicle,
+      odometer: typedOdometer || recordedOdometer,
+    }));
+    setIsChoosing(false);
+  }
+
+  return (
+    <>
+      <SectionHeader title="Truck" />
+      <View ref={getFieldRef('vehicle')} style={styles.field}>
+        <Card fill={errors.has('vehicle') ? 'dangerSoft' : 'surface'} style={styles.card}>
+          <ListRow
+            leading={<IconTile icon="truck-outline" />}
+            title={draft.vehicle ? `Unit ${draft.vehicle.unitNumber}` : 'Choose a truck'}
+            subtitle={draft.vehicle && `VIN ${draft.vehicle.vin}`}
+            onPress={() => setIsChoosing(true)}
+          />
+        </Card>
+        <FieldError message={errors.get('vehicle')} />
+      </View>
+      <View ref={getFieldRef('odometer')}>
+        <TextField
+          label="Odometer (miles)"
+          value={draft.odometer}
+          onChangeText={(odometer) => changeDraft((current) => ({ ...current, odometer }))}
+          error={errors.get('odometer')}
+          inputMode="decimal"
+          returnKeyType="done"
+        />
+      </View>
+      <Sheet
+        isVisible={isChoosing}
+        title="Which truck?"
+        message={draft.vehicle ? `You’re inspecting Unit ${draft.vehicle.unitNumber}.` : undefined}
+        onDismiss={() => setIsChoosing(false)}
+        footer={<Button label="Cancel" variant="outlined" onPress={() => setIsChoosing(false)} />}
+      >
+        <VehicleList selectedVehicle={draft.vehicle} onSelect={selectVehicle} />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  card: { paddingVertical: 4 },
+});

@@ -1,0 +1,85 @@
+import { answerItem } from '../../domain/inspections/draft';
+import { signDraft } from '../../domain/inspections/priorDefects';
+import { TEST_SIGNATURE } from '../../test-utils/builders';
+import { buildDefect, buildDraft, changeItem, getItem } from '../../test-utils/inspections';
+import { parseDraft, validateDraft } from '../inspection';
+
+it.each([
+  ['412,078', 412_078],
+  ['412078', 412_078],
+  [' 412 078 ', 412_078],
+  ['1,412,078.4 mi', 1_412_078.4],
+  ['0', 0],
+])('reads the odometer "%s" as %d', (odometer, expectedMiles) => {
+  expect(parseDraft(buildDraft({ odometer }), 0).inspection.odometer).toBe(expectedMiles);
+});
+
+it.each([
+  ['', 'Enter the odometer reading'],
+  ['-1', 'The odometer can’t be below 0'],
+  ['412.078', 'Enter the miles like 412,078'],
+  ['412078,5', 'Enter the miles like 412,078'],
+  ['1e5', 'Enter the miles like 412,078'],
+  ['41207800', 'That’s too many digits. Check the odometer.'],
+])('refuses the odometer "%s"', (odometer, expectedMessage) => {
+  expect([...validateDraft(buildDraft({ odometer }), [])]).toEqual([['odometer', expectedMessage]]);
+});
+
+it('lists every error in the order of the form', () => {
+  const blankDraft = buildDraft({ vehicle: null, odometer: '', signature: null }, ['']);
+  const draft = changeItem(changeItem(blankDraft, 'horn', { ok: null }), 'tires', { ok: false });
+
+  expect([...validateDraft(draft, []).values()]).toEqual([
+    'Choose the truck you’re inspecting',
+    'Enter the odometer reading',
+    'Describe the defect',
+    'Answer this item',
+    'Enter the trailer’s number, or remove it',
+    'Choose safe or unsafe to operate',
+    'Sign in the box first',
+  ]);
+});
+
+it('refuses one trailer in two spellings', () => {
+  const errors = validateDraft(buildDraft({}, ['TR-5310', 'tr 5310']), []);
+
+  expect([...errors.values()]).toEqual(['This trailer is already listed']);
+});
+
+it('needs a defect for an unsafe vehicle', () => {
+  const errors = validateDraft(buildDraft({ isSafeToOperate: false }), []);
+
+  expect(errors.get('condition')).toBe('Mark the defect that makes it unsafe');
+});
+
+it('asks for the condition again after a new defect', () => {
+  const draft = buildDraft({ isSafeToOperate: true });
+
+  const errors = validateDraft(answerItem(draft, getItem(draft, 'steering').id, false), []);
+
+  expect(errors.get('condition')).toBe('Choose safe or unsafe to operate');
+});
+
+it('needs a new signature when an earlier defect changed after signing', () => {
+  const defect = buildDefect();
+  const draft = signDraft(buildDraft(), TEST_SIGNATURE, [defect]);
+
+  const errors = validateDraft(draft, [{ ...defect, status: 'repaired' }]);
+
+  expect(errors.get('signature')).toMatch(/changed after you signed/);
+});
+
+it('reports no defect for an item that was changed back to OK', () => {
+  const draft = changeItem(buildDraft(), 'tires', { note: 'Worn', photoKeys: ['photo'] });
+
+  expect(parseDraft(draft, 0).inspection.defects).toEqual([]);
+});
+
+it('assigns a trailer’s defect to the trailer', () => {
+  const trailerDraft = buildDraft({ isSafeToOperate: true }, ['tr 5310']);
+  const draft = changeItem(trailerDraft, 'landing_gear', { ok: false, note: ' Crank bent ' });
+
+  expect(parseDraft(draft, 0).inspection.defects).toMatchObject([
+    { component: 'landing_gear', trailerNumber: 'TR5310', note: 'Crank bent' },
+  ]);
+});
