@@ -26,8 +26,9 @@ test('Hazard Map', async ({ page }) => {
 });
 
 test('Hazard Map loading', async ({ page }) => {
-  await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
   await setNetworkMode(page, 'stalled');
+  await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
+  await expect(page.getByText('Saved for driving without signal.')).toBeHidden();
   await pressButton(page, 'Open hazard map');
   await captureScreen(page, 'hazard-map-loading');
 });

@@ -29,8 +29,8 @@ export function ConditionLegend({ layer, onPress }: Props): ReactNode {
       <View style={styles.entries}>
         {DISPLAYED_CONDITIONS.map((condition) => (
           <View key={condition} style={styles.entry}>
-            <Svg width={48} height={10}>
-              <Line x1={5} x2={43} y1={5} y2={5} {...getConditionStroke(condition, scheme)} />
+            <Svg width={38} height={10}>
+              <Line x1={5} x2={33} y1={5} y2={5} {...getConditionStroke(condition, scheme)} />
             </Svg>
             <AppText variant="badge">{CONDITION_LABELS[condition]}</AppText>
           </View>
