@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { updateDriver } from './support/accounts';
 import { createDutyHistory, proposeOffDuty, readDutyRecords } from './support/dutyHistory';
-import { pressButton, setNetworkMode, signIn, test } from './support/fixtures';
+import { driveVehicle, pressButton, setNetworkMode, signIn, test } from './support/fixtures';
+import { connectVehicle } from './support/recorder';
 
 test(
   'a status change made offline is pending, then synced after reconnecting',
@@ -65,4 +67,24 @@ test('a proposal accepted on one phone changes the log on another', async ({
 
   await expect(otherPage.getByRole('heading', { name: 'Off Duty' })).toBeVisible();
   await otherPage.close();
+});
+
+test('a drive during which the entitlement expires reaches the fleet with its end', async ({
+  page,
+  createAccount,
+}) => {
+  const account = await createAccount(['eld']);
+  await signIn(page, account);
+  await connectVehicle(page);
+  await driveVehicle(page, { speedMph: 60, durationSec: 120, stepSec: 30 });
+
+  await updateDriver(account, {
+    entitlements: [{ name: 'eld', expiresAt: '2020-01-01T00:00:00Z' }],
+  });
+  await expect(page.getByRole('button', { name: /^ELD/ })).toContainText('Ask your fleet');
+  await driveVehicle(page, { speedMph: 0, durationSec: 600, stepSec: 30 });
+
+  await expect
+    .poll(() => readDutyRecords(account))
+    .toMatchObject([{ status: 'D' }, { status: 'ON', origin: 'auto' }]);
 });

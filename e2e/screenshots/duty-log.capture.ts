@@ -87,6 +87,50 @@ test('Trip details', async ({ page }) => {
   await captureScreen(page, 'trip-details');
 });
 
+test('Trip details of a past day', async ({ page, createAccount }) => {
+  const account = await createAccount(['eld']);
+  await createDutyHistory(account, [
+    ['D', 0.01],
+    ['OFF', 25],
+  ]);
+  await signIn(page, account);
+  await pressButton(page, /^ELD/);
+  await page.getByRole('tab', { name: /Certify/ }).click();
+  await pressButton(page, 'Add');
+  await page.getByLabel('Trailers').fill('5310');
+  await page.getByLabel('Shipping document').fill('BOL-48213');
+  await captureScreen(page, 'trip-details-past-day');
+  await pressButton(page, 'Save trip details');
+  await expect(page.getByText('No trailer or shipping document')).toHaveCount(0);
+});
+
+test('Records in the future', async ({ page }) => {
+  await openDemoLog(page);
+  await controlApp(page, async ({ fakes, runtime }) => {
+    fakes.clock.shiftWallClock(86_400_000);
+    await runtime.dutyLog.changeStatus({ status: 'OFF', locationText: 'Santa Clara, CA' });
+    fakes.clock.shiftWallClock(-86_400_000);
+  });
+  await captureScreen(page, 'future-records');
+  await pressButton(page, 'Fix');
+  await captureScreen(page, 'future-records-confirmation');
+  await pressButton(page, 'Yes, fix times');
+  await expect(page.getByText(/^Time corrected/)).toBeVisible();
+});
+
+test('Days removed by Delete local data', async ({ page }) => {
+  await openDemoLog(page);
+  await controlApp(page, ({ runtime }) => runtime.dutyLog.deleteLocalData());
+  await page.getByRole('button', { name: 'Previous day' }).click({ clickCount: 7, delay: 100 });
+  await page.getByRole('button', { name: 'Download' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'deleted-days');
+  await pressButton(page, 'Download');
+  await captureScreen(page, 'deleted-days-offline');
+  await setNetworkMode(page, 'online');
+  await pressButton(page, 'Retry');
+  await expect(page.getByRole('button', { name: 'Previous day' })).toBeEnabled();
+});
+
 test('Proposed edits', async ({ page, createAccount }) => {
   const account = await createAccount(['eld']);
   await createDutyHistory(account, [

@@ -3,15 +3,12 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { getErrorMessage } from '../../../components/errorMessage';
-import { formatInstant } from '../../../domain/timeZone';
-import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** Offers the days that Delete local data removed. */
 export function DeletedDaysBanner(): ReactNode {
   const { dutyLog } = useRuntime();
-  const { timezone } = useDriver();
   const { keptFromMs } = useDutyLog();
   const { error, isPending, mutate } = useMutation({
     mutationFn: () => dutyLog.downloadDeletedDays(),
@@ -22,7 +19,7 @@ export function DeletedDaysBanner(): ReactNode {
     <Banner
       tone={error ? 'warning' : 'neutral'}
       icon="cloud-download-outline"
-      title={`Days before ${formatInstant(keptFromMs, timezone, 'MMM d')} aren’t on this phone`}
+      title="Earlier days aren’t on this phone"
       message={error ? getErrorMessage(error) : undefined}
       action={{ label: error ? 'Retry' : 'Download', onPress: mutate }}
     />

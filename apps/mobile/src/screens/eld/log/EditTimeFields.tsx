@@ -30,11 +30,12 @@ type Props = Readonly<{
 
 export function EditTimeFields({ control, original, refusal, nowMs }: Props): ReactNode {
   const { timezone } = useDriver();
-  const { log } = useDutyLog();
+  const { log, keptFromMs } = useDutyLog();
   const { field: start } = useController({ control, name: 'startAt' });
   const { field: end } = useController({ control, name: 'endAt' });
   const startDate = getIsoDate(start.value, timezone);
-  const dates = original ? listReachableDates(log, original, timezone, nowMs) : [];
+  const reachableDates = original ? listReachableDates(log, original, timezone, nowMs) : [];
+  const dates = reachableDates.filter((date) => date >= getIsoDate(keptFromMs ?? 0, timezone));
   const refusalMessage = refusal ? EDIT_REFUSAL_MESSAGES[refusal] : undefined;
   const changeStart = (pickedMs: number): void =>
     start.onChange(restoreSeconds(pickedMs, log, original));

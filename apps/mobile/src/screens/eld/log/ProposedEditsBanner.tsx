@@ -3,14 +3,16 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { listOpenProposals } from '../../../domain/eld/edits';
+import { needsDeletedDays } from '../../../domain/eld/retention';
 import { formatCount } from '../../../domain/text';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 
 export function ProposedEditsBanner(): ReactNode {
   const navigation = useNavigation();
-  const { log, history } = useDutyLog();
+  const { log, history, keptFromMs } = useDutyLog();
   const proposalCount = listOpenProposals(log).length;
   if (proposalCount === 0 || history !== 'restored') return null;
+  if (needsDeletedDays(log, keptFromMs)) return null;
   return (
     <Banner
       tone="warning"

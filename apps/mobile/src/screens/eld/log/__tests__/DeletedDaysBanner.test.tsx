@@ -1,0 +1,27 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
+import { buildDutyHistory } from '../../../../test-utils/logEvents';
+
+beforeEach(async () => {
+  const app = await openDutyLog(
+    buildDutyHistory([
+      ['ON', 24],
+      ['SB', 10 * 24],
+    ]),
+  );
+  await act(() => app.runtime.dutyLog.deleteLocalData());
+  for (let daysBack = 0; daysBack < 7; daysBack += 1) await pressButton('Previous day');
+});
+
+it('does not page to a deleted day', () => {
+  expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+});
+
+it('pages further back after the download', async () => {
+  await pressButton('Download');
+
+  expect(
+    await screen.findByRole('button', { name: 'Previous day', disabled: false }),
+  ).toBeEnabled();
+});
