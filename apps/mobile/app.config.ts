@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_GREEN = '#00754F';
 const LOCATION_PURPOSE =
   'Mileward uses your location to warn you about crash areas ahead and to fill in your duty log.';
+const BACKGROUND_LOCATION_PURPOSE = `${LOCATION_PURPOSE} Choose Always to keep both working behind other apps.`;
 
 /** Shared with the development entry points, which is why the asset paths are absolute. */
 export const BASE_CONFIG: ExpoConfig = {
@@ -21,15 +22,21 @@ export const BASE_CONFIG: ExpoConfig = {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),
       backgroundColor: BRAND_GREEN,
     },
-    // Without RECEIVE_BOOT_COMPLETED, Android crashes on the first background location update.
-    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
+    permissions: [
+      'POST_NOTIFICATIONS',
+      // Without it, Android crashes on the first background location update.
+      'RECEIVE_BOOT_COMPLETED',
+      // Without it, Android 12 and later can postpone a scheduled hours warning.
+      'SCHEDULE_EXACT_ALARM',
+    ],
   },
   plugins: [
     [
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_PURPOSE,
-        locationAlwaysAndWhenInUsePermission: `${LOCATION_PURPOSE} Choose Always to keep both working behind other apps.`,
+        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_PURPOSE,
+        locationAlwaysPermission: BACKGROUND_LOCATION_PURPOSE,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -58,6 +65,11 @@ export const BASE_CONFIG: ExpoConfig = {
     [
       'expo-local-authentication',
       { faceIDPermission: 'Mileward uses Face ID to unlock the app after a roadside inspection.' },
+    ],
+    [
+      'expo-notifications',
+      // Android draws only an icon's alpha channel. The location service uses this icon too.
+      { icon: require.resolve('./assets/notification-icon.png'), color: BRAND_GREEN },
     ],
     [
       'expo-splash-screen',

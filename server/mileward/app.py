@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from mileward.adapters import Adapters
+from mileward.cache_control import NoStoreMiddleware
 from mileward.config import Settings
 from mileward.database import create_pooled_engine
 from mileward.errors import add_error_handlers
@@ -27,6 +28,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     app = FastAPI(title=API_TITLE, lifespan=lifespan, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     app.include_router(router)

@@ -29,6 +29,7 @@ it.each([
   'FOREGROUND_SERVICE_LOCATION',
   'RECEIVE_BOOT_COMPLETED',
   'POST_NOTIFICATIONS',
+  'SCHEDULE_EXACT_ALARM',
   'BLUETOOTH_SCAN',
   'BLUETOOTH_CONNECT',
 ])('declares the Android permission %s', (name) => {
@@ -53,12 +54,22 @@ it.each(['location', 'audio', 'bluetooth-central'])(
 it.each([
   'NSLocationWhenInUseUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSLocationAlwaysUsageDescription',
   'NSBluetoothAlwaysUsageDescription',
   'NSCameraUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSFaceIDUsageDescription',
 ])("has the app's own text for %s", (key) => {
   expect(infoPlist[key]).toMatch(/^Mileward /);
+});
+
+it('declares an Android notification icon', () => {
+  expect(manifest.application[0]['meta-data']).toContainEqual({
+    $: {
+      'android:name': 'expo.modules.notifications.default_notification_icon',
+      'android:resource': '@drawable/notification_icon',
+    },
+  });
 });
 
 it('requests no microphone access', () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONES, type Tone } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { useColors } from '../theme/ThemeContext';
@@ -34,6 +35,7 @@ export function Banner({
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   const backgroundColor = colors[tone === 'neutral' ? 'surface' : background];
+  useAnnouncement(title);
 
   return (
     <Animated.View

@@ -1,25 +1,36 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { Dimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppSizeContext } from '../hooks/useIsWideLayout';
 import { createSheetStack, SheetStackContext } from './sheetStack';
 
+type Props = Readonly<{ children: ReactNode }>;
+
+/** The insets of the whole window. A screen's own bottom inset is 0 while a bar is below it. */
+export const WindowInsetsContext = createContext({ top: 0, right: 0, bottom: 0, left: 0 });
+
 /** Provides gestures, safe areas, the keyboard, the sheet stack and the app's size. */
-export function RootView({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+export function RootView({ children }: Props): ReactNode {
   const [size, setSize] = useState<{ width: number; height: number }>(Dimensions.get('window'));
   const [sheetStack] = useState(createSheetStack);
   return (
     <GestureHandlerRootView onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <SafeAreaProvider>
-        <KeyboardProvider>
-          <AppSizeContext value={size}>
-            <SheetStackContext value={sheetStack}>{children}</SheetStackContext>
-          </AppSizeContext>
-        </KeyboardProvider>
+        <WindowInsetsProvider>
+          <KeyboardProvider>
+            <AppSizeContext value={size}>
+              <SheetStackContext value={sheetStack}>{children}</SheetStackContext>
+            </AppSizeContext>
+          </KeyboardProvider>
+        </WindowInsetsProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function WindowInsetsProvider({ children }: Props): ReactNode {
+  return <WindowInsetsContext value={useSafeAreaInsets()}>{children}</WindowInsetsContext>;
 }

@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
 import { useColors } from '../theme/ThemeContext';
 import { AppText } from './AppText';
+import { WindowInsetsContext } from './RootView';
 import { canPresentSheet, SheetStackContext } from './sheetStack';
 
 const SLIDE_DURATION_MS = 250;
@@ -19,7 +19,7 @@ type Props = Readonly<{
   isUrgent?: boolean;
   title: string;
   message?: string;
-  /** Called for the backdrop and Android's Back. Without it, only a button closes the sheet. */
+  /** Handles the backdrop, Back and VoiceOver's escape. Without it, only a button closes the sheet. */
   onDismiss?: () => void;
   /** Called once the sheet has closed. Open a system dialog or leave the screen from here. */
   onHidden?: () => void;
@@ -45,7 +45,7 @@ export function Sheet({
   children,
 }: Props): ReactNode {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const insets = use(WindowInsetsContext);
   const durationMs = useReducedMotion() ? 1 : SLIDE_DURATION_MS;
   const id = useId();
   const stack = use(SheetStackContext);
@@ -86,6 +86,8 @@ export function Sheet({
         style={[styles.keyboardArea, { marginTop: insets.top + SPACING.gap }]}
       >
         <View
+          testID="sheet"
+          onAccessibilityEscape={onDismiss}
           style={[
             styles.sheet,
             { backgroundColor: colors.background, paddingBottom: insets.bottom },

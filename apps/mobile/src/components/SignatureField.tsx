@@ -6,6 +6,7 @@ import { RADIUS } from '../theme/metrics';
 import { ThemeContext, useColors } from '../theme/ThemeContext';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FieldError } from './FieldError';
 import { useNativeComponents } from './native/NativeComponents';
 
 type Props = Readonly<{
@@ -58,11 +59,7 @@ export function SignatureField({ value, onChange, onDrawingChange, error }: Prop
           ) : null}
         </View>
       </ThemeContext>
-      {error ? (
-        <AppText role="alert" variant="label" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

@@ -1,11 +1,12 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/metrics';
-import { useColors } from '../theme/ThemeContext';
+import { ThemeContext, useColors } from '../theme/ThemeContext';
 import { FONTS } from '../theme/typography';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 export type TextFieldProps = Readonly<
   Omit<TextInputProps, 'style'> & {
@@ -49,6 +50,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
+          keyboardAppearance={use(ThemeContext)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -62,11 +64,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText role="alert" variant="label" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="caption" color="textMuted">
           {hint}

@@ -1,5 +1,5 @@
 export interface Network {
   fetch(request: Request, init: { signal: AbortSignal }): Promise<Response>;
-  /** Calls `listener` when the phone gains or loses a connection. Returns the unsubscriber. */
+  /** Calls `listener` when a connection is gained, lost or replaced. Returns the unsubscriber. */
   onChange(listener: (isConnected: boolean) => void): () => void;
 }

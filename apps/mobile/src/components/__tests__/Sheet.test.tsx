@@ -1,6 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { RootView } from '../RootView';
+import { RootView, WindowInsetsContext } from '../RootView';
 import { Sheet } from '../Sheet';
 
 type Props = Partial<Parameters<typeof Sheet>[0]>;
@@ -45,6 +46,31 @@ it('keeps an urgent sheet in front of a newer one', async () => {
 
   expect(screen.getByText('First')).toBeOnTheScreen();
   expect(screen.queryByText('Second')).toBeNull();
+});
+
+it('clears the home bar when its screen has no bottom inset', async () => {
+  const windowInsets = { top: 47, right: 0, bottom: 34, left: 0 };
+
+  await render(
+    <RootView>
+      <WindowInsetsContext value={windowInsets}>
+        <SafeAreaInsetsContext value={{ ...windowInsets, bottom: 0 }}>
+          <Sheet title="First" isVisible />
+        </SafeAreaInsetsContext>
+      </WindowInsetsContext>
+    </RootView>,
+  );
+
+  expect(screen.getByTestId('sheet')).toHaveStyle({ paddingBottom: 34 });
+});
+
+it("calls onDismiss for VoiceOver's escape gesture", async () => {
+  const onDismiss = jest.fn();
+  await render(<TwoSheets first={{ onDismiss }} />);
+
+  await fireEvent(screen.getByTestId('sheet'), 'accessibilityEscape');
+
+  expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
 describe('a sheet that another one has replaced', () => {

@@ -1,7 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-import gazetteer from '../../../assets/gazetteer.json';
 import { getBearingDeg, getDistanceM } from '../geometry';
 import type { Position } from '../location';
 import { METERS_PER_MILE } from '../units';
@@ -9,6 +8,11 @@ import { METERS_PER_MILE } from '../units';
 // Appendix A 7.29: the distance has at most two digits.
 const MAX_DISTANCE_KM = (99.4 * METERS_PER_MILE) / 1000;
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+
+interface Gazetteer {
+  /** Each value is `name,lat,lon` rows, separated by semicolons. */
+  placesByState: Record<string, string>;
+}
 
 interface Place extends Position {
   name: string;
@@ -30,10 +34,11 @@ interface PlaceIndex {
   tree: KDBush;
 }
 
-// Built on first use, to keep 16,000 rows out of start-up.
+// Loaded and built on first use, to keep 16,000 rows out of start-up.
 let placeIndex: PlaceIndex | undefined;
 
 function buildPlaceIndex(): PlaceIndex {
+  const gazetteer: Gazetteer = require('../../../assets/gazetteer.json');
   const places = Object.entries(gazetteer.placesByState).flatMap(([state, rows]) =>
     rows.split(';').map((row) => {
       const [name = '', lat, lon] = row.split(',');

@@ -66,8 +66,9 @@ async function findDevice(manager: BleManager, options: ConnectOptions): Promise
     );
     function startScan(): void {
       // Both systems deliver background scan results only for a service filter.
+      // Null options are reported to crash iOS release builds under the new architecture.
       manager
-        .startDeviceScan([SERVICE_UUID], null, (error, device) => {
+        .startDeviceScan([SERVICE_UUID], {}, (error, device) => {
           if (error) reject(error);
           else if (device && isRecorder(device)) resolve(device);
         })

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDriver } from '../../hooks/useDriver';
 import { useRuntime } from '../../hooks/useRuntime';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../theme/metrics';
@@ -25,6 +26,7 @@ export function NewEventNotice(): ReactNode {
   const { notices } = checkIn;
   const messages = useStore(notices.store, (state) => state.messages);
   const latestMessage = messages.at(-1);
+  useAnnouncement(latestMessage?.title);
 
   // `navigate` would reuse an open Event Detail, and discard a comment being typed there.
   const openEvent = useCallback(

@@ -38,7 +38,7 @@ export function CertificationReminder(): ReactNode {
       style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.divider }]}
     >
       <View style={styles.row}>
-        <AppText aria-live="polite" variant="label" style={styles.text}>
+        <AppText accessibilityLiveRegion="polite" variant="label" style={styles.text}>
           {`You have ${formatCount(dayCount, 'unsigned log')}`}
         </AppText>
         <Button

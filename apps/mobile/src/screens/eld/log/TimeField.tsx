@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { useNativeComponents } from '../../../components/native/NativeComponents';
 import { Touchable } from '../../../components/Touchable';
@@ -55,11 +56,7 @@ export function TimeField({ label, valueMs, error, onChange }: Props): ReactNode
         <AppText style={styles.value}>{timeText}</AppText>
         <Icon name="clock-outline" color="accent" />
       </Touchable>
-      {error ? (
-        <AppText role="alert" variant="label" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {isOpen && (
         <TimePicker
           label={label}

@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { getErrorMessage } from '../../../components/errorMessage';
+import { FieldError } from '../../../components/FieldError';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -62,11 +63,7 @@ export function FeedbackScreen({ route }: Props): ReactNode {
             value={feature.field.value}
             onChange={feature.field.onChange}
           />
-          {feature.fieldState.error && (
-            <AppText role="alert" variant="label" color="danger">
-              {feature.fieldState.error.message}
-            </AppText>
-          )}
+          <FieldError message={feature.fieldState.error?.message} />
         </>
       )}
       <RatingInput

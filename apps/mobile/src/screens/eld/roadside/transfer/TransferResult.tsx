@@ -5,6 +5,7 @@ import type { Transfer } from '../../../../application/roadside/transferSender';
 import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { Icon } from '../../../../components/Icon';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { TONES } from '../../../../theme/colors';
 import { useColors } from '../../../../theme/ThemeContext';
 import { TransferSummary } from './TransferSummary';
@@ -15,6 +16,7 @@ export function TransferResult({ transfer }: Readonly<{ transfer: Transfer }>): 
   const { title, message, icon, tone } = describeTransfer(transfer);
   const { foreground, background } = TONES[tone];
   const isSending = transfer.status === 'sending';
+  useAnnouncement(title);
 
   return (
     <>
