@@ -4,19 +4,19 @@ import pytest
 
 
 @pytest.fixture
-def original(upload_events, build_record):
+def original_record(upload_events, build_record):
     record = build_record()
     upload_events([record])
     return record
 
 
 @pytest.fixture
-def propose_edit(client, fleet_headers, driver, original):
+def propose_edit(client, fleet_headers, driver, original_record):
     proposal = {
         "id": str(uuid4()),
-        "editedFrom": original["id"],
+        "editedFrom": original_record["id"],
         "status": "OFF",
-        "startAt": original["startAt"],
+        "startAt": original_record["startAt"],
         "note": "Released from duty at the dock",
         "proposedBy": {"firstName": "Fleet", "lastName": "Office", "eldUsername": "office"},
     }
@@ -33,10 +33,13 @@ def test_driver_downloads_the_proposal(propose_edit, download_page):
     assert download_page()["events"][-1] == proposal
 
 
-def test_proposal_keeps_the_position_and_odometer_of_the_original(propose_edit, original):
+def test_proposal_keeps_the_position_and_odometer_of_the_original(propose_edit, original_record):
     proposal = propose_edit().json()
 
-    assert (proposal["lat"], proposal["odometer"]) == (original["lat"], original["odometer"])
+    assert (proposal["lat"], proposal["odometer"]) == (
+        original_record["lat"],
+        original_record["odometer"],
+    )
 
 
 def test_new_location_replaces_the_position(propose_edit):

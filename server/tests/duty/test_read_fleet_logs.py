@@ -9,7 +9,7 @@ def log_path(driver):
 
 
 @pytest.fixture
-def certification(upload_events, build_event):
+def certification_event(upload_events, build_event):
     event = build_event(type="certification", date="2027-01-07", recordIds=[], signature=SIGNATURE)
     upload_events([event])
     return event
@@ -49,21 +49,25 @@ def test_unidentified_log_omits_other_fleets(
     assert client.get("/fleet/unidentified-log", headers=other_fleet_headers).json()["events"] == []
 
 
-def test_page_omits_the_signature(client, fleet_headers, log_path, certification):
+def test_page_omits_the_signature(client, fleet_headers, log_path, certification_event):
     [event] = client.get(log_path, headers=fleet_headers).json()["events"]
 
     assert event["signature"] is None
 
 
-def test_certification_has_its_signature(client, fleet_headers, log_path, certification):
-    response = client.get(f"{log_path}/certifications/{certification['id']}", headers=fleet_headers)
+def test_certification_has_its_signature(client, fleet_headers, log_path, certification_event):
+    response = client.get(
+        f"{log_path}/certifications/{certification_event['id']}", headers=fleet_headers
+    )
 
     assert response.json()["signature"] == SIGNATURE
 
 
 def test_certification_of_another_driver_gets_404(
-    client, fleet_headers, other_driver, certification
+    client, fleet_headers, other_driver, certification_event
 ):
-    path = f"/fleet/drivers/{other_driver.external_id}/log/certifications/{certification['id']}"
+    path = (
+        f"/fleet/drivers/{other_driver.external_id}/log/certifications/{certification_event['id']}"
+    )
 
     assert client.get(path, headers=fleet_headers).status_code == 404
