@@ -48,6 +48,9 @@ test('photos submitted offline reach storage once each after a reload', async ({
   await setNetworkMode(page, 'offline');
   await pressButton(page, 'New inspection');
   await reportWornTire(page, 2);
+  await pressButton(page, 'Add a trailer');
+  await page.getByLabel('Trailer number').fill('5310');
+  await pressButton(page, 'Mark all 8 OK');
   await finishInspection(page, 'Safe');
   const card = page.getByRole('button', { name: /^Pre-trip.*1 defect/ });
   await expect(card).toContainText('Pending');

@@ -114,6 +114,27 @@ it('lists no draft for a form that was not changed', async () => {
   expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
 });
 
+it('deletes a draft after a confirmation', async () => {
+  await openForm();
+  await pressControl('radio', 'Horn: OK');
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No inspections yet')).toBeOnTheScreen();
+});
+
+it('removes an inspected trailer after a confirmation', async () => {
+  await openForm();
+  await pressButton('Add a trailer');
+  await pressButton('Mark all 8 OK');
+
+  await pressButton('Remove Trailer');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('0 of 11')).toBeOnTheScreen();
+});
+
 it('leads to Settings when camera access is denied', async () => {
   const app = await openForm();
   app.fakes.imagePicker.store.setState({ hasCameraAccess: false });
@@ -182,4 +203,15 @@ it.each([
   await pressButton(answer);
 
   expect(listEvents(app, 'status').at(-1)).toMatchObject(expectedRecord);
+});
+
+it('asks for a location before On Duty when there is no position', async () => {
+  const app = await openInspections({});
+  await runAndSettle(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
+  await pressButton('New inspection');
+  await runAndSettle(() => app.runtime.locationFeed.store.setState({ lastFix: null }));
+
+  await pressButton('Go On Duty');
+
+  expect(await screen.findByRole('heading', { name: 'Change status' })).toBeOnTheScreen();
 });
