@@ -116,3 +116,42 @@ test('Send to officer and a copy without signal', async ({ page }) => {
   await page.getByText('Unsigned copy made').waitFor();
   await captureScreen(page, 'log-copy');
 });
+
+for (const { name, heading, response } of [
+  {
+    name: 'rejected',
+    heading: 'Rejected by FMCSA',
+    response: {
+      status: 202,
+      json: {
+        status: 'rejected',
+        rejectionReason: 'Invalid VIN: the check digit is wrong\nMissing field: power unit number',
+      },
+    },
+  },
+  {
+    name: 'not-configured',
+    heading: 'Transfer isn’t set up',
+    response: { status: 409, json: { code: 'transfer_not_configured', detail: '' } },
+  },
+]) {
+  test(`Send to officer, ${name}`, async ({ page }) => {
+    await page.route('**/roadside/transfer', (route) => route.fulfill(response));
+    await openRoadside(page);
+    await fillTransferForm(page, 'Web services', 'IL4821');
+    await pressButton(page, 'Continue');
+    await pressButton(page, 'Send logs');
+    await page.getByRole('heading', { name: heading }).waitFor();
+    await captureScreen(page, `transfer-${name}`);
+  });
+}
+
+test('Roadside View and Certify Logs with an incomplete log', async ({ page }) => {
+  await page.route(/\/duty\?/, (route) => route.abort());
+  await signIn(page, DEMO_CREDENTIALS);
+  await openEldTab(page, 'Roadside');
+  await page.getByText('All log details').waitFor();
+  await captureScreen(page, 'roadside-incomplete');
+  await page.getByRole('tab', { name: 'Certify' }).click();
+  await captureScreen(page, 'certify-incomplete');
+});

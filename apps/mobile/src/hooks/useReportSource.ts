@@ -20,7 +20,7 @@ interface ReportSourceResult {
 
 /** What Roadside View shows, read entirely from the phone. */
 export function useReportSource(): ReportSourceResult {
-  const { dutyLog, locationFeed } = useRuntime();
+  const { dutyLog } = useRuntime();
   const driver = useDriver();
   const driverLog = useDutyLog().log;
   const nowMs = useLogNowMs(REFRESH_INTERVAL_MS);
@@ -36,11 +36,10 @@ export function useReportSource(): ReportSourceResult {
   );
 
   // The position and the engine reading change every second, so they are sampled, not observed.
-  const source = useMemo(() => {
-    const { lastFix } = locationFeed.store.getState();
-    const vehicleState = dutyLog.vehicleStore.getState();
-    return deviceLog && { driver, driverLog, deviceLog, nowMs, lastFix, vehicleState };
-  }, [deviceLog, driver, driverLog, dutyLog, locationFeed, nowMs]);
+  const source = useMemo(
+    () => deviceLog && { ...dutyLog.getPositionContext(), driver, driverLog, deviceLog, nowMs },
+    [deviceLog, driver, driverLog, dutyLog, nowMs],
+  );
 
   return { source, error, retry: () => void refetch() };
 }

@@ -1,15 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
-
 import { buildDriver } from './builders';
 import { serveCheckIn, type CheckInData } from './checkInServer';
 import { pressButton, renderApp } from './renderApp';
-import { createTestApp, flushAsyncWork, type TestApp } from './testApp';
-
-/** Like `pressButton`, for a filter chip or a tab. */
-export async function pressControl(role: 'radio' | 'tab', name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await act(flushAsyncWork);
-}
+import { createTestApp, type TestApp } from './testApp';
 
 export async function renderHomeWithCheckIn(data: CheckInData): Promise<TestApp> {
   const app = await createTestApp();

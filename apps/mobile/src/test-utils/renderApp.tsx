@@ -39,3 +39,9 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
   await act(flushAsyncWork);
 }
+
+/** Like `pressButton`, for a filter chip or a tab. */
+export async function pressControl(role: 'radio' | 'tab', name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+  await act(flushAsyncWork);
+}

@@ -1,12 +1,16 @@
 import type { ApiSchemas } from '../api/client';
 import type { LogEvent } from '../domain/eld/events';
-import { buildDriver } from './builders';
+import { buildDriver, TEST_START_MS } from './builders';
 import { signInWithLog } from './dutyLogServer';
 import type { FakeServer } from './fakeServer';
 import { simulateLog } from './simulatedLog';
 import { createTestApp, type TestApp } from './testApp';
 
 const REGISTRATION = { registrationId: 'TEST', eldIdentifier: 'MWDEV1' };
+
+export const EXPIRED_DRIVER = buildDriver({
+  entitlementExpiries: [{ name: 'eld', expiresAt: new Date(TEST_START_MS - 1).toISOString() }],
+});
 
 export function setTransferOutcome(
   server: FakeServer,

@@ -44,6 +44,7 @@ export interface DutyLogFeature extends Pick<Feature, 'start'>, LogRetention {
   /** Stores and enqueues events in one transaction. It waits for neither GPS nor the network. */
   append(profile: LogProfile, drafts: DraftSource, onStored?: AppendHook): Promise<LogEvent[]>;
   prepareAppend: LogStorage['prepareAppend'];
+  getPositionContext: LogStorage['getPositionContext'];
   /** `changeStatus` waits for `listener`, so that the recorder can store what precedes the change. */
   onBeforeStatusChange(listener: () => Promise<void>): () => void;
   /** Records the signed-in driver's own choice of status. */
@@ -93,6 +94,7 @@ export function createDutyLogFeature(core: Core): DutyLogFeature {
     readLog,
     readDeviceLog,
     prepareAppend: storage.prepareAppend,
+    getPositionContext: storage.getPositionContext,
     onBeforeStatusChange: statusChangeListeners.add,
     start: storage.load,
     download: createLogDownloader(core, storage),

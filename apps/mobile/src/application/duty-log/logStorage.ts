@@ -14,6 +14,7 @@ import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import type { Driver } from '../../domain/driver';
 import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
 import { draftDriveContinuation } from '../../domain/eld/driveContinuation';
+import type { PositionContext } from '../../domain/eld/eventLocation';
 import { UNIDENTIFIED_USERNAME, type LogEvent } from '../../domain/eld/events';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
 import { createEvents, type EventDraft, type RecordingContext } from '../../domain/eld/newEvents';
@@ -52,6 +53,8 @@ type EventContext = Omit<RecordingContext, 'deviceId' | 'eventCount'>;
 export interface LogStorage {
   store: StoreApi<DutyLogState>;
   vehicleStore: StoreApi<VehicleState>;
+  /** The current time, location fix and vehicle state, all on the log clock. */
+  getPositionContext(): PositionContext;
   load(): Promise<void>;
   storePage(driver: Driver, page: LogPage): Promise<void>;
   /** Reloads `store` after `changeRows` commits. */
@@ -95,18 +98,24 @@ export function createLogStorage(core: Core): LogStorage {
     return driverId === profile.id ? log : readLog(profile.id, getHistoryStartMs());
   }
 
-  function captureContext(profile: LogProfile): EventContext {
-    const driver = 'id' in profile ? profile : null;
+  function getPositionContext(): PositionContext {
     const { lastFix } = locationFeed.store.getState();
     return {
-      driverId: driver?.id ?? null,
-      eldUsername: driver?.eldProfile.eldUsername ?? UNIDENTIFIED_USERNAME,
       nowMs: Math.floor(logClock.getNowMs()),
       lastFix: lastFix && {
         ...lastFix,
         timestampMs: logClock.convertPhoneTimeMs(lastFix.timestampMs),
       },
       vehicleState: vehicleStore.getState(),
+    };
+  }
+
+  function captureContext(profile: LogProfile): EventContext {
+    const driver = 'id' in profile ? profile : null;
+    return {
+      ...getPositionContext(),
+      driverId: driver?.id ?? null,
+      eldUsername: driver?.eldProfile.eldUsername ?? UNIDENTIFIED_USERNAME,
       generateId,
     };
   }
@@ -206,6 +215,7 @@ export function createLogStorage(core: Core): LogStorage {
   return {
     store,
     vehicleStore,
+    getPositionContext,
     readLog,
     readDeviceLog,
     prepareAppend,

@@ -9,7 +9,7 @@ import {
   type OutputFile,
   type OutputFileDraft,
 } from '../../domain/eld/output-file/outputFile';
-import type { DateRange } from '../../domain/eld/report/logReport';
+import { IncompleteLogError, type DateRange } from '../../domain/eld/report/logReport';
 import { addDaysToIsoDate, getInstantMs } from '../../domain/timeZone';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
@@ -27,14 +27,19 @@ export interface OutputFiles {
 }
 
 export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFiles {
-  const { locationFeed, logClock, services, session } = core;
+  const { entitlements, services, session } = core;
 
   /** A file made from part of the log would look complete. */
   async function requireCompleteLog(fromMs: number): Promise<void> {
-    if (dutyLog.store.getState().history !== 'restored') await dutyLog.download();
-    const { history, keptFromMs } = dutyLog.store.getState();
-    if (history !== 'restored') throw new Error(`history must be restored, got ${history}`);
-    if (keptFromMs !== null && fromMs < keptFromMs) await dutyLog.downloadDeletedDays();
+    const isRestored = (): boolean => dutyLog.store.getState().history === 'restored';
+    const hasDeletedDays = (): boolean => fromMs < (dutyLog.store.getState().keptFromMs ?? 0);
+    if (entitlements.get().includes('eld')) {
+      if (!isRestored()) await dutyLog.download();
+      if (hasDeletedDays()) await dutyLog.downloadDeletedDays();
+    }
+    if (!isRestored() || hasDeletedDays()) {
+      throw new IncompleteLogError(`The log since fromMs ${fromMs} is not fully downloaded`);
+    }
   }
 
   async function draftFile(range: DateRange): Promise<OutputFileDraft> {
@@ -47,9 +52,7 @@ export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFi
       driver,
       driverLog: await dutyLog.readLog(driver.id, fromMs),
       deviceLog: await dutyLog.readDeviceLog(driver.fleetId, fromMs),
-      nowMs: logClock.getNowMs(),
-      lastFix: locationFeed.store.getState().lastFix,
-      vehicleState: dutyLog.vehicleStore.getState(),
+      ...dutyLog.getPositionContext(),
     };
     return draftOutputFile(source, range);
   }

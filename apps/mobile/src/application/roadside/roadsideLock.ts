@@ -15,7 +15,8 @@ export interface RoadsideLock {
 }
 
 export function createRoadsideLock({ database, deviceAuthentication }: Services): RoadsideLock {
-  const store = createStore(() => ({ isLocked: false }));
+  // Locked until `restore` succeeds, so that a failed read cannot release the lock.
+  const store = createStore(() => ({ isLocked: true }));
 
   return {
     store,

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readBody, type ApiClient, type ApiSchemas } from '../../api/client';
 import { ApiError, hasStatus, NetworkError } from '../../api/errors';
 import { getRoadsideRange } from '../../domain/eld/report/logReport';
+import { isTransferExpired } from '../../domain/eld/transferExpiry';
 import { getIsoDate } from '../../domain/timeZone';
 import type { TransferRequest } from '../../validation/transfer';
 import type { Core } from '../core';
@@ -10,10 +11,12 @@ import type { OutputFiles } from './outputFiles';
 
 // A live update normally announces the outcome. Polling covers a WebSocket that is down.
 const POLL_INTERVAL_MS = 3000;
+// Longer than all of the server's delivery attempts, so only a stalled worker exceeds it.
+const DELIVERY_TIMEOUT_MS = 90_000;
 
 export type TransferStatus =
   | ApiSchemas['TransferResponse']['status']
-  // The server may have the file, but its outcome could not be read.
+  // The server may have the file, but its outcome is overdue or could not be read.
   | 'unconfirmed'
   // In these three, the server did not store the file.
   | 'noSignal'
@@ -107,8 +110,11 @@ export function createTransferSender(core: Core, outputFiles: OutputFiles): Tran
 
     let outcome = await uploadFile(api, body);
     while (publishOutcome(transfer, outcome) && isAwaitingOutcome(outcome)) {
+      if (isTransferExpired(transfer, logClock.getNowMs())) return;
       await waitForUpdate();
       outcome = await fetchOutcome(api, id);
+      const isOverdue = logClock.getNowMs() - startedAtMs >= DELIVERY_TIMEOUT_MS;
+      if (outcome.status === 'sending' && isOverdue) outcome = { status: 'unconfirmed' };
     }
   }
 

@@ -33,7 +33,7 @@ export interface EventLocation {
   isReducedPrecision: boolean;
 }
 
-/** Miles and hours. Null when unknown, and in personal conveyance except on engine events. */
+/** Miles and hours. Null when unknown, and inside personal conveyance except on engine events. */
 export interface EngineReading {
   odometer: number | null;
   engineHours: number | null;

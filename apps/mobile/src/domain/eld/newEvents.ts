@@ -69,8 +69,12 @@ function createEvent(
   context: RecordingContext,
 ): LogEvent {
   const { vehicleState, nowMs } = context;
-  const isPersonal = (draft.type === 'status' ? draft : currentEntry)?.specialCategory === 'PC';
-  const reading = isPersonal && draft.type !== 'engine' ? null : vehicleState.reading;
+  const wasPersonal = currentEntry?.specialCategory === 'PC';
+  const isPersonal = draft.type === 'status' ? draft.specialCategory === 'PC' : wasPersonal;
+  // Appendix A, 4.7.3 omits the reading during personal conveyance. 49 CFR 395.26(c) and (e) require
+  // it on the records that start and end the period.
+  const reading =
+    wasPersonal && isPersonal && draft.type !== 'engine' ? null : vehicleState.reading;
   const location = getEventLocation(context, isPersonal, draft.locationText);
   const base: EventBase = {
     id: newId ?? context.generateId(),

@@ -2,6 +2,7 @@ import { storedEldDevice } from '../../../db/repositories/logEvents';
 import { DEVICE_OWNER_ID } from '../../../db/repositories/storedValues';
 import { filterEvents, type LogEvent } from '../../../domain/eld/events';
 import { getTripDetails } from '../../../domain/eld/log';
+import { EMPTY_READING } from '../../../domain/eld/vehicleState';
 import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
 import { signInWithLog } from '../../../test-utils/dutyLogServer';
 import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
@@ -29,6 +30,24 @@ describe('changeStatus', () => {
 
     expect(getLog().timeline).toMatchObject([{ record: expectedLocation }]);
   });
+
+  it.each([
+    { from: null, to: 'PC', odometer: 500 },
+    { from: 'PC', to: 'PC', odometer: null },
+    { from: 'PC', to: null, odometer: 500 },
+  ] as const)(
+    'from the category $from to $to stores the odometer $odometer',
+    async ({ from, to, odometer }) => {
+      const { dutyLog, getLog } = await startWithLog([
+        buildDutyRecord({ status: 'OFF', specialCategory: from, startAt: TEST_START_MS - HOUR_MS }),
+      ]);
+      dutyLog.vehicleStore.setState({ reading: { ...EMPTY_READING, odometer: 500 } });
+
+      await dutyLog.changeStatus({ status: 'OFF', specialCategory: to });
+
+      expect(getLog().timeline.at(-1)?.record.odometer).toBe(odometer);
+    },
+  );
 
   it('records the end of a special category', async () => {
     const { dutyLog, getLog } = await startWithLog([

@@ -19,6 +19,16 @@ async function shareContent(app: TestApp, range = getRetentionRange(TODAY)) {
   return app.fakes.fileSharing.store.getState().sharedFiles.at(-1)?.content;
 }
 
+it("has the current position in header line 6 when the phone's clock is wrong", async () => {
+  const app = await createRoadsideApp();
+  await app.runtime.locationFeed.getCurrentFix();
+  app.runtime.logClock.setOffsetMs(-3_600_000);
+
+  const content = await shareContent(app);
+
+  expect(content?.split('\r')[6]).toMatch(/^010827,151200,37.38,-121.96,/);
+});
+
 describe('after deleteLocalData', () => {
   it('downloads the deleted days of the range', async () => {
     const app = await createSyncedApp();

@@ -1,3 +1,4 @@
+import { storedRoadsideLock } from '../../../db/repositories/roadside';
 import { createTestApp } from '../../../test-utils/testApp';
 
 it.each([
@@ -17,3 +18,13 @@ it.each([
     expect(runtime.roadside.screenLock.store.getState()).toEqual({ isLocked });
   },
 );
+
+it('stays locked after a restart that cannot read the stored lock', async () => {
+  const app = await createTestApp();
+  await app.runtime.roadside.screenLock.lock();
+  jest.spyOn(storedRoadsideLock, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+
+  const { runtime } = await app.restart();
+
+  expect(runtime.roadside.screenLock.store.getState()).toEqual({ isLocked: true });
+});

@@ -15,8 +15,8 @@ async function startTransfer(app: TestApp) {
   await flushAsyncWork();
 }
 
-async function runPoll(app: TestApp) {
-  app.fakes.clock.advance(3000);
+async function runPoll(app: TestApp, elapsedMs = 3000) {
+  app.fakes.clock.advance(elapsedMs);
   await flushAsyncWork();
 }
 
@@ -56,6 +56,25 @@ it('stops polling after a final status', async () => {
   await startTransfer(app);
 
   await runPoll(app);
+  await runPoll(app);
+
+  expect(app.server.getRequests(STATUS_ROUTE)).toHaveLength(1);
+});
+
+it('reports unconfirmed when the server is still sending after 90 seconds', async () => {
+  const app = await createRoadsideApp();
+  await startTransfer(app);
+
+  await runPoll(app, 90_000);
+
+  expect(getTransfer(app)?.status).toBe('unconfirmed');
+});
+
+it('stops polling after an hour without a final status', async () => {
+  const app = await createRoadsideApp();
+  await startTransfer(app);
+
+  await runPoll(app, 3_600_000);
   await runPoll(app);
 
   expect(app.server.getRequests(STATUS_ROUTE)).toHaveLength(1);

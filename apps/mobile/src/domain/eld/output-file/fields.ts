@@ -19,8 +19,12 @@ const MAX_LENGTHS = {
   carrierName: 120,
   shippingDocument: 40,
   comment: MAX_COMMENT_LENGTH,
+  routingCode: MAX_COMMENT_LENGTH,
   location: 60,
 };
+type TextField = keyof typeof MAX_LENGTHS;
+// Readers compare these with their own copies.
+const VERBATIM_FIELDS: TextField[] = ['username', 'routingCode'];
 const MAX_MILES_SINCE_POWER_UP = 9999;
 const POSITION_LETTERS = { manual: 'M', none: 'X', malfunction: 'E' };
 
@@ -32,8 +36,11 @@ export function sanitizeText(text: string): string {
     .trim();
 }
 
-export function formatText(text: string, field: keyof typeof MAX_LENGTHS): string {
-  return sanitizeText(text).slice(0, MAX_LENGTHS[field]);
+/** An apostrophe keeps a spreadsheet from reading the field as a formula or as quoted text. */
+export function formatText(text: string, field: TextField): string {
+  const value = sanitizeText(text);
+  const prefix = /^[=+\-@"]/.test(value) && !VERBATIM_FIELDS.includes(field) ? "'" : '';
+  return (prefix + value).slice(0, MAX_LENGTHS[field]);
 }
 
 /** MMDDYY. */

@@ -79,7 +79,12 @@ export function completeSignedFile(
   { registrationId, eldIdentifier, authenticationValue }: Authentication,
   comment: string,
 ): OutputFile {
-  const row = [registrationId, eldIdentifier, authenticationValue, formatText(comment, 'comment')];
+  const row = [
+    registrationId,
+    eldIdentifier,
+    authenticationValue,
+    formatText(comment, 'routingCode'),
+  ];
   return {
     name: buildFileName(draft.source.driver, draft.source.nowMs),
     content: completeContent(draft, row),

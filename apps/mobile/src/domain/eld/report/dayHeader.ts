@@ -13,6 +13,7 @@ import { formatHoursBehindUtc } from './terminalTime';
 
 const ELD_PROVIDER = 'Mileward';
 const NOT_AVAILABLE = 'Not available';
+const UNIDENTIFIED_DRIVING_CODE = '5';
 
 export type ReportProfile = 'driver' | 'unidentified';
 
@@ -31,7 +32,6 @@ interface DayHeaderInput {
   report: LogReport;
   profile: ReportProfile;
   registration: EldRegistration | null;
-  hasUnidentifiedRecords: boolean;
 }
 
 function joinValues(values: readonly string[]): string {
@@ -60,16 +60,18 @@ function buildDriverFields({ source, report }: DayHeaderInput): HeaderFields {
   };
 }
 
-function buildDeviceFields(input: DayHeaderInput): HeaderFields {
-  const { source, registration, hasUnidentifiedRecords } = input;
+function buildDeviceFields({ source, registration }: DayHeaderInput): HeaderFields {
+  const { malfunctionCodes, diagnosticCodes } = source.vehicleState;
   const { reading, location } = getCurrentState(source);
   return {
     'Current location': location.locationText || NOT_AVAILABLE,
     'Current odometer': formatMiles(reading.odometer) || NOT_AVAILABLE,
     'Current engine hours': formatEngineHours(reading.engineHours) || NOT_AVAILABLE,
-    'ELD malfunctions': formatFaults(source.vehicleState.malfunctionCodes),
-    'Data diagnostics': formatFaults(source.vehicleState.diagnosticCodes),
-    'Unidentified records': hasUnidentifiedRecords ? 'Yes' : 'No',
+    'ELD malfunctions': formatFaults(malfunctionCodes),
+    'Data diagnostics': formatFaults(diagnosticCodes),
+    'Unidentified driving indicator': diagnosticCodes.includes(UNIDENTIFIED_DRIVING_CODE)
+      ? 'On'
+      : 'Off',
     'ELD provider': ELD_PROVIDER,
     'ELD identifier': registration?.eldIdentifier ?? 'None',
     'ELD registration ID': registration?.registrationId ?? 'None',

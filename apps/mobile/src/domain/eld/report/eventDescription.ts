@@ -55,7 +55,8 @@ export function getEventTitle(event: FederalEvent): string {
 
 /** The lines of an event row that an officer compares with the output file. */
 export function listEventDetails(event: FederalEvent): string[] {
-  const origin = RECORD_ORIGIN_LABELS[event.origin];
+  // Appendix A, 4.8.1.3 shows the username as the origin of a login or logout.
+  const origin = event.type === 'session' ? event.eldUsername : RECORD_ORIGIN_LABELS[event.origin];
   const sequence = `Seq ${formatSequenceId(event)}`;
   if (!isDutyEvent(event)) return [`${sequence} · ${origin}`];
 

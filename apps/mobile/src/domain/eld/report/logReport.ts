@@ -60,6 +60,9 @@ export interface CurrentState {
   location: EventLocation;
 }
 
+/** The phone lacks part of the log, and cannot download it without the `eld` entitlement. */
+export class IncompleteLogError extends Error {}
+
 /** Today and the previous 7 days (appendix A, 4.9.1), oldest first. */
 export function listRoadsideDates(today: IsoDate): IsoDate[] {
   const { fromDate } = getRoadsideRange(today);

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  openActivity,
-  pressControl,
-  renderHomeWithCheckIn,
-} from '../../../test-utils/checkInScreens';
+import { openActivity, renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
 import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
-import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, pressControl, renderApp, runAndSettle } from '../../../test-utils/renderApp';
 import { createTestApp } from '../../../test-utils/testApp';
 
 const VIEWED_EVENT = buildEvent({

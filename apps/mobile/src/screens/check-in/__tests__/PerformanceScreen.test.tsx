@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { openActivity, pressControl } from '../../../test-utils/checkInScreens';
+import { openActivity } from '../../../test-utils/checkInScreens';
 import { buildEvent, type CheckInData } from '../../../test-utils/checkInServer';
-import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, pressControl, runAndSettle } from '../../../test-utils/renderApp';
 
 const SCORES = [
   { date: '2027-01-05', score: 0, eventCount: 4 },

@@ -17,6 +17,7 @@ import {
 } from '../../../domain/eld/report/logReport';
 import { getIsoDate, type IsoDate } from '../../../domain/timeZone';
 import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { SPACING } from '../../../theme/metrics';
@@ -34,6 +35,7 @@ const PROFILE_OPTIONS = [
 export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): ReactNode {
   const registration = useStore(useRuntime().roadside.store, (state) => state.registration);
   const isLogComplete = useDutyLog().history === 'restored';
+  const canDownloadLog = useEntitlement('eld');
   const isWide = useIsWideLayout();
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const [selectedProfile, setSelectedProfile] = useState<ReportProfile>('driver');
@@ -49,7 +51,7 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
   );
   const hasUnidentifiedRecords = unidentifiedDates.length > 0;
   const profile = hasUnidentifiedRecords ? selectedProfile : 'driver';
-  const header = buildDayHeader({ source, report, profile, registration, hasUnidentifiedRecords });
+  const header = buildDayHeader({ source, report, profile, registration });
   const columnStyle = [styles.stack, isWide && styles.column];
 
   function selectProfile(newProfile: ReportProfile): void {
@@ -69,6 +71,13 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
       {malfunctionCodes.length > 0 && (
         <Banner tone="danger" title={`ELD malfunction: ${formatFaults(malfunctionCodes)}`} />
       )}
+      {!isLogComplete && !canDownloadLog && (
+        <Banner
+          tone="warning"
+          title="Only the logs saved on this phone"
+          message="Records made on another phone may be missing."
+        />
+      )}
       {hasUnidentifiedRecords && (
         <ChipGroup
           label="Report"
@@ -80,7 +89,7 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
           <DayHeaderCard header={header} />
-          {isLogComplete ? (
+          {isLogComplete || !canDownloadLog ? (
             <DayGridCard source={source} date={date} profile={profile} />
           ) : (
             <IncompleteLogState />

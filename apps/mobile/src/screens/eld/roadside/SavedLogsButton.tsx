@@ -7,8 +7,8 @@ import { useDutyLog } from '../../../hooks/useDutyLog';
 /** A driver must be able to show the last 7 days (49 CFR 395.8(k)(2)), with or without the tool. */
 export function SavedLogsButton(): ReactNode {
   const navigation = useNavigation();
-  const { log, history } = useDutyLog();
-  if (history !== 'restored' || log.timeline.length === 0) return null;
+  const { log } = useDutyLog();
+  if (log.timeline.length === 0) return null;
   return (
     <Button
       label="Open saved logs"

@@ -1,7 +1,7 @@
 import { buildDriver } from '../../../../test-utils/builders';
 import { TEST_VEHICLE } from '../../../../test-utils/logEvents';
 import { EMPTY_LOCATION } from '../../eventLocation';
-import { formatDateTime, formatPosition, formatVehicle, sanitizeText } from '../fields';
+import { formatDateTime, formatPosition, formatText, formatVehicle, sanitizeText } from '../fields';
 import { buildFileName } from '../fileName';
 
 it.each([
@@ -14,6 +14,16 @@ it.each([
   ['tab\there', 'tab here'],
 ])('sanitizes %j to %j', (text, expected) => {
   expect(sanitizeText(text)).toBe(expected);
+});
+
+it.each([
+  ['comment', '=SUM(A1)', "'=SUM(A1)"],
+  ['comment', '-10F and ice', "'-10F and ice"],
+  ['location', '"Big Oak stop', `'"Big Oak stop`],
+  ['routingCode', '-4821', '-4821'],
+  ['username', '@driver', '@driver'],
+] as const)('writes the %s %j as %j', (field, text, expected) => {
+  expect(formatText(text, field)).toBe(expected);
 });
 
 it.each([
@@ -44,7 +54,7 @@ it('prefixes a dash to a VIN that the engine did not report', () => {
 });
 
 it.each([
-  ['Lee', 'S1326545', 'Lee__4526020513-000143005'],
+  ['Lee', 'L2046813', 'Lee__1324020513-000143005'],
   ['O’Núñez-Smith', 'A7', 'ONune0707020513-000143005'],
   ['Williams', '999999999999', 'Willi9908020513-000143005'],
 ])('names the file of %s with license %s', (lastName, licenseNumber, expected) => {

@@ -11,6 +11,7 @@ import {
   HOUR_MS,
   TEST_VEHICLE,
 } from '../../../../test-utils/logEvents';
+import { createLogRecorder } from '../../../../test-utils/logRecorder';
 import { buildReportSource } from '../../../../test-utils/reportSource';
 import { simulateLog } from '../../../../test-utils/simulatedLog';
 import type { LogEvent } from '../../events';
@@ -49,6 +50,18 @@ function readSegment(events: LogEvent[], title: string, range = RANGE) {
 
 function buildCertification(date: string) {
   return buildLogEvent({ type: 'certification', date, recordIds: [], signature: null });
+}
+
+function recordPersonalConveyance() {
+  const recorder = createLogRecorder(buildDriver());
+  recorder.advanceTo(TEST_START_MS - 1.5 * HOUR_MS);
+  recorder.record({ type: 'engine', action: 'powerUp' });
+  recorder.record({ type: 'status', status: 'OFF', specialCategory: 'PC' });
+  recorder.advanceTo(TEST_START_MS - 0.5 * HOUR_MS, 50);
+  recorder.record({ type: 'intermediate' });
+  recorder.advanceTo(TEST_START_MS, 10);
+  recorder.record({ type: 'status', status: 'OFF' });
+  return recorder.events;
 }
 
 describe('the whole file', () => {
@@ -136,12 +149,24 @@ describe('the event list', () => {
     expect(readSegment([original, edit], EVENT_LIST).map((row) => row[1])).toEqual(['2', '1']);
   });
 
-  it('writes personal conveyance with blank readings and 1 decimal', () => {
-    const rows = readSegment(simulateLog(8).events, EVENT_LIST);
+  it.each([
+    { name: 'start', codes: '3,1', expected: ['0', '0.0', '41.5', '-94.3'] },
+    { name: 'intermediate log', codes: '2,2', expected: ['', '', '41.5', '-93.4'] },
+    { name: 'end', codes: '3,0', expected: ['60', '1.5', '41.49', '-93.16'] },
+  ])('writes the $name of personal conveyance as $expected', ({ codes, expected }) => {
+    const rows = readSegment(recordPersonalConveyance(), EVENT_LIST);
 
-    const row = rows.find(([, , , eventType, eventCode]) => eventType === '3' && eventCode === '1');
+    const row = rows.find((fields) => fields.slice(3, 5).join() === codes);
 
-    expect(row?.slice(7, 11)).toEqual(['', '', '41.5', expect.stringMatching(/^-\d\d\.\d$/)]);
+    expect(row?.slice(7, 11)).toEqual(expected);
+  });
+
+  it('keeps the records of two phones that have the same sequence ID', () => {
+    const events = ['old-phone', 'new-phone'].map((deviceId, index) =>
+      buildDutyRecord({ deviceId, sequenceId: 7, startAt: TEST_START_MS - (2 - index) * HOUR_MS }),
+    );
+
+    expect(readSegment(events, EVENT_LIST).map((row) => row[0])).toEqual(['0007', '0007']);
   });
 
   it('refers a proposed edit to its author in the user list', () => {

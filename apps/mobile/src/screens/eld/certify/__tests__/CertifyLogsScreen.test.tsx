@@ -1,9 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { serveDutyLog, signInWithLog } from '../../../../test-utils/dutyLogServer';
 import { buildErrorResponse } from '../../../../test-utils/fakeServer';
 import { buildDutyHistory } from '../../../../test-utils/logEvents';
-import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '../../../../test-utils/renderApp';
 import { drawSignature, TEST_SIGNATURE } from '../../../../test-utils/signature';
 import { createTestApp } from '../../../../test-utils/testApp';
 
@@ -14,10 +19,6 @@ const HISTORY = buildDutyHistory([
   ['OFF', 20],
   ['SB', 2],
 ]);
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderHome() {
   const app = await createTestApp();
@@ -123,8 +124,8 @@ it('offers no day until the whole log is downloaded', async () => {
   await app.signIn();
   await renderApp(app);
 
-  await userEvent.press(screen.getByText('ELD'));
-  await userEvent.press(await screen.findByRole('tab', { name: /Certify/ }));
+  await pressButton(/ELD/);
+  await pressControl('tab', /Certify/);
 
   expect(await screen.findByText('Your full log isn’t on this phone yet')).toBeOnTheScreen();
 });

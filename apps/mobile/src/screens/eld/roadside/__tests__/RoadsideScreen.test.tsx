@@ -1,24 +1,19 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
-import { buildDriver, TEST_START_MS } from '../../../../test-utils/builders';
-import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
-import { createRoadsideApp, setTransferOutcome } from '../../../../test-utils/roadside';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '../../../../test-utils/renderApp';
+import {
+  createRoadsideApp,
+  EXPIRED_DRIVER,
+  setTransferOutcome,
+} from '../../../../test-utils/roadside';
+import { openRoadside } from '../../../../test-utils/roadsideScreens';
 import { simulateLog } from '../../../../test-utils/simulatedLog';
 import type { TestApp } from '../../../../test-utils/testApp';
-
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function openRoadside(app?: TestApp) {
-  const openedApp = app ?? (await createRoadsideApp());
-  await renderApp(openedApp);
-  await userEvent.press(screen.getByText('ELD'));
-  await pressControl('tab', /Roadside/);
-  await screen.findByText('All log details');
-  return openedApp;
-}
 
 function disconnectNetwork(app: TestApp) {
   return runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
@@ -30,7 +25,7 @@ describe('display', () => {
     await disconnectNetwork(app);
     await openRoadside(await app.restart());
 
-    await pressControl('button', /All log details/);
+    await pressButton(/All log details/);
 
     for (const [label, value] of Object.entries({
       Driver: 'Test Driver',
@@ -40,7 +35,7 @@ describe('display', () => {
       'Shipping document': 'BOL 2027-01-07, BOL 2027-01-08',
       VIN: '1M8GDM9AXKP042788',
       'Current odometer': '414,975 mi',
-      'Unidentified records': 'Yes',
+      'Unidentified driving indicator': 'Off',
       'ELD identifier': 'MWDEV1',
     })) {
       expect(screen.getByTestId(`header-${label}`)).toHaveTextContent(label + value);
@@ -60,6 +55,14 @@ describe('display', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it('shows the username as the origin of a login and a logout', async () => {
+    await openRoadside();
+
+    await pressControl('radio', 'Saturday, January 2');
+
+    expect(screen.getAllByText(/^Seq \w+ · testdriver$/)).toHaveLength(2);
+  });
+
   it('shows unidentified driving as its own report, on its latest day', async () => {
     await openRoadside();
 
@@ -68,70 +71,59 @@ describe('display', () => {
     expect(screen.getByRole('radio', { name: /^Thursday, January 7/ })).toBeChecked();
     expect(screen.getAllByTestId('event-row')).toHaveLength(2);
   });
+});
 
-  it('opens from the locked tool after the entitlement expires', async () => {
-    const expiresAt = new Date(TEST_START_MS - 1).toISOString();
-    const driver = buildDriver({ entitlementExpiries: [{ name: 'eld', expiresAt }] });
-    await renderApp(await createRoadsideApp(simulateLog(8).events, driver));
-    await userEvent.press(screen.getByText('ELD'));
+describe('after the entitlement expires', () => {
+  async function openSavedLogs(app: TestApp) {
+    await renderApp(app);
+    await pressButton(/ELD/);
+    await pressButton('Open saved logs');
+  }
 
-    await pressControl('button', 'Open saved logs');
+  async function createAppAfterSecondSignIn() {
+    const app = await createRoadsideApp(simulateLog(8).events, EXPIRED_DRIVER);
+    await app.runtime.session.signOut();
+    await app.signIn(EXPIRED_DRIVER);
+    return app;
+  }
+
+  it('opens from the locked tool', async () => {
+    const app = await createRoadsideApp(simulateLog(8).events, EXPIRED_DRIVER);
+
+    await openSavedLogs(app);
 
     expect(await screen.findByText('“Unloading”')).toBeOnTheScreen();
   });
-});
 
-describe('lock', () => {
-  it('removes every way out of Roadside View', async () => {
-    await openRoadside();
+  it('shows the saved grid with a warning after a second sign-in', async () => {
+    const app = await createAppAfterSecondSignIn();
 
-    await pressControl('button', 'Lock');
+    await openSavedLogs(app);
 
-    await screen.findByText('Locked');
-    expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Back|Save or share/ })).not.toBeOnTheScreen();
+    expect(await screen.findByText('Miles driven')).toBeOnTheScreen();
+    expect(screen.getByText('Only the logs saved on this phone')).toBeOnTheScreen();
   });
 
-  it("consumes Android's Back button", async () => {
-    await openRoadside();
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  it('explains why a log that can be incomplete gives no file', async () => {
+    await openSavedLogs(await createAppAfterSecondSignIn());
+    await pressButton(/Save or share a copy/);
 
-    await pressControl('button', 'Lock');
+    await pressButton('Save or share');
 
-    await screen.findByText('Locked');
-    const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
-    expect(handleBackPress()).toBe(true);
-  });
-
-  it('returns to the Roadside tab after unlocking', async () => {
-    await openRoadside();
-    await pressControl('button', 'Lock');
-
-    await pressControl('button', 'Unlock');
-
-    expect(await screen.findByRole('tab', { name: /Roadside/ })).toBeSelected();
-  });
-
-  it('does not lock a phone without a passcode', async () => {
-    const app = await openRoadside();
-    app.fakes.deviceAuthentication.store.setState({ passcode: 'none' });
-
-    await pressControl('button', 'Lock');
-
-    expect(await screen.findByText(/^Set a passcode/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Ask your fleet for the full log/)).toBeOnTheScreen();
   });
 });
 
 describe('transfer', () => {
   async function enterRoutingCode(routingCode: string) {
-    await pressControl('button', 'Send to officer');
+    await pressButton('Send to officer');
     await userEvent.paste(await screen.findByLabelText('Routing code'), routingCode);
-    await pressControl('button', 'Continue');
+    await pressButton('Continue');
   }
 
   async function sendLogs(app: TestApp) {
     await enterRoutingCode('IL4821');
-    await pressControl('button', 'Send logs');
+    await pressButton('Send logs');
     await runAndSettle(() => undefined);
     await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'transfers' }));
   }
@@ -166,9 +158,9 @@ describe('transfer', () => {
     const app = await openRoadside();
     setTransferOutcome(app.server, 'accepted');
     await sendLogs(app);
-    await pressControl('button', 'Done');
+    await pressButton('Done');
 
-    await pressControl('button', 'Send to officer');
+    await pressButton('Send to officer');
 
     expect(await screen.findByLabelText('Routing code')).toHaveDisplayValue('');
   });
@@ -176,9 +168,9 @@ describe('transfer', () => {
 
 describe('copy', () => {
   async function shareCopy(app: TestApp, preset: string) {
-    await pressControl('button', /Save or share a copy/);
+    await pressButton(/Save or share a copy/);
     await pressControl('radio', preset);
-    await pressControl('button', 'Save or share');
+    await pressButton('Save or share');
     await screen.findByText(/copy made$/);
     return app.fakes.fileSharing.store.getState().sharedFiles[0];
   }

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { useStore } from 'zustand';
 import type { Transfer } from '../../../../application/roadside/transferSender';
 import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
+import { isTransferExpired } from '../../../../domain/eld/transferExpiry';
 import { formatInstant } from '../../../../domain/timeZone';
 import { useDriver } from '../../../../hooks/useDriver';
 import { useIsMoving } from '../../../../hooks/useIsMoving';
@@ -13,9 +13,6 @@ import { useLogNowMs } from '../../../../hooks/useNowMs';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import type { TransferStep } from './TransferSheet';
 import { describeTransfer } from './transferText';
-
-// The next officer must not take an earlier inspection's result for their own.
-const RESULT_LIFETIME_MS = millisecondsInHour;
 
 type Props = Readonly<{ leading: ReactNode; onOpen: (step: TransferStep) => void }>;
 
@@ -27,7 +24,7 @@ export function TransferControls({ leading, onOpen }: Props): ReactNode {
 
   return (
     <>
-      {transfer && nowMs - transfer.startedAtMs < RESULT_LIFETIME_MS && (
+      {transfer && !isTransferExpired(transfer, nowMs) && (
         <TransferBanner transfer={transfer} onOpen={() => onOpen('status')} />
       )}
       <View style={styles.row}>

@@ -57,7 +57,7 @@ const DESCRIPTIONS: Record<TransferStatus, TransferDescription> = {
   },
   unconfirmed: {
     title: 'No result yet',
-    message: `The connection dropped, so your logs may not have gone through. Mileward keeps checking. ${SHOW_DISPLAY}`,
+    message: `Your logs may not have gone through. Mileward keeps checking. ${SHOW_DISPLAY}`,
     icon: 'cloud-question-outline',
     tone: 'warning',
     canRetry: true,
