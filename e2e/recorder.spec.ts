@@ -131,6 +131,25 @@ test('a simulated shift reaches the server as the phone recorded it', async ({
   );
 });
 
+test('the stop prompt replaces an open sheet, which then returns', async ({
+  page,
+  createAccount,
+}) => {
+  await signIn(page, await createAccount(['eld']));
+  await connectVehicle(page);
+  await driveFor(page, 1);
+  await parkFor(page, 4);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Sign out/);
+  await expect(page.getByText('Sign out?')).toBeVisible();
+
+  await parkFor(page, 1.5);
+  await expect(page.getByText('Sign out?')).toBeHidden();
+  await pressButton(page, 'Off Duty');
+
+  await expect(page.getByText('Sign out?')).toBeVisible();
+});
+
 test('a claimed unidentified drive reaches both logs on the server', async ({
   page,
   createAccount,

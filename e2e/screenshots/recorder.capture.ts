@@ -59,6 +59,19 @@ test('Disconnect and malfunction', async ({ page, createAccount }) => {
   await captureScreen(page, 'recorder-help');
 });
 
+test('Motion during a disconnect', async ({ page, createAccount }) => {
+  await openHours(page, await createAccount(['eld']));
+  await connectVehicle(page);
+  await setRecorderState(page, { isInRange: false });
+  await driveVehicle(page, { speedMph: 55, durationSec: 300, stepSec: 60 });
+  await driveVehicle(page, { speedMph: 0, durationSec: 60, stepSec: 30 });
+  await setRecorderState(page, { isInRange: true });
+  await expect(page.getByRole('alert').getByText('Truck moved while disconnected')).toBeVisible();
+  await captureScreen(page, 'recorder-diagnostic');
+  await pressButton(page, 'What to do');
+  await captureScreen(page, 'recorder-diagnostic-help');
+});
+
 test('Prompts', async ({ page, createAccount }) => {
   await openHours(page, await createAccount(['eld']));
   await connectVehicle(page);

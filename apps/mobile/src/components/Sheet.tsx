@@ -1,5 +1,5 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -46,6 +46,7 @@ export function Sheet({
 }: Props): ReactNode {
   const colors = useColors();
   const insets = use(WindowInsetsContext);
+  const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : SLIDE_DURATION_MS;
   const id = useId();
   const stack = use(SheetStackContext);
@@ -74,6 +75,8 @@ export function Sheet({
       animationOutTiming={durationMs}
       backdropTransitionInTiming={durationMs}
       backdropTransitionOutTiming={durationMs}
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.55}
       // By default an iPhone rotates to portrait for a modal.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
@@ -90,7 +93,11 @@ export function Sheet({
           onAccessibilityEscape={onDismiss}
           style={[
             styles.sheet,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.divider,
+              paddingBottom: insets.bottom,
+            },
           ]}
         >
           <ScrollView
@@ -119,6 +126,10 @@ const styles = StyleSheet.create({
   keyboardArea: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {
     flexShrink: 1,
+    // In the dark theme, the sheet and the dimmed screen have nearly the same color.
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    marginHorizontal: -1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',

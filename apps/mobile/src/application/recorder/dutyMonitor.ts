@@ -46,7 +46,7 @@ export interface DutyMonitor {
   /** Stores the events that a storage failure has held back. */
   flushEvents(): Promise<void>;
   updateState(getChanges: (state: MonitorState) => Partial<MonitorState>): Promise<void>;
-  /** Ends the automatic driving or special category of a profile that is about to lose the recorder. */
+  /** Ends automatic driving or a special category, before `profile` loses the recorder. */
   endDrive(profile: LogProfile, note: string): Promise<void>;
   /** Changes the signed-in driver's vehicle. */
   changeSelection(selection: VehicleSelection | null): Promise<void>;

@@ -23,7 +23,7 @@ interface Recording {
   store: StoreApi<RecorderState>;
   start(): void;
   reconnect(): void;
-  /** Applies overdue deadlines, so that the driver's next action does not extend a finished drive. */
+  /** Applies overdue deadlines, so that the driver's next action extends no finished drive. */
   applyDeadlines(): Promise<void>;
 }
 

@@ -109,8 +109,14 @@ export function draftStatusChange(
   return { type: 'status', status: 'ON', note: 'Yard move ended by engine restart' };
 }
 
-export function isIntermediateLogDue({ loggedAtMs }: StatusState, motion: Motion): boolean {
-  return motion.isMoving && motion.observedAtMs - loggedAtMs >= INTERMEDIATE_LOG_INTERVAL_MS;
+/** During a disconnect, only a drive that the recorder started gets intermediate logs. */
+export function isIntermediateLogDue(
+  { loggedAtMs }: StatusState,
+  { isMoving, observedAtMs }: Motion,
+  { reading, record }: Observation,
+): boolean {
+  if (!reading && !(record && isAutomaticDriving(record))) return false;
+  return isMoving && observedAtMs - loggedAtMs >= INTERMEDIATE_LOG_INTERVAL_MS;
 }
 
 /**

@@ -103,7 +103,7 @@ function recordMotion(previous: MonitorState, observation: Observation): Monitor
   const statusChange =
     reading && draftStatusChange(status, motion, stopTimeout ? undefined : record);
   const drafts = [stopTimeout, statusChange].filter((draft) => draft !== null);
-  if (drafts.length > 0 || !reading || !isIntermediateLogDue(status, motion)) {
+  if (drafts.length > 0 || !isIntermediateLogDue(status, motion, observation)) {
     return { state, drafts };
   }
   return {

@@ -28,7 +28,8 @@ export function getLastMovedAtMs({ stoppedAtMs, observedAtMs }: Motion): number 
 
 /** Null when unknown, and 0 up to the motion threshold, which GPS noise and walking stay below. */
 export function getGpsSpeedMph(fix: LocationFix | null): number | null {
-  if (!fix || fix.speedMps === null) return null;
+  // iOS reports an unknown speed as negative.
+  if (!fix || fix.speedMps === null || fix.speedMps < 0) return null;
   const speedMph = fix.speedMps / MPS_PER_MPH;
   return speedMph > MOTION_THRESHOLD_MPH ? speedMph : 0;
 }

@@ -9,7 +9,7 @@ import {
   setEngineOn,
   setRecorderInRange,
 } from '../../../test-utils/recorder';
-import type { TestApp } from '../../../test-utils/testApp';
+import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const NIGHT_MINUTES = 14 * 60;
 // The last motion is at minute 10, and the stop prompt times out 6 minutes later.
@@ -125,13 +125,24 @@ describe('a connection that is lost in Driving', () => {
     ]);
   });
 
+  it('records intermediate logs with the GPS position', async () => {
+    const app = await createDisconnectedApp({ hasSignal: true });
+
+    await driveFor(app, 55);
+
+    expect(listEvents(app, 'intermediate')).toMatchObject([
+      { locationSource: 'gps', odometer: null },
+    ]);
+  });
+
   it.each([
     { minutes: 30, expectedStatuses: [['D', 0]] },
     { minutes: 31, expectedStatuses: ENDED_DRIVE },
   ])('gives $expectedStatuses after $minutes minutes without GPS', async (testCase) => {
     const app = await createDisconnectedApp({ hasSignal: false });
 
-    await parkFor(app, testCase.minutes);
+    app.fakes.clock.advance(testCase.minutes * 60_000);
+    await flushAsyncWork();
 
     expect(listStatuses(app)).toEqual(testCase.expectedStatuses);
   });

@@ -1,0 +1,65 @@
+import {
+  createConnectedApp,
+  driveFor,
+  listEvents,
+  listStatuses,
+  parkFor,
+} from '../../../test-utils/recorder';
+import { flushAsyncWork } from '../../../test-utils/testApp';
+
+async function driveWithReadOnlyStorage() {
+  const app = await createConnectedApp();
+  await flushAsyncWork();
+  await app.database.run('PRAGMA query_only = ON');
+  await driveFor(app, 0.5);
+  return app;
+}
+
+it('shows the malfunction while nothing can be stored', async () => {
+  const app = await driveWithReadOnlyStorage();
+
+  expect(app.runtime.recorder.store.getState().malfunctions).toEqual(['R']);
+});
+
+it('stores a whole drive with its own times and odometer once storage works again', async () => {
+  const app = await driveWithReadOnlyStorage();
+  await driveFor(app, 9.5);
+  await parkFor(app, 10);
+
+  await app.database.run('PRAGMA query_only = OFF');
+  await parkFor(app, 1);
+
+  expect(listStatuses(app)).toEqual([
+    ['D', 0],
+    ['ON', 16],
+  ]);
+  expect(listEvents(app, 'status').slice(1)).toMatchObject([
+    { odometer: 412_078 },
+    { odometer: 412_088 },
+  ]);
+});
+
+it('stores a buffered drive before the status that the driver picks next', async () => {
+  const app = await driveWithReadOnlyStorage();
+  await parkFor(app, 1.5);
+
+  await app.database.run('PRAGMA query_only = OFF');
+  await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
+
+  expect(listStatuses(app)).toEqual([
+    ['D', 0],
+    ['OFF', 2],
+  ]);
+});
+
+it('logs the malfunction once storage works again', async () => {
+  const app = await driveWithReadOnlyStorage();
+
+  await app.database.run('PRAGMA query_only = OFF');
+  await driveFor(app, 1);
+
+  expect(listEvents(app, 'malfunction')).toMatchObject([
+    { code: 'R', isActive: true },
+    { code: 'R', isActive: false },
+  ]);
+});
