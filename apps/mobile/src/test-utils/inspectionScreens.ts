@@ -1,8 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { serveInspections } from './inspections';
 import { createConnectedApp } from './recorder';
-import { pressButton, renderApp, runAndSettle } from './renderApp';
+import { pressButton, pressControl, renderApp } from './renderApp';
 import type { TestApp } from './testApp';
 
 /** Opens the Inspections tab for a driver who is On Duty in the connected vehicle "214". */
@@ -15,9 +13,4 @@ export async function openInspections(
   await pressButton(/ELD/);
   await pressControl('tab', /Inspections/);
   return app;
-}
-
-export async function pressControl(role: 'radio' | 'tab', name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await runAndSettle(() => undefined);
 }

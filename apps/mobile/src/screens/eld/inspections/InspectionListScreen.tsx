@@ -38,7 +38,7 @@ export function InspectionListScreen(): ReactNode {
         <StateView
           icon="clipboard-check-outline"
           title="No inspections yet"
-          message="Walk around your truck before you drive and when you’re done. It works without signal."
+          message="Walk around your truck before you drive, and again when you’re done."
         />
       );
     }

@@ -2,9 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { PriorDefect } from '../../../../domain/inspections/priorDefects';
 import { buildDefect } from '../../../../test-utils/inspections';
-import { openInspections, pressControl } from '../../../../test-utils/inspectionScreens';
+import { openInspections } from '../../../../test-utils/inspectionScreens';
 import { listEvents, VEHICLE_214 } from '../../../../test-utils/recorder';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
 import { drawSignature } from '../../../../test-utils/signature';
 
 async function openForm(defects: PriorDefect[] = []) {
