@@ -124,7 +124,7 @@ export type ResolvedEvent<Type extends EventType = EventType> = LogEvent<Type> &
 /** A status change. Its `endAt` is on the timeline, and its `syncState` in the outbox. */
 export type DutyRecord = LogEvent<'status'>;
 
-export const UNIDENTIFIED_USERNAME = 'unidentified';
+export const UNIDENTIFIED_USERNAME = 'UNIDENTIFIED';
 
 export function filterEvents<Event extends LogEvent, Type extends EventType>(
   events: readonly Event[],

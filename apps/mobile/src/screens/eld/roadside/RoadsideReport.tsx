@@ -36,6 +36,7 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
   const registration = useStore(useRuntime().roadside.store, (state) => state.registration);
   const isLogComplete = useDutyLog().history === 'restored';
   const canDownloadLog = useEntitlement('eld');
+  const isAwaitingDownload = !isLogComplete && canDownloadLog;
   const isWide = useIsWideLayout();
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const [selectedProfile, setSelectedProfile] = useState<ReportProfile>('driver');
@@ -89,14 +90,16 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
           <DayHeaderCard header={header} />
-          {isLogComplete || !canDownloadLog ? (
-            <DayGridCard source={source} date={date} profile={profile} />
-          ) : (
+          {isAwaitingDownload ? (
             <IncompleteLogState />
+          ) : (
+            <DayGridCard source={source} date={date} profile={profile} />
           )}
         </View>
         <View style={columnStyle}>
-          <EventList report={report} profile={profile} />
+          {(isLogComplete || report.dutyEvents.length > 0) && (
+            <EventList report={report} profile={profile} />
+          )}
         </View>
       </View>
     </>

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '../../../../test-utils/fakeServer';
 import {
   pressButton,
   pressControl,
@@ -13,7 +14,7 @@ import {
 } from '../../../../test-utils/roadside';
 import { openRoadside } from '../../../../test-utils/roadsideScreens';
 import { simulateLog } from '../../../../test-utils/simulatedLog';
-import type { TestApp } from '../../../../test-utils/testApp';
+import { createTestApp, type TestApp } from '../../../../test-utils/testApp';
 
 function disconnectNetwork(app: TestApp) {
   return runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
@@ -61,6 +62,17 @@ describe('display', () => {
     await pressControl('radio', 'Saturday, January 2');
 
     expect(screen.getAllByText(/^Seq \w+ · testdriver$/)).toHaveLength(2);
+  });
+
+  it('does not report an empty day before the log is downloaded', async () => {
+    const app = await createTestApp();
+    app.server.route('GET /duty', () => buildErrorResponse(500));
+    await app.signIn();
+
+    await openRoadside(app);
+
+    expect(screen.getByText('Your full log isn’t on this phone yet')).toBeOnTheScreen();
+    expect(screen.queryByText('No duty status records on this day')).not.toBeOnTheScreen();
   });
 
   it('shows unidentified driving as its own report, on its latest day', async () => {
