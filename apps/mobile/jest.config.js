@@ -4,7 +4,7 @@ const preset = require('jest-expo/jest-preset');
 process.env.TZ = 'America/Denver';
 
 const ES_MODULE_PACKAGES =
-  'any-ascii|kdbush|geokdbush|tinyqueue|cheap-ruler|supercluster|d3-|internmap|react-error-boundary';
+  'kdbush|geokdbush|tinyqueue|cheap-ruler|supercluster|d3-|internmap|react-error-boundary';
 const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;
 
 const sharedConfig = {
@@ -30,7 +30,6 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./jest.setup.js'],
     },
   ],

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { App } from '../App';
 import { createAppRuntime } from '../src/application/runtime';
@@ -47,7 +48,9 @@ window.mileward = { runtime, fakes };
 
 registerRootComponent(() => (
   <>
-    <App runtime={runtime} nativeComponents={nativeComponents} />
+    <GestureHandlerRootView>
+      <App runtime={runtime} nativeComponents={nativeComponents} />
+    </GestureHandlerRootView>
     <PanelHost runtime={runtime} fakes={fakes} />
   </>
 ));

@@ -1,6 +1,5 @@
 import { createContext, useState, type ReactNode } from 'react';
-import { Dimensions } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +11,12 @@ type Props = Readonly<{ children: ReactNode }>;
 /** The insets of the whole window. A screen's own bottom inset is 0 while a bar is below it. */
 export const WindowInsetsContext = createContext({ top: 0, right: 0, bottom: 0, left: 0 });
 
-/** Provides gestures, safe areas, the keyboard, the sheet stack and the app's size. */
+/** Provides safe areas, the keyboard, the sheet stack and the app's size. */
 export function RootView({ children }: Props): ReactNode {
   const [size, setSize] = useState<{ width: number; height: number }>(Dimensions.get('window'));
   const [sheetStack] = useState(createSheetStack);
   return (
-    <GestureHandlerRootView onLayout={(event) => setSize(event.nativeEvent.layout)}>
+    <View style={styles.root} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <SafeAreaProvider>
         <WindowInsetsProvider>
           <KeyboardProvider>
@@ -27,10 +26,12 @@ export function RootView({ children }: Props): ReactNode {
           </KeyboardProvider>
         </WindowInsetsProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
 function WindowInsetsProvider({ children }: Props): ReactNode {
   return <WindowInsetsContext value={useSafeAreaInsets()}>{children}</WindowInsetsContext>;
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

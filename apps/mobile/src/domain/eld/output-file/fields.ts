@@ -1,5 +1,5 @@
 // The field formats of 49 CFR 395 subpart B, appendix A, section 7.
-import anyAscii from 'any-ascii';
+import { transliterate } from 'transliteration';
 
 import type { IsoDate } from '../../timeZone';
 import type { EngineReading, EventLocation, LogUser, LogVehicle, TripDetails } from '../events';
@@ -30,7 +30,7 @@ const POSITION_LETTERS = { manual: 'M', none: 'X', malfunction: 'E' };
 
 /** Transliterates `text`, and replaces the characters that would end a field or a line. */
 export function sanitizeText(text: string): string {
-  return anyAscii(text.trim())
+  return transliterate(text.trim(), { unknown: '?' })
     .replace(/,|\r\n|[\r\n]/g, ';')
     .replace(/[^ -~]/g, ' ')
     .trim();

@@ -10,6 +10,9 @@ it.each([
   ['José Muñoz', 'Jose Munoz'],
   ['O’Brien Groß Łukasz', "O'Brien Gross Lukasz"],
   ['Обед', 'Obed'],
+  ['午饭', 'Wu Fan'],
+  ['Jose\u0301', 'Jose'],
+  ['Fuel 🚚', 'Fuel ?'],
   ['full-width，comma', 'full-width;comma'],
   ['tab\there', 'tab here'],
 ])('sanitizes %j to %j', (text, expected) => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/AppText';
 import { Button } from '../../../../components/Button';
 import { Chip } from '../../../../components/Chip';
+import { FieldError } from '../../../../components/FieldError';
 import { ListCard } from '../../../../components/ListCard';
 import { COMPONENT_LABELS, formatPart } from '../../../../domain/inspections/checklist';
 import {
@@ -17,7 +18,6 @@ import { RADIUS } from '../../../../theme/metrics';
 import { useColors } from '../../../../theme/ThemeContext';
 import { DefectEditor } from './DefectEditor';
 import type { SectionProps } from './draftForm';
-import { FieldError } from './FieldError';
 
 type Props = SectionProps & Readonly<{ trailer?: DraftTrailer }>;
 

@@ -101,7 +101,13 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
             />
           )}
           {form.errors.size > 0 && (
-            <AppText role="alert" aria-live="polite" variant="label" color="danger" isCentered>
+            <AppText
+              role="alert"
+              accessibilityLiveRegion="polite"
+              variant="label"
+              color="danger"
+              isCentered
+            >
               {summarizeErrors(draft, errors.size)}
             </AppText>
           )}

@@ -5,13 +5,13 @@ import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { Chip } from '../../../../components/Chip';
+import { FieldError } from '../../../../components/FieldError';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { SignatureField } from '../../../../components/SignatureField';
 import { getIsSafeToOperate } from '../../../../domain/inspections/draft';
 import { signDraft } from '../../../../domain/inspections/priorDefects';
 import { formatCount } from '../../../../domain/text';
 import type { SectionProps } from './draftForm';
-import { FieldError } from './FieldError';
 
 const CONDITIONS = [
   { isSafeToOperate: true, label: 'Safe', tone: 'accent', icon: 'shield-check-outline' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
+import { FieldError } from '../../../../components/FieldError';
 import { IconTile } from '../../../../components/IconTile';
 import { ListRow } from '../../../../components/ListRow';
 import { SectionHeader } from '../../../../components/SectionHeader';
@@ -13,7 +14,6 @@ import type { Vehicle } from '../../../../domain/recorder/vehicle';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import { VehicleList } from '../../recorder/VehicleList';
 import type { SectionProps } from './draftForm';
-import { FieldError } from './FieldError';
 
 export function VehicleSection({ form }: SectionProps): ReactNode {
   const { draft, errors, changeDraft, getFieldRef } = form;
