@@ -3,10 +3,8 @@ import { toByteArray } from 'base64-js';
 import type { PhotoStorage } from '../../src/platform/photoStorage';
 import { createPersistentStore, type FakeEnvironment } from './environment';
 
-export type FakePhotoStorage = PhotoStorage;
-
 /** Keeps the fake picker's data URLs. */
-export function createFakePhotoStorage({ storage }: FakeEnvironment): FakePhotoStorage {
+export function createFakePhotoStorage({ storage }: FakeEnvironment): PhotoStorage {
   const store = createPersistentStore<Record<string, string>>(storage, 'photoStorage', {});
   return {
     savePhoto: async (key, sourceUri) => void store.setState({ [key]: sourceUri }),

@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { getBearingDeg } from '../../src/domain/geometry';
@@ -41,7 +42,7 @@ export function createFakeVehicle(storage: FakeStorage, clock: FakeClock): FakeV
     route: DEMO_ROUTE,
     routeDistanceM: 0,
     odometerM: 663_175_300,
-    engineTimeMs: 9214.6 * 3_600_000,
+    engineTimeMs: 9214.6 * millisecondsInHour,
   });
   const tickListeners: (() => Promise<void>)[] = [];
 

@@ -1,5 +1,6 @@
 import type { Services } from '../../src/application/services';
 import type { Network } from '../../src/platform/network';
+import type { PhotoStorage } from '../../src/platform/photoStorage';
 import type { SocketFactory } from '../../src/platform/socket';
 import type { FakeEnvironment, FakeStorage } from './environment';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
@@ -15,7 +16,7 @@ import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { createFakeMapTiles, type FakeMapTiles } from './fakeMapTiles';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
-import { createFakePhotoStorage, type FakePhotoStorage } from './fakePhotoStorage';
+import { createFakePhotoStorage } from './fakePhotoStorage';
 import { createFakePush, type FakePush } from './fakePush';
 import { createFakeRecorder, type FakeRecorder } from './fakeRecorder';
 import { createFakeSockets } from './fakeSockets';
@@ -31,7 +32,7 @@ export interface Fakes extends FakeEnvironment {
   location: FakeLocation;
   mapTiles: FakeMapTiles;
   notifications: FakeNotifications;
-  photoStorage: FakePhotoStorage;
+  photoStorage: PhotoStorage;
   push: FakePush;
   recorder: FakeRecorder;
   sockets: SocketFactory;

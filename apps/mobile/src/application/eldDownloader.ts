@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Driver } from '../domain/driver';
+import { createRestartableTimer } from '../platform/timer';
 import { getRetryDelayMs } from '../sync/backoff';
 import type { Topic } from '../sync/liveUpdates';
 import type { Core } from './core';
@@ -15,18 +16,18 @@ export function createEldDownloader(
   downloadChanges: (driver: Driver) => Promise<void>,
 ): () => Promise<void> {
   const mutex = new Mutex();
+  const retryTimer = createRestartableTimer(services.clock);
   let failureCount = 0;
-  let cancelRetryTimer: (() => void) | undefined;
 
   async function runDownload(): Promise<void> {
-    cancelRetryTimer?.();
+    retryTimer.cancel();
     const driver = session.getDriver();
     if (!driver || !entitlements.get().includes('eld')) return;
     try {
       await downloadChanges(driver);
       failureCount = 0;
     } catch (error) {
-      cancelRetryTimer = services.clock.startTimer(startDownload, getRetryDelayMs(failureCount));
+      retryTimer.restart(startDownload, getRetryDelayMs(failureCount));
       failureCount += 1;
       throw error;
     }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { createRestartableTimer } from '../platform/timer';
 import { useRuntime } from './useRuntime';
 
 function usePolledTimeMs(getNowMs: () => number, intervalMs: number): number {
@@ -7,15 +8,15 @@ function usePolledTimeMs(getNowMs: () => number, intervalMs: number): number {
   const [nowMs, setNowMs] = useState(getNowMs);
 
   useEffect(() => {
-    let cancelTimer = clock.startTimer(updateTime, intervalMs);
+    const timer = createRestartableTimer(clock);
     function updateTime(): void {
       setNowMs(getNowMs());
-      cancelTimer();
-      cancelTimer = clock.startTimer(updateTime, intervalMs);
+      timer.restart(updateTime, intervalMs);
     }
+    timer.restart(updateTime, intervalMs);
     const unsubscribe = appLifecycle.onForeground(updateTime);
     return () => {
-      cancelTimer();
+      timer.cancel();
       unsubscribe();
     };
   }, [appLifecycle, clock, getNowMs, intervalMs]);

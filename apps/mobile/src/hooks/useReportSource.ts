@@ -1,7 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { getRoadsideRange, type ReportSource } from '../domain/eld/report/logReport';
+import { getRoadsideRange } from '../domain/eld/report/dateRanges';
+import type { ReportSource } from '../domain/eld/report/logReport';
 import { getInstantMs, getIsoDate } from '../domain/timeZone';
 import { useDriver } from './useDriver';
 import { useDutyLog } from './useDutyLog';

@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 const FIRST_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+export const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 /**
  * Exponential backoff after `failureCount` earlier failures. Jitter of up to half the delay keeps

@@ -1,7 +1,9 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getActiveEntitlements, type Driver, type EntitlementName } from '../domain/driver';
 import type { Clock } from '../platform/clock';
+import { createRestartableTimer } from '../platform/timer';
 
 export interface Entitlements {
   /** Returns the same array until the set changes. */
@@ -22,30 +24,24 @@ export function createDriverEntitlements({
   sessionStore,
   clock,
 }: EntitlementsDependencies): Entitlements {
-  const callbacks = new Set<(entitlements: EntitlementName[]) => void>();
-  let entitlements: EntitlementName[] = [];
-  let cancelExpiryTimer: (() => void) | undefined;
+  const store = createStore<{ names: EntitlementName[] }>(() => ({ names: [] }));
+  const expiryTimer = createRestartableTimer(clock);
 
   function updateEntitlements(): void {
     const { driver } = sessionStore.getState();
-    const activeEntitlements = driver ? getActiveEntitlements(driver, clock.getNowMs()) : [];
-    cancelExpiryTimer?.();
-    if (driver?.entitlementExpiries.some(({ name }) => activeEntitlements.includes(name))) {
-      cancelExpiryTimer = clock.startTimer(updateEntitlements, EXPIRY_CHECK_INTERVAL_MS);
+    const activeNames = driver ? getActiveEntitlements(driver, clock.getNowMs()) : [];
+    expiryTimer.cancel();
+    if (driver?.entitlementExpiries.some(({ name }) => activeNames.includes(name))) {
+      expiryTimer.restart(updateEntitlements, EXPIRY_CHECK_INTERVAL_MS);
     }
-    if (activeEntitlements.join() === entitlements.join()) return;
-    entitlements = activeEntitlements;
-    callbacks.forEach((callback) => callback(entitlements));
+    if (!shallow(activeNames, store.getState().names)) store.setState({ names: activeNames });
   }
 
   updateEntitlements();
   sessionStore.subscribe(updateEntitlements);
 
   return {
-    get: () => entitlements,
-    subscribe(callback) {
-      callbacks.add(callback);
-      return () => callbacks.delete(callback);
-    },
+    get: () => store.getState().names,
+    subscribe: (callback) => store.subscribe(({ names }) => callback(names)),
   };
 }

@@ -4,6 +4,7 @@ import { readBody, type ApiClient, type ApiSchemas } from '../api/client';
 import type { Inspection } from '../domain/inspections/inspection';
 import type { PriorDefect } from '../domain/inspections/priorDefects';
 import type { PhotoStorage } from '../platform/photoStorage';
+import { fetchAllPages } from './pagination';
 import type { RecordResult, Uploader } from './uploadBatch';
 
 // 400 KB take 100 seconds at 32 kbit/s. The default timeout would fail every such attempt.
@@ -61,20 +62,24 @@ export function createPhotoUploader(
   };
 }
 
-/** Fetches every inspection that was added or changed after the sequence number `after`. */
+/** Fetches every inspection that was added or changed after `afterSequence`. */
 export async function fetchInspections(
   api: ApiClient,
-  after: number,
+  afterSequence: number,
 ): Promise<{ inspections: Inspection[]; lastSequence: number }> {
-  const page = await readBody(api.GET('/inspections', { params: { query: { after } } }));
-  if (!page.hasMore) return page;
-  const { inspections, lastSequence } = await fetchInspections(api, page.lastSequence);
-  return { inspections: [...page.inspections, ...inspections], lastSequence };
+  const pages = await fetchAllPages(
+    (after) => readBody(api.GET('/inspections', { params: { query: { after } } })),
+    afterSequence,
+  );
+  return {
+    inspections: pages.flatMap((page) => page.inspections),
+    lastSequence: pages.at(-1)?.lastSequence ?? afterSequence,
+  };
 }
 
-export async function fetchUnreviewedDefects(api: ApiClient, after = 0): Promise<PriorDefect[]> {
-  const { defects, hasMore, lastSequence } = await readBody(
-    api.GET('/defects', { params: { query: { after } } }),
+export async function fetchUnreviewedDefects(api: ApiClient): Promise<PriorDefect[]> {
+  const pages = await fetchAllPages((after) =>
+    readBody(api.GET('/defects', { params: { query: { after } } })),
   );
-  return hasMore ? [...defects, ...(await fetchUnreviewedDefects(api, lastSequence))] : defects;
+  return pages.flatMap((page) => page.defects);
 }

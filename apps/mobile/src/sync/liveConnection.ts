@@ -1,5 +1,6 @@
 import type { Clock } from '../platform/clock';
 import type { Socket, SocketFactory } from '../platform/socket';
+import { createRestartableTimer } from '../platform/timer';
 import { getRetryDelayMs } from './backoff';
 
 /** The authenticated socket to `/ws`. It reopens itself until `disconnect` is called. */
@@ -32,24 +33,20 @@ export function createLiveConnection(
   listeners: Listeners,
 ): LiveConnection {
   const url = `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  // The idle timeout or the reconnect delay: one applies at a time.
+  const timer = createRestartableTimer(clock);
   let currentSocket: Socket | undefined;
-  let cancelTimer: (() => void) | undefined;
   let failureCount = 0;
 
-  function replaceTimer(callback: () => void, delayMs: number): void {
-    cancelTimer?.();
-    cancelTimer = clock.startTimer(callback, delayMs);
-  }
-
   function closeSocket(): void {
-    cancelTimer?.();
+    timer.cancel();
     currentSocket?.close();
     currentSocket = undefined;
   }
 
   function scheduleReconnect(): void {
     closeSocket();
-    replaceTimer(openSocket, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
+    timer.restart(openSocket, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
     failureCount += 1;
   }
 
@@ -64,7 +61,7 @@ export function createLiveConnection(
       onOpen: () => void sendToken(socket).catch(reportError),
       onMessage(text) {
         failureCount = 0;
-        replaceTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
+        timer.restart(scheduleReconnect, IDLE_TIMEOUT_MS);
         listeners.onMessage(text);
       },
       onClose(code) {
@@ -73,7 +70,7 @@ export function createLiveConnection(
       },
     });
     currentSocket = socket;
-    replaceTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
+    timer.restart(scheduleReconnect, IDLE_TIMEOUT_MS);
   }
 
   return { connect: openSocket, disconnect: closeSocket };

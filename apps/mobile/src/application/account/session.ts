@@ -37,6 +37,8 @@ export interface Session {
   verifyResetCode(request: ApiSchemas['ResetCode']): Promise<void>;
   /** Sets the password and signs in. */
   resetPassword(request: ApiSchemas['ResetConfirmation']): Promise<void>;
+  /** `listener` runs synchronously whenever the ID of the signed-in driver changes. */
+  onDriverChange(listener: (previousDriver: Driver | null) => void): () => void;
   /** `listener` runs after a sign-in, but not after `restore` or a re-entered password. */
   onSignIn(listener: (driver: Driver) => Promise<void>): () => void;
   /** `listener` runs while the driver is still signed in, and sign-out waits for it. */
@@ -144,6 +146,10 @@ export function createSession(
     getApiClient,
     refreshDriver,
     signOut,
+    onDriverChange: (listener) =>
+      store.subscribe(({ driver }, { driver: previousDriver }) => {
+        if (driver?.id !== previousDriver?.id) listener(previousDriver);
+      }),
     onSignIn: signInListeners.add,
     onBeforeSignOut: signOutListeners.add,
 

@@ -1,5 +1,5 @@
 import { canCorrectClock, draftClockCorrection } from '../../domain/eld/clockCorrection';
-import type { ResolvedLog } from '../../domain/eld/log';
+import { getCurrentRecord, type ResolvedLog } from '../../domain/eld/log';
 import type { Core } from '../core';
 import type { LogStorage } from './logStorage';
 
@@ -27,7 +27,7 @@ export function createClockCorrector(core: Core, storage: LogStorage): () => Pro
   }
 
   storage.store.subscribe(({ log }) => {
-    const recordId = log.timeline.at(-1)?.record.id;
+    const recordId = getCurrentRecord(log)?.id;
     if (recordId && !seenAtMsById.has(recordId)) seenAtMsById.set(recordId, clock.getMonotonicMs());
   });
 

@@ -11,6 +11,7 @@ import {
 } from '../../domain/eld/edits';
 import type { DutyStatus, LogEvent, SpecialCategory, TripDetails } from '../../domain/eld/events';
 import type { ResolvedLog } from '../../domain/eld/log';
+import type { LogProfile } from '../../domain/eld/logProfile';
 import { canSelectStatus, getAllowedCategory } from '../../domain/eld/statusChange';
 import { draftPastTripDetails } from '../../domain/eld/tripDetails';
 import type { VehicleState } from '../../domain/eld/vehicleState';
@@ -18,14 +19,13 @@ import { getDayBounds, getIsoDate, type IsoDate } from '../../domain/timeZone';
 import type { Core, Feature } from '../core';
 import { createAsyncListeners } from '../listeners';
 import { createClockCorrector } from './clockCorrector';
+import type { AppendHook } from './eventWriter';
 import { createLogDownloader } from './logDownload';
 import { createLogRetention, type LogRetention } from './logRetention';
 import {
   createLogStorage,
-  type AppendHook,
   type DraftSource,
   type DutyLogState,
-  type LogProfile,
   type LogStorage,
 } from './logStorage';
 

@@ -7,10 +7,11 @@ import {
   upsertLogEvents,
 } from '../../db/repositories/logEvents';
 import { resolveLog } from '../../domain/eld/log';
-import { getRoadsideRange } from '../../domain/eld/report/logReport';
+import { getRoadsideRange } from '../../domain/eld/report/dateRanges';
 import { findDeletionBoundaryMs, needsDeletedDays } from '../../domain/eld/retention';
 import { getInstantMs, getIsoDate } from '../../domain/timeZone';
-import { fetchLogPage, type LogPage } from '../../sync/logEvents';
+import { fetchLogPage } from '../../sync/logEvents';
+import { fetchAllPages } from '../../sync/pagination';
 import type { Core } from '../core';
 import type { LogStorage } from './logStorage';
 
@@ -25,17 +26,12 @@ export function createLogRetention(core: Core, storage: LogStorage): LogRetentio
   const { liveUpdates, logClock, session, reportError } = core;
   const mutex = new Mutex();
 
-  async function fetchAllPages(driverId: string, afterSequence = 0): Promise<LogPage[]> {
-    const page = await fetchLogPage(session.getApiClient(driverId), afterSequence);
-    return page.hasMore ? [page, ...(await fetchAllPages(driverId, page.lastSequence))] : [page];
-  }
-
   function downloadDeletedDays(): Promise<void> {
     return mutex.runExclusive(async () => {
       if (storage.store.getState().keptFromMs === null) return;
       const { id, fleetId } = session.requireDriver();
       // All pages are stored at once, because a status would extend over a missing page.
-      const pages = await fetchAllPages(id);
+      const pages = await fetchAllPages((after) => fetchLogPage(session.getApiClient(id), after));
       await storage.runTransaction(async (transaction) => {
         for (const { events } of pages) await upsertLogEvents(transaction, fleetId, events);
         await storedKeptFromMs.delete(transaction, id);

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SqlSession } from '../../db/database';
@@ -15,15 +16,17 @@ import type { Driver } from '../../domain/driver';
 import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
 import { draftDriveContinuation } from '../../domain/eld/driveContinuation';
 import type { PositionContext } from '../../domain/eld/eventLocation';
-import { UNIDENTIFIED_USERNAME, type LogEvent } from '../../domain/eld/events';
+import type { LogEvent } from '../../domain/eld/events';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
-import { createEvents, type EventDraft, type RecordingContext } from '../../domain/eld/newEvents';
-import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicleState';
-import { LOG_EVENT_UPLOADER, type LogPage } from '../../sync/logEvents';
+import type { LogProfile } from '../../domain/eld/logProfile';
+import type { EventDraft } from '../../domain/eld/newEvents';
+import type { VehicleState } from '../../domain/eld/vehicleState';
+import type { LogPage } from '../../sync/logEvents';
 import type { Core } from '../core';
+import { createEventWriter, type AppendHook, type EventContext } from './eventWriter';
 
 // The cycle violations of the oldest certifiable day depend on the 7 days before it.
-const LOADED_HISTORY_MS = (CERTIFIABLE_DAY_COUNT + 8) * 24 * 3_600_000;
+const LOADED_HISTORY_MS = (CERTIFIABLE_DAY_COUNT + 8) * millisecondsInDay;
 
 export interface DutyLogState {
   /** Whose log this is. Null while nobody is signed in, and until the log is read. */
@@ -36,18 +39,10 @@ export interface DutyLogState {
   keptFromMs: number | null;
 }
 
-/** A driver, or a fleet's unidentified driver profile. */
-export type LogProfile = Driver | { fleetId: string };
-
-/** Runs in the transaction that stores `events`. */
-export type AppendHook = (transaction: SqlSession, events: LogEvent[]) => Promise<void>;
-
 /** Drafts, or a function that derives them from the profile's log just before they are stored. */
 export type DraftSource =
   | readonly EventDraft[]
   | ((log: ResolvedLog) => readonly EventDraft[] | Promise<readonly EventDraft[]>);
-
-type EventContext = Omit<RecordingContext, 'deviceId' | 'eventCount'>;
 
 /** Serializes all changes to the log, and keeps `store` equal to what SQLite holds. */
 export interface LogStorage {
@@ -71,16 +66,15 @@ export interface LogStorage {
 }
 
 export function createLogStorage(core: Core): LogStorage {
-  const { session, outbox, locationFeed, logClock, vehicleMotion, reportError } = core;
-  const { database, generateId } = core.services;
+  const { session, logClock, vehicleMotion, reportError } = core;
+  const { database } = core.services;
   const store = createStore<DutyLogState>(() => ({
     driverId: null,
     log: resolveLog([]),
     history: 'downloading',
     keptFromMs: null,
   }));
-  const vehicleStore = createStore(() => EMPTY_VEHICLE_STATE);
-  const queue = outbox.createQueue(LOG_EVENT_UPLOADER);
+  const writer = createEventWriter(core);
   const mutex = new Mutex();
   const getHistoryStartMs = (): number => logClock.getNowMs() - LOADED_HISTORY_MS;
 
@@ -92,72 +86,27 @@ export function createLogStorage(core: Core): LogStorage {
     return resolveLog(await listDeviceEvents(database, fleetId, fromMs));
   }
 
-  async function getProfileLog(profile: LogProfile): Promise<ResolvedLog> {
-    if (!('id' in profile)) return readDeviceLog(profile.fleetId, getHistoryStartMs());
-    const { driverId, log } = store.getState();
-    return driverId === profile.id ? log : readLog(profile.id, getHistoryStartMs());
-  }
-
-  function getPositionContext(): PositionContext {
-    const { lastFix } = locationFeed.store.getState();
-    return {
-      nowMs: Math.floor(logClock.getNowMs()),
-      lastFix: lastFix && {
-        ...lastFix,
-        timestampMs: logClock.convertPhoneTimeMs(lastFix.timestampMs),
-      },
-      vehicleState: vehicleStore.getState(),
-    };
-  }
-
-  function captureContext(profile: LogProfile): EventContext {
-    const driver = 'id' in profile ? profile : null;
-    return {
-      ...getPositionContext(),
-      driverId: driver?.id ?? null,
-      eldUsername: driver?.eldProfile.eldUsername ?? UNIDENTIFIED_USERNAME,
-      generateId,
-    };
+  async function getProfileLog({ driverId, fleetId }: EventContext): Promise<ResolvedLog> {
+    if (!driverId) return readDeviceLog(fleetId, getHistoryStartMs());
+    const state = store.getState();
+    return state.driverId === driverId ? state.log : readLog(driverId, getHistoryStartMs());
   }
 
   async function appendEvents(
-    profile: LogProfile,
     context: EventContext,
-    drafts: DraftSource,
+    source: DraftSource,
     onStored?: AppendHook,
   ): Promise<LogEvent[]> {
-    const { driverId } = context;
-    const previousLog = await getProfileLog(profile);
-    const device = (await storedEldDevice.read(database, DEVICE_OWNER_ID)) ?? {
-      deviceId: generateId(),
-      eventCount: 0,
-    };
-    const { events, log } = createEvents(
-      previousLog,
-      typeof drafts === 'function' ? await drafts(previousLog) : drafts,
-      { ...context, ...device },
-    );
-    await database.runTransaction(async (transaction) => {
-      const eventCount = device.eventCount + events.length;
-      await storedEldDevice.write(transaction, DEVICE_OWNER_ID, { ...device, eventCount });
-      await upsertLogEvents(transaction, profile.fleetId, events);
-      for (const event of events) {
-        await queue.enqueue(transaction, {
-          id: event.id,
-          owner: driverId ? { driverId } : { fleetId: profile.fleetId },
-          payload: event,
-          parentId: event.type === 'status' ? event.editedFrom : null,
-        });
-      }
-      await onStored?.(transaction, events);
-    });
-    if (driverId && driverId === store.getState().driverId) store.setState({ log });
+    const previousLog = await getProfileLog(context);
+    const drafts = typeof source === 'function' ? await source(previousLog) : source;
+    const { events, log } = await writer.writeEvents(previousLog, drafts, context, onStored);
+    if (context.driverId && context.driverId === store.getState().driverId) store.setState({ log });
     return events;
   }
 
   const prepareAppend: LogStorage['prepareAppend'] = (profile, drafts, onStored) => {
-    const context = captureContext(profile);
-    return () => mutex.runExclusive(() => appendEvents(profile, context, drafts, onStored));
+    const context = writer.captureContext(profile);
+    return () => mutex.runExclusive(() => appendEvents(context, drafts, onStored));
   };
 
   async function loadLog(): Promise<void> {
@@ -167,12 +116,8 @@ export function createLogStorage(core: Core): LogStorage {
     const download = await storedLogDownload.read(database, driverId);
     const keptFromMs = await storedKeptFromMs.read(database, driverId);
     if (session.getDriver()?.id !== driverId) return;
-    store.setState({
-      driverId,
-      log,
-      keptFromMs,
-      ...(download?.isComplete && { history: 'restored' }),
-    });
+    const history = download?.isComplete ? 'restored' : store.getState().history;
+    store.setState({ driverId, log, history, keptFromMs });
   }
 
   async function storePage(driver: Driver, page: LogPage): Promise<void> {
@@ -180,13 +125,13 @@ export function createLogStorage(core: Core): LogStorage {
     const { driverId, log, history } = store.getState();
     if (page.events.length === 0 && history === 'restored') return;
 
-    const context = captureContext(driver);
+    const context = writer.captureContext(driver);
     const motion = { ...context.vehicleState, ...vehicleMotion.store.getState() };
     const drafts =
       device && driverId === driver.id
         ? draftDriveContinuation(log, page.events, { ...context, ...device, ...motion })
         : [];
-    if (drafts.length > 0) await appendEvents(driver, context, drafts);
+    if (drafts.length > 0) await appendEvents(context, drafts);
     await database.runTransaction(async (transaction) => {
       await upsertLogEvents(transaction, driver.fleetId, page.events);
       await storedLogDownload.write(transaction, driver.id, {
@@ -198,24 +143,23 @@ export function createLogStorage(core: Core): LogStorage {
     else if (driverId === driver.id) store.setState({ history: 'downloading' });
   }
 
-  async function markIncomplete(driverId: string): Promise<void> {
+  async function markDownloadIncomplete(driverId: string): Promise<void> {
     const download = await storedLogDownload.read(database, driverId);
     if (download)
       await storedLogDownload.write(database, driverId, { ...download, isComplete: false });
   }
 
-  session.store.subscribe(({ driver }, { driver: previousDriver }) => {
-    if (driver?.id === previousDriver?.id) return;
+  session.onDriverChange((previousDriver) => {
     store.setState(store.getInitialState());
     // The driver can work on another phone before the next sign-in on this one.
     if (previousDriver)
-      mutex.runExclusive(() => markIncomplete(previousDriver.id)).catch(reportError);
+      mutex.runExclusive(() => markDownloadIncomplete(previousDriver.id)).catch(reportError);
   });
 
   return {
     store,
-    vehicleStore,
-    getPositionContext,
+    vehicleStore: writer.vehicleStore,
+    getPositionContext: writer.getPositionContext,
     readLog,
     readDeviceLog,
     prepareAppend,

@@ -1,5 +1,6 @@
 import type { HoursOfService } from '../../domain/hours/hoursOfService';
 import { findDueWarning, findRunningLimit } from '../../domain/hours/hoursWarning';
+import { createRestartableTimer } from '../../platform/timer';
 import type { Core } from '../core';
 import { VOICE_PRIORITIES } from '../voiceQueue';
 
@@ -13,18 +14,15 @@ export function createWarningSpeaker(
   { services, voiceQueue, reportError }: Core,
   getHours: () => HoursOfService | undefined,
 ): () => Promise<void> {
+  const checkTimer = createRestartableTimer(services.clock);
   let announcedKey: string | undefined;
   let announcement: Promise<unknown> | undefined;
-  let cancelTimer: (() => void) | undefined;
 
   return async function speakDueWarning() {
     const hours = getHours();
-    cancelTimer?.();
+    checkTimer.cancel();
     if (hours && findRunningLimit(hours)) {
-      cancelTimer = services.clock.startTimer(
-        () => void speakDueWarning().catch(reportError),
-        CHECK_INTERVAL_MS,
-      );
+      checkTimer.restart(() => void speakDueWarning().catch(reportError), CHECK_INTERVAL_MS);
     }
 
     const warning = hours && findDueWarning(hours);

@@ -46,7 +46,7 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
     return store.getState().drafts.filter(({ id }) => id !== draftId);
   }
 
-  async function load(): Promise<void> {
+  async function loadDrafts(): Promise<void> {
     const driverId = session.getDriver()?.id;
     store.setState(store.getInitialState());
     if (!driverId) return;
@@ -54,13 +54,11 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
     if (session.getDriver()?.id === driverId) store.setState({ drafts });
   }
 
-  session.store.subscribe((state, previousState) => {
-    if (state.driver?.id !== previousState.driver?.id) load().catch(reportError);
-  });
+  session.onDriverChange(() => void loadDrafts().catch(reportError));
 
   return {
     store,
-    load,
+    load: loadDrafts,
     findDraft,
 
     startDraft(defaults) {

@@ -4,9 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SqlSession } from '../../db/database';
 import { storedMonitorState, storedVehicleSelection } from '../../db/repositories/recorder';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
-import { resolveLog, type ResolvedLog } from '../../domain/eld/log';
+import { getCurrentRecord, resolveLog, type ResolvedLog } from '../../domain/eld/log';
+import { getDriverId, type LogProfile } from '../../domain/eld/logProfile';
 import { draftDriveEnd } from '../../domain/recorder/automaticStatus';
-import { getCurrentRecord, type CurrentRecord } from '../../domain/recorder/currentRecord';
+import type { CurrentRecord } from '../../domain/recorder/currentRecord';
 import { draftFaultChanges } from '../../domain/recorder/faultDetection';
 import { advanceMonitor } from '../../domain/recorder/monitor';
 import {
@@ -19,8 +20,7 @@ import {
 import type { VehicleSelection } from '../../domain/recorder/vehicle';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
-import type { LogProfile } from '../duty-log/logStorage';
-import { createEventBuffer, getDriverId } from './eventBuffer';
+import { createEventBuffer } from './eventBuffer';
 import type { LinkState } from './recorderLink';
 
 const CHECKPOINT_INTERVAL_MS = 15_000;
@@ -50,6 +50,15 @@ export interface DutyMonitor {
   endDrive(profile: LogProfile, note: string): Promise<void>;
   /** Changes the signed-in driver's vehicle. */
   changeSelection(selection: VehicleSelection | null): Promise<void>;
+}
+
+function isCheckpointDue(state: MonitorState, savedState: MonitorState): boolean {
+  return (
+    state.motion.isMoving !== savedState.motion.isMoving ||
+    state.status.recordId !== savedState.status.recordId ||
+    state.clockOffsetMs !== savedState.clockOffsetMs ||
+    Math.abs(state.observedAtMs - savedState.observedAtMs) >= CHECKPOINT_INTERVAL_MS
+  );
 }
 
 export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMonitor {
@@ -86,15 +95,6 @@ export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMoni
     savedState = state;
   }
 
-  function isCheckpointDue({ motion, status, clockOffsetMs, observedAtMs }: MonitorState): boolean {
-    return (
-      motion.isMoving !== savedState.motion.isMoving ||
-      status.recordId !== savedState.status.recordId ||
-      clockOffsetMs !== savedState.clockOffsetMs ||
-      Math.abs(observedAtMs - savedState.observedAtMs) >= CHECKPOINT_INTERVAL_MS
-    );
-  }
-
   async function trackStorageFailure(operation: () => Promise<void>): Promise<void> {
     const { hasStorageFailure } = store.getState();
     try {
@@ -125,7 +125,7 @@ export function createDutyMonitor(core: Core, dutyLog: DutyLogFeature): DutyMoni
       buffer.addEvents(profile, drafts, (transaction) => saveState(transaction, state));
     }
     await buffer.flush();
-    if (isCheckpointDue(state)) await saveState(database, state);
+    if (isCheckpointDue(state, savedState)) await saveState(database, state);
   }
 
   return {

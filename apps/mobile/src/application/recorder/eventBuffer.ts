@@ -1,8 +1,9 @@
+import { getDriverId, type LogProfile } from '../../domain/eld/logProfile';
 import type { EventDraft } from '../../domain/eld/newEvents';
 import type { CurrentRecord } from '../../domain/recorder/currentRecord';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
-import type { AppendHook, LogProfile } from '../duty-log/logStorage';
+import type { AppendHook } from '../duty-log/eventWriter';
 
 interface PendingWrite {
   driverId: string | null;
@@ -17,10 +18,6 @@ interface EventBuffer {
   flush(): Promise<void>;
   /** The profile's latest status that is not stored yet. */
   findLatestRecord(driverId: string | null): CurrentRecord | undefined;
-}
-
-export function getDriverId(profile: LogProfile): string | null {
-  return 'id' in profile ? profile.id : null;
 }
 
 export function createEventBuffer(
@@ -55,6 +52,9 @@ export function createEventBuffer(
     },
 
     findLatestRecord: (driverId) =>
-      writes.flatMap((write) => (write.driverId === driverId ? write.records : [])).at(-1),
+      writes
+        .filter((write) => write.driverId === driverId)
+        .flatMap(({ records }) => records)
+        .at(-1),
   };
 }

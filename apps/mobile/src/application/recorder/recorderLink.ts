@@ -1,6 +1,7 @@
 import { decodeTelemetryFrame, decodeVin } from '../../domain/recorder/frames';
 import type { EngineReading } from '../../domain/recorder/vehicle';
 import type { BluetoothAccess, RecorderConnection } from '../../platform/recorderTransport';
+import { createRestartableTimer } from '../../platform/timer';
 import { getRetryDelayMs } from '../../sync/backoff';
 import type { Services } from '../services';
 
@@ -50,18 +51,10 @@ export function openRecorderLink(
   let controller = new AbortController();
   let failureCount = 0;
   // The connect timeout, the frame timeout or the retry delay: one applies at a time.
-  let cancelTimer = clock.startTimer(
-    () => void reportDisconnect('unreachable'),
-    CONNECT_TIMEOUT_MS,
-  );
-
-  function restartTimer(callback: () => void, delayMs: number): void {
-    cancelTimer();
-    cancelTimer = clock.startTimer(callback, delayMs);
-  }
+  const timer = createRestartableTimer(clock);
 
   function closeConnection(): void {
-    cancelTimer();
+    timer.cancel();
     controller.abort();
   }
 
@@ -100,7 +93,7 @@ export function openRecorderLink(
       closeConnection();
       // The first retry uses no timer, which Android would suspend in the background.
       if (state.connection === 'connected') restartAttempt();
-      else restartTimer(restartAttempt, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
+      else timer.restart(restartAttempt, getRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS));
       failureCount += 1;
       void reportDisconnect(cause);
     }
@@ -112,7 +105,7 @@ export function openRecorderLink(
 
     async function receiveFrame(frame: Uint8Array): Promise<void> {
       if (signal.aborted || !connection) return;
-      restartTimer(pollFrame, FRAME_TIMEOUT_MS);
+      timer.restart(pollFrame, FRAME_TIMEOUT_MS);
       await reportFrame(frame);
     }
 
@@ -138,6 +131,7 @@ export function openRecorderLink(
     }
   }
 
+  timer.restart(() => void reportDisconnect('unreachable'), CONNECT_TIMEOUT_MS);
   void runAttempt(controller.signal);
 
   return {

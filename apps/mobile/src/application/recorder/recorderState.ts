@@ -1,19 +1,15 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { EMPTY_VEHICLE_STATE, type VehicleState } from '../../domain/eld/vehicleState';
+import { getDriverId, type LogProfile } from '../../domain/eld/logProfile';
 import {
   getStopPromptAtMs,
   needsConveyanceConfirmation,
 } from '../../domain/recorder/automaticStatus';
 import type { CurrentRecord } from '../../domain/recorder/currentRecord';
-import { getLoggedReading } from '../../domain/recorder/enginePower';
 import type { Faults } from '../../domain/recorder/faultDetection';
-import { getFaults, getMilesSinceFix, type MonitorState } from '../../domain/recorder/monitorState';
-import { getLastMovedAtMs } from '../../domain/recorder/motion';
+import { getFaults } from '../../domain/recorder/monitorState';
 import type { Vehicle } from '../../domain/recorder/vehicle';
-import type { LogProfile } from '../duty-log/logStorage';
 import type { MonitorSnapshot } from './dutyMonitor';
-import { getDriverId } from './eventBuffer';
 import { IDLE_LINK_STATE, type LinkState } from './recorderLink';
 
 // Longer than a traffic stop, so that one trip gives one warning.
@@ -73,21 +69,5 @@ export function buildRecorderState(
     stopPromptAtMs,
     isStopPromptDue: stopPromptAtMs !== null && state.observedAtMs >= stopPromptAtMs,
     needsConveyanceConfirmation: needsConveyanceConfirmation(state.status, record),
-  };
-}
-
-/** What the duty log stores about the vehicle with each new event. */
-export function buildVehicleState(recorder: RecorderState, monitor: MonitorState): VehicleState {
-  const { vehicle, engineVin, reading } = recorder;
-  if (!vehicle) return EMPTY_VEHICLE_STATE;
-  const { id, unitNumber, vin } = vehicle;
-  return {
-    vehicle: { id, unitNumber, vin: engineVin ?? vin, isVinFromEngine: engineVin !== null },
-    reading: reading && getLoggedReading(reading, monitor.powerUpReading ?? reading),
-    milesSinceFix: reading && getMilesSinceFix(monitor),
-    lastMovedAtMs: getLastMovedAtMs(monitor.motion),
-    isClockVerified: recorder.clockOffsetMs !== null,
-    malfunctionCodes: recorder.malfunctions,
-    diagnosticCodes: recorder.diagnostics,
   };
 }

@@ -1,20 +1,15 @@
 import type { Mutex } from 'async-mutex';
-import { shallow } from 'zustand/vanilla/shallow';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import { isAutomaticDriving } from '../../domain/eld/automaticDriving';
+import { getDriverId, type LogProfile } from '../../domain/eld/logProfile';
+import { createRestartableTimer } from '../../platform/timer';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
-import type { LogProfile } from '../duty-log/logStorage';
 import type { DutyMonitor } from './dutyMonitor';
-import { getDriverId } from './eventBuffer';
 import { openRecorderLink, type LinkState, type RecorderLink } from './recorderLink';
-import {
-  buildRecorderState,
-  buildVehicleState,
-  IDLE_RECORDER_STATE,
-  type RecorderState,
-} from './recorderState';
+import { buildRecorderState, IDLE_RECORDER_STATE, type RecorderState } from './recorderState';
+import { createStatePublisher } from './statePublisher';
 
 const DISCONNECTED_CHECK_INTERVAL_MS = 1000;
 
@@ -27,6 +22,12 @@ interface Recording {
   applyDeadlines(): Promise<void>;
 }
 
+function isDriveInProgress(monitor: DutyMonitor): boolean {
+  const record = monitor.getDriverRecord();
+  if (record?.specialCategory) return monitor.store.getState().state.motion.isMoving;
+  return record !== undefined && isAutomaticDriving(record);
+}
+
 export function createRecording(
   core: Core,
   dutyLog: DutyLogFeature,
@@ -34,18 +35,12 @@ export function createRecording(
   mutex: Mutex,
 ): Recording {
   const { services, session, entitlements, locationFeed, reportError } = core;
-  const store = createStore(() => IDLE_RECORDER_STATE);
+  const { store, publishState } = createStatePublisher(core, dutyLog);
+  const checkTimer = createRestartableTimer(services.clock);
   let link: RecorderLink | undefined;
   let linkedRecorderId: string | undefined;
-  let cancelCheckTimer: (() => void) | undefined;
   let hasLocationFeed = false;
   let isSigningOut = false;
-
-  function isDriveInProgress(): boolean {
-    const record = monitor.getDriverRecord();
-    if (record?.specialCategory) return monitor.store.getState().state.motion.isMoving;
-    return record !== undefined && isAutomaticDriving(record);
-  }
 
   function getProfile(): LogProfile | null {
     const { selection } = monitor.store.getState();
@@ -53,7 +48,7 @@ export function createRecording(
     if (!selection || (driver && driver.fleetId !== selection.fleetId)) return null;
     if (!driver || isSigningOut) return { fleetId: selection.fleetId };
     // A drive is recorded to its end, even if the entitlement expires during it.
-    return entitlements.get().includes('eld') || isDriveInProgress() ? driver : null;
+    return entitlements.get().includes('eld') || isDriveInProgress(monitor) ? driver : null;
   }
 
   async function observeLink(linkState: LinkState): Promise<void> {
@@ -62,12 +57,9 @@ export function createRecording(
       const profile = getProfile();
       if (profile && link === observedLink) await monitor.observeLink(profile, linkState);
     });
-    cancelCheckTimer?.();
+    checkTimer.cancel();
     if (link?.getState().connection !== 'disconnected') return;
-    cancelCheckTimer = services.clock.startTimer(
-      () => void observeDisconnect(),
-      DISCONNECTED_CHECK_INTERVAL_MS,
-    );
+    checkTimer.restart(() => void observeDisconnect(), DISCONNECTED_CHECK_INTERVAL_MS);
   }
 
   // While connected, each frame checks the deadlines. Otherwise a timer and location callbacks do,
@@ -97,19 +89,6 @@ export function createRecording(
     (isNeeded ? locationFeed.acquire('eld') : locationFeed.release('eld')).catch(reportError);
   }
 
-  function publishState(state: RecorderState): void {
-    const { malfunctions, diagnostics } = store.getState();
-    const monitorState = monitor.store.getState().state;
-    core.logClock.setOffsetMs(state.vehicle ? monitorState.clockOffsetMs : 0);
-    store.setState({
-      ...state,
-      malfunctions: shallow(malfunctions, state.malfunctions) ? malfunctions : state.malfunctions,
-      diagnostics: shallow(diagnostics, state.diagnostics) ? diagnostics : state.diagnostics,
-    });
-    dutyLog.vehicleStore.setState(buildVehicleState(state, monitorState));
-    core.vehicleMotion.reportMotion('recorder', state.isMoving);
-  }
-
   function updateRecording(): void {
     const snapshot = monitor.store.getState();
     const profile = getProfile();
@@ -117,12 +96,13 @@ export function createRecording(
     updateLink(profile ? snapshot.selection?.vehicle.recorderId : undefined);
     if (!profile || !link) {
       updateLocationFeed(false);
-      return publishState(IDLE_RECORDER_STATE);
+      return publishState(IDLE_RECORDER_STATE, snapshot.state);
     }
     const linkState = link.getState();
     // A signed-out phone is not tracked away from the vehicle.
     updateLocationFeed(getDriverId(profile) !== null || linkState.connection !== 'disconnected');
-    publishState(buildRecorderState(snapshot, linkState, profile, monitor.getDriverRecord()));
+    const state = buildRecorderState(snapshot, linkState, profile, monitor.getDriverRecord());
+    publishState(state, snapshot.state);
   }
 
   const reconnectLink = (): void => link?.reconnect();

@@ -1,4 +1,5 @@
 import type { Mutex } from 'async-mutex';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import { readBody } from '../../api/client';
 import { isRequestError } from '../../api/errors';
@@ -7,7 +8,7 @@ import type { Core } from '../core';
 import { throttleTask } from '../throttle';
 import type { DutyMonitor } from './dutyMonitor';
 
-const RETRY_INTERVAL_MS = 15 * 60_000;
+const RETRY_INTERVAL_MS = 15 * millisecondsInMinute;
 
 /** Checks, while recording, that the phone reaches the server, and the server reaches FMCSA. */
 export function startTransferSelfCheck(core: Core, monitor: DutyMonitor, mutex: Mutex): void {

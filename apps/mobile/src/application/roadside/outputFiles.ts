@@ -9,7 +9,8 @@ import {
   type OutputFile,
   type OutputFileDraft,
 } from '../../domain/eld/output-file/outputFile';
-import { IncompleteLogError, type DateRange } from '../../domain/eld/report/logReport';
+import type { DateRange } from '../../domain/eld/report/dateRanges';
+import { IncompleteLogError } from '../../domain/eld/report/logReport';
 import { addDaysToIsoDate, getInstantMs } from '../../domain/timeZone';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readBody, type ApiClient, type ApiSchemas } from '../../api/client';
 import { ApiError, hasStatus, NetworkError } from '../../api/errors';
-import { getRoadsideRange } from '../../domain/eld/report/logReport';
+import { getRoadsideRange } from '../../domain/eld/report/dateRanges';
 import { isTransferExpired } from '../../domain/eld/transferExpiry';
 import { getIsoDate } from '../../domain/timeZone';
 import type { TransferRequest } from '../../validation/transfer';
@@ -77,9 +77,7 @@ async function fetchOutcome(api: ApiClient, id: string): Promise<TransferOutcome
 export function createTransferSender(core: Core, outputFiles: OutputFiles): TransferSender {
   const { liveUpdates, logClock, session, reportError } = core;
   const { clock, generateId } = core.services;
-  const store = createStore<{ transfer: Transfer | null }>(() => ({
-    transfer: null,
-  }));
+  const store = createStore<{ transfer: Transfer | null }>(() => ({ transfer: null }));
 
   function waitForUpdate(): Promise<void> {
     return new Promise((resolve) => {
@@ -118,9 +116,7 @@ export function createTransferSender(core: Core, outputFiles: OutputFiles): Tran
     }
   }
 
-  session.store.subscribe(({ driver }, previousState) => {
-    if (driver?.id !== previousState.driver?.id) store.setState({ transfer: null });
-  });
+  session.onDriverChange(() => store.setState({ transfer: null }));
 
   return {
     store,

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasAcceptance } from '../../db/repositories/disclaimerAcceptances';
 import { storedDrive } from '../../db/repositories/routeRisk';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import {
@@ -14,8 +13,8 @@ import {
   type DriveSummary,
 } from '../../domain/hazards/drive';
 import type { LocationFix } from '../../domain/location';
+import { createRestartableTimer } from '../../platform/timer';
 import type { Core } from '../core';
-import { VOICE_PRIORITIES } from '../voiceQueue';
 import type { DriveBlocker, DriveGate } from './driveGate';
 import { createDriveMonitor, type DriveMonitor, type DriveView } from './driveMonitor';
 import { createDriveNotices } from './driveNotices';
@@ -56,12 +55,12 @@ export function createDriveController({
   preview,
 }: Dependencies): DriveController {
   const { locationFeed, reportError, session, voiceQueue } = core;
-  const { appLifecycle, clock, database } = core.services;
+  const { clock, database } = core.services;
   const store = createStore<DriveState>(() => ({ view: null, summary: null }));
-  const notices = createDriveNotices(core);
+  const notices = createDriveNotices(core, () => monitor !== null);
+  const statusTimer = createRestartableTimer(clock);
   const mutex = new Mutex();
   let monitor: DriveMonitor | null = null;
-  let cancelStatusTimer: (() => void) | undefined;
 
   async function openMonitor(drive: Drive): Promise<void> {
     const onView = (view: DriveView): void => store.setState({ view, summary: null });
@@ -70,11 +69,7 @@ export function createDriveController({
 
   async function announceStop(reason: AutomaticStopReason): Promise<void> {
     await notices.showAutomaticStop(reason);
-    await voiceQueue.announce({
-      channel: 'status',
-      priority: VOICE_PRIORITIES.notice,
-      getText: () => `Attention. Hazard alerts are off. ${STOP_EXPLANATIONS[reason]}`,
-    });
+    await notices.speakStatus(`Attention. Hazard alerts are off. ${STOP_EXPLANATIONS[reason]}`);
   }
 
   async function closeMonitor(reason: AutomaticStopReason | null): Promise<void> {
@@ -86,7 +81,7 @@ export function createDriveController({
       notices.dismissAll(),
     ];
     monitor = null;
-    cancelStatusTimer?.();
+    statusTimer.cancel();
     store.setState({ view: null, summary });
     await Promise.all(releases.map((release) => release.catch(reportError)));
   }
@@ -104,11 +99,7 @@ export function createDriveController({
   }
 
   async function updateMonitor(fixes: LocationFix[]): Promise<void> {
-    cancelStatusTimer?.();
-    cancelStatusTimer = clock.startTimer(
-      () => void updateDrive([]).catch(reportError),
-      STATUS_CHECK_INTERVAL_MS,
-    );
+    statusTimer.restart(() => void updateDrive([]).catch(reportError), STATUS_CHECK_INTERVAL_MS);
     await monitor?.update(fixes);
   }
 
@@ -142,17 +133,10 @@ export function createDriveController({
     return null;
   }
 
-  async function isAuthorized(drive: Drive): Promise<boolean> {
-    return (
-      drive.driverId === session.getDriver()?.id &&
-      hasAcceptance(database, drive.driverId, drive.disclaimerVersion)
-    );
-  }
-
   async function resumeDrive(): Promise<void> {
     const drive = await storedDrive.read(database, DEVICE_OWNER_ID);
     if (!drive) return;
-    const canResume = await isAuthorized(drive);
+    const canResume = await gate.canResumeDrive(drive);
     const stopReason = preview.store.getState().isWithdrawn
       ? 'previewEnded'
       : getTimeoutReason(drive, clock.getNowMs());
@@ -177,17 +161,6 @@ export function createDriveController({
   session.onBeforeSignOut(async () => {
     await stopDrive(null);
     store.setState({ summary: null });
-  });
-  voiceQueue.store.subscribe(({ voiceFailure }, previousState) => {
-    if (!monitor || voiceFailure === previousState.voiceFailure) return;
-    if (!voiceFailure) void notices.dismissVoiceFailure();
-    else if (!appLifecycle.isInForeground()) void notices.showVoiceFailure();
-  });
-  appLifecycle.onForeground(() => {
-    if (!monitor) return;
-    void notices.dismissAll();
-    // Android shuts the speech engine down with the activity. Only speech disproves a failure.
-    if (!voiceQueue.store.getState().voiceFailure) void voiceQueue.checkVoice();
   });
 
   return {

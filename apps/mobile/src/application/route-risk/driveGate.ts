@@ -2,6 +2,7 @@ import { readBody, type ApiSchemas } from '../../api/client';
 import { hasAcceptance, insertAcceptance } from '../../db/repositories/disclaimerAcceptances';
 import { storedDrivePermissionsRequested } from '../../db/repositories/routeRisk';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
+import type { Drive } from '../../domain/hazards/drive';
 import { canTrackLocation } from '../../domain/location';
 import type { Core } from '../core';
 import type { Preview } from './preview';
@@ -17,6 +18,8 @@ export type DriveBlocker =
 
 export interface DriveGate {
   findBlocker(disclaimerVersion: string): Promise<DriveBlocker | null>;
+  /** Whether `drive` belongs to the signed-in driver, who has accepted its disclaimer version. */
+  canResumeDrive(drive: Drive): Promise<boolean>;
   /** `version` is the one that the driver was shown. */
   acceptDisclaimer(version: string): Promise<void>;
   /** Shows the system prompts for location and notifications. */
@@ -50,6 +53,11 @@ export function createDriveGate(
       const hasAllPermissions = access === 'background' && (await notifications.hasPermission());
       const wereRequested = await storedDrivePermissionsRequested.read(database, DEVICE_OWNER_ID);
       return hasAllPermissions || wereRequested ? null : 'permissionsNotRequested';
+    },
+
+    async canResumeDrive({ driverId, disclaimerVersion }) {
+      if (driverId !== session.getDriver()?.id) return false;
+      return hasAcceptance(database, driverId, disclaimerVersion);
     },
 
     async acceptDisclaimer(version) {

@@ -13,15 +13,12 @@ import type { Hazard } from '../../domain/hazards/hazard';
 import type { NextHazard } from '../../domain/hazards/nextHazard';
 import type { LocationFix } from '../../domain/location';
 import type { Core } from '../core';
-import { throttleTask } from '../throttle';
-import { isVoiceFailure, VOICE_PRIORITIES } from '../voiceQueue';
+import { isVoiceFailure } from '../voiceQueue';
+import { createDriveMaintenance } from './driveMaintenance';
 import type { DriveNotices } from './driveNotices';
-import { createHazardAlerter, type Observation } from './hazardAlerter';
+import { createHazardAlerter, type FixObservation } from './hazardAlerter';
 import type { HazardCache } from './hazardCache';
 import { createWatchdog } from './watchdog';
-
-const MAINTENANCE_INTERVAL_MS = 30_000;
-const ACCESS_CHECK_INTERVAL_MS = 10_000;
 
 /** What Driving Mode shows. */
 export interface DriveView {
@@ -49,11 +46,27 @@ interface Dependencies {
   onView(view: DriveView): void;
 }
 
+function readAlertConditions(
+  { locationFeed, services, voiceQueue }: Core,
+  drive: Drive,
+  observation: FixObservation | null,
+): AlertConditions {
+  const { voiceFailure, isSilenced } = voiceQueue.store.getState();
+  return {
+    hasSteadyFixes: observation?.isSignalSteady ?? false,
+    hasHazardData: observation?.hasHazardData ?? false,
+    hasBackgroundAccess: locationFeed.store.getState().access === 'background',
+    isInForeground: services.appLifecycle.isInForeground(),
+    isMuted: drive.isMuted || isSilenced,
+    isVoiceAvailable: voiceFailure === null,
+  };
+}
+
 export async function createDriveMonitor(
   { core, hazardCache, notices, onView }: Dependencies,
   initialDrive: Drive,
 ): Promise<DriveMonitor> {
-  const { locationFeed, reportError, vehicleMotion, voiceQueue } = core;
+  const { reportError, vehicleMotion, voiceQueue } = core;
   const { appLifecycle, clock, database } = core.services;
   const alerter = await createHazardAlerter(core, hazardCache, initialDrive.driverId);
   const watchdog = createWatchdog(core);
@@ -61,31 +74,9 @@ export async function createDriveMonitor(
   let isClosed = false;
 
   const saveDrive = (): Promise<void> => storedDrive.write(database, DEVICE_OWNER_ID, drive);
-  const saveDriveIfDue = throttleTask(clock, MAINTENANCE_INTERVAL_MS, saveDrive);
-  const releaseAudioIfDue = throttleTask(
-    clock,
-    MAINTENANCE_INTERVAL_MS,
-    voiceQueue.releaseIdleAudio,
-  );
-  const refreshHazardsIfDue = throttleTask(
-    clock,
-    MAINTENANCE_INTERVAL_MS,
-    hazardCache.refreshAround,
-  );
-  const checkAccessIfDue = throttleTask(clock, ACCESS_CHECK_INTERVAL_MS, locationFeed.checkAccess);
-
-  function getConditions(): AlertConditions {
-    const observation = alerter.getCurrentObservation();
-    const { voiceFailure, isSilenced } = voiceQueue.store.getState();
-    return {
-      hasSteadyFixes: observation?.isSignalSteady ?? false,
-      hasHazardData: observation?.hasHazardData ?? false,
-      hasBackgroundAccess: locationFeed.store.getState().access === 'background',
-      isInForeground: appLifecycle.isInForeground(),
-      isMuted: drive.isMuted || isSilenced,
-      isVoiceAvailable: voiceFailure === null,
-    };
-  }
+  const startMaintenanceTasks = createDriveMaintenance(core, hazardCache, saveDrive);
+  const getConditions = (): AlertConditions =>
+    readAlertConditions(core, drive, alerter.getCurrentObservation());
 
   function publishView(): void {
     const observation = alerter.getCurrentObservation();
@@ -98,10 +89,10 @@ export async function createDriveMonitor(
     });
   }
 
-  async function observeFixes(fixes: LocationFix[]): Promise<Observation[]> {
+  async function observeFixes(fixes: LocationFix[]): Promise<FixObservation[]> {
     // Both platforms can deliver background fixes without the background permission.
     if (getOutage(getConditions()) === 'foregroundOnly') return [];
-    const observations: Observation[] = [];
+    const observations: FixObservation[] = [];
     for (const fix of fixes) {
       const observation = await alerter.observeFix(fix).catch(reportError);
       if (!observation) continue;
@@ -131,11 +122,7 @@ export async function createDriveMonitor(
     drive = { ...drive, outageDebounce: state };
     if (!phrase) return;
     const [outcome] = await Promise.all([
-      voiceQueue.announce({
-        channel: 'status',
-        priority: VOICE_PRIORITIES.notice,
-        getText: () => phrase,
-      }),
+      notices.speakStatus(phrase),
       saveDrive().catch(reportError),
     ]);
     if (isVoiceFailure(outcome) && !isClosed) await notices.showUnspokenStatus(phrase);
@@ -159,11 +146,8 @@ export async function createDriveMonitor(
       const tasks = [
         ...alertedHazards.map(deliverAlert),
         announceOutage(),
-        saveDriveIfDue(),
-        releaseAudioIfDue(),
-        checkAccessIfDue(),
+        ...startMaintenanceTasks(newestFix),
       ];
-      if (newestFix) tasks.push(refreshHazardsIfDue(newestFix));
       if (newestFix || appLifecycle.isInForeground() || !watchdog.hasStarted()) {
         tasks.push(watchdog.postpone());
       }

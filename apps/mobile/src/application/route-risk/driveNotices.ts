@@ -1,20 +1,22 @@
 import { STOP_EXPLANATIONS, type AutomaticStopReason } from '../../domain/hazards/drive';
 import type { Core } from '../core';
+import { VOICE_PRIORITIES, type AnnouncementOutcome } from '../voiceQueue';
 
 const NOTICE_IDS = { status: 'drive-status', restart: 'drive-restart', voice: 'drive-voice' };
 
-/** The notifications of a drive, for a driver who cannot see the screen. No method rejects. */
+/** The notices of a drive, for a driver who cannot see the screen. No method rejects. */
 export interface DriveNotices {
+  speakStatus(phrase: string): Promise<AnnouncementOutcome>;
   showAutomaticStop(reason: AutomaticStopReason): Promise<void>;
   showUnspokenStatus(phrase: string): Promise<void>;
   showRestartRequest(): Promise<void>;
-  showVoiceFailure(): Promise<void>;
-  dismissVoiceFailure(): Promise<void>;
   dismissAll(): Promise<void>;
 }
 
-export function createDriveNotices({ reportError, services, voiceQueue }: Core): DriveNotices {
-  const { notifications } = services;
+/** While `isDriving` returns true, a voice failure in the background also shows a notice. */
+export function createDriveNotices(core: Core, isDriving: () => boolean): DriveNotices {
+  const { reportError, voiceQueue } = core;
+  const { appLifecycle, notifications } = core.services;
 
   function showNotice(id: string, title: string, body: string): Promise<void> {
     const channel = voiceQueue.getNotificationChannel();
@@ -25,7 +27,37 @@ export function createDriveNotices({ reportError, services, voiceQueue }: Core):
     return notifications.cancel(id).catch(reportError);
   }
 
+  async function dismissAllNotices(): Promise<void> {
+    await Promise.all(Object.values(NOTICE_IDS).map(dismissNotice));
+  }
+
+  function showVoiceFailure(): Promise<void> {
+    return showNotice(
+      NOTICE_IDS.voice,
+      'Voice alerts are not working',
+      'You may hear only a chime, or nothing. Open Mileward when it is safe.',
+    );
+  }
+
+  voiceQueue.store.subscribe(({ voiceFailure }, previousState) => {
+    if (!isDriving() || voiceFailure === previousState.voiceFailure) return;
+    if (!voiceFailure) void dismissNotice(NOTICE_IDS.voice);
+    else if (!appLifecycle.isInForeground()) void showVoiceFailure();
+  });
+  appLifecycle.onForeground(() => {
+    if (!isDriving()) return;
+    void dismissAllNotices();
+    // Android shuts the speech engine down with the activity. Only speech clears `voiceFailure`.
+    if (!voiceQueue.store.getState().voiceFailure) void voiceQueue.checkVoice();
+  });
+
   return {
+    speakStatus: (phrase) =>
+      voiceQueue.announce({
+        channel: 'status',
+        priority: VOICE_PRIORITIES.notice,
+        getText: () => phrase,
+      }),
     showAutomaticStop: (reason) =>
       showNotice(NOTICE_IDS.status, 'Driving Mode has ended', STOP_EXPLANATIONS[reason]),
     showUnspokenStatus: (phrase) => showNotice(NOTICE_IDS.status, 'Driving Mode', phrase),
@@ -35,15 +67,6 @@ export function createDriveNotices({ reportError, services, voiceQueue }: Core):
         'Open Mileward to keep hazard alerts on',
         'Alerts can be late or missing until you open the app.',
       ),
-    showVoiceFailure: () =>
-      showNotice(
-        NOTICE_IDS.voice,
-        'Voice alerts are not working',
-        'You may hear only a chime, or nothing. Open Mileward when it is safe.',
-      ),
-    dismissVoiceFailure: () => dismissNotice(NOTICE_IDS.voice),
-    async dismissAll() {
-      await Promise.all(Object.values(NOTICE_IDS).map(dismissNotice));
-    },
+    dismissAll: dismissAllNotices,
   };
 }

@@ -22,7 +22,7 @@ import { VOICE_PRIORITIES } from '../voiceQueue';
 import type { HazardCache } from './hazardCache';
 
 /** The result of one accepted fix. */
-export interface Observation {
+export interface FixObservation {
   fix: VehicleFix;
   observedAtMs: number;
   /** False just after a gap. Isolated fixes or batches miss the hazards between them. */
@@ -34,9 +34,9 @@ export interface Observation {
 
 export interface HazardAlerter {
   /** Detects the alerts of `fix`. Returns null if it is discarded. Calls may overlap. */
-  observeFix(fix: LocationFix): Promise<Observation | null>;
+  observeFix(fix: LocationFix): Promise<FixObservation | null>;
   /** Returns the latest observation, or null when it is too old to rely on. */
-  getCurrentObservation(): Observation | null;
+  getCurrentObservation(): FixObservation | null;
   /** Resolves to whether the alert sounded. If it did not, the next fix can trigger it again. */
   speakAlert(hazard: Hazard): Promise<boolean>;
   /** Lets the next fix trigger a detected `hazard` again. */
@@ -52,10 +52,10 @@ export async function createHazardAlerter(
   // The log reveals where the driver was, so each drive deletes what the cooldown no longer needs.
   await deleteAlertsBefore(database, clock.getNowMs() - ALERT_COOLDOWN_MS).catch(core.reportError);
   let state = createDetectionState(await listAlerts(database, driverId));
-  let latestObservation: Observation | null = null;
+  let latestObservation: FixObservation | null = null;
   let gapEndedAtMs = -Infinity;
 
-  function getCurrentObservation(): Observation | null {
+  function getCurrentObservation(): FixObservation | null {
     const ageMs = clock.getNowMs() - (latestObservation?.observedAtMs ?? -Infinity);
     return Math.abs(ageMs) <= GPS_TIMEOUT_MS ? latestObservation : null;
   }

@@ -9,6 +9,7 @@ import {
   listHazardsInBounds,
   markCellChecked,
   saveCell,
+  type CellVersion,
 } from '../../db/repositories/hazards';
 import { getBoundsAround, type BoundingBox } from '../../domain/geometry';
 import { LOOKAHEAD_DISTANCE_M, REQUIRED_COVERAGE_M } from '../../domain/hazards/alertRules';
@@ -46,6 +47,10 @@ interface LoadedArea {
   revision: number;
 }
 
+function isCellFresh(version: CellVersion | undefined, nowMs: number): boolean {
+  return version !== undefined && Math.abs(nowMs - version.checkedAtMs) < CELL_MAX_AGE_MS;
+}
+
 export function createHazardCache({ services, session }: Core, preview: Preview): HazardCache {
   const { clock, database } = services;
   const refreshMutex = new Mutex();
@@ -66,11 +71,10 @@ export function createHazardCache({ services, session }: Core, preview: Preview)
 
   async function refreshCells(cells: GridCell[]): Promise<void> {
     const versions = await listCellVersions(database, cells);
-    const downloads = cells.flatMap((cell) => {
-      const version = versions.find(({ key }) => key === cell.key);
-      const isFresh = version && Math.abs(clock.getNowMs() - version.checkedAtMs) < CELL_MAX_AGE_MS;
-      return isFresh ? [] : [downloadCell(cell, version?.etag ?? null)];
-    });
+    const versionsByKey = new Map(versions.map((version) => [version.key, version]));
+    const downloads = cells
+      .filter(({ key }) => !isCellFresh(versionsByKey.get(key), clock.getNowMs()))
+      .map((cell) => downloadCell(cell, versionsByKey.get(cell.key)?.etag ?? null));
     if (downloads.length === 0) return;
 
     const failure = (await Promise.allSettled(downloads)).find(

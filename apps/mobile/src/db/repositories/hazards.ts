@@ -2,6 +2,7 @@ import type { BoundingBox } from '../../domain/geometry';
 import { listCellsInBounds, type GridCell } from '../../domain/hazards/grid';
 import type { Hazard } from '../../domain/hazards/hazard';
 import type { SqlSession } from '../database';
+import { listJsonRows } from '../jsonRows';
 
 // Counted for every cell, so that empty cells are bounded too.
 const CELL_OVERHEAD_BYTES = 4096;
@@ -31,11 +32,12 @@ export async function listHazardsInBounds(
   session: SqlSession,
   bounds: BoundingBox,
 ): Promise<Hazard[]> {
-  const rows = await session.getAll<{ json: string }>(
+  const hazardsPerCell = await listJsonRows<Hazard[]>(
+    session,
     'SELECT hazards_json AS json FROM hazard_cell WHERE key IN (SELECT value FROM json_each(?))',
     [serializeKeys(listCellsInBounds(bounds))],
   );
-  return rows.flatMap(({ json }) => JSON.parse(json) as Hazard[]);
+  return hazardsPerCell.flat();
 }
 
 export function saveCell(

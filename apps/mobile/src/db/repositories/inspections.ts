@@ -2,6 +2,7 @@ import type { InspectionDraft } from '../../domain/inspections/draft';
 import type { Inspection } from '../../domain/inspections/inspection';
 import { listUnreviewedDefects, type PriorDefect } from '../../domain/inspections/priorDefects';
 import type { SqlSession } from '../database';
+import { listJsonRows } from '../jsonRows';
 import { defineStoredValue } from './storedValues';
 
 /** The defect for which the camera or the photo library was last opened. */
@@ -43,15 +44,8 @@ export function saveDraft(
   );
 }
 
-export async function listDrafts(
-  session: SqlSession,
-  driverId: string,
-): Promise<InspectionDraft[]> {
-  const rows = await session.getAll<{ json: string }>(
-    'SELECT json FROM inspection_draft WHERE driver_id = ?',
-    [driverId],
-  );
-  return rows.map(({ json }) => JSON.parse(json) as InspectionDraft);
+export function listDrafts(session: SqlSession, driverId: string): Promise<InspectionDraft[]> {
+  return listJsonRows(session, 'SELECT json FROM inspection_draft WHERE driver_id = ?', [driverId]);
 }
 
 export function deleteDraft(session: SqlSession, draftId: string): Promise<void> {
@@ -93,11 +87,11 @@ export async function readInspectionHistory(
   session: SqlSession,
   driverId: string,
 ): Promise<InspectionHistory> {
-  const rows = await session.getAll<{ json: string }>(
+  const inspections = await listJsonRows<Inspection>(
+    session,
     'SELECT json FROM inspection WHERE driver_id = ? ORDER BY signed_at_ms DESC',
     [driverId],
   );
-  const inspections = rows.map(({ json }) => JSON.parse(json) as Inspection);
   const download = await storedInspectionDownload.read(session, driverId);
   return {
     inspections,

@@ -1,9 +1,12 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import type { LogEvent } from '../../domain/eld/events';
 import type { SqlSession } from '../database';
+import { listJsonRows } from '../jsonRows';
 import { defineStoredValue, DEVICE_OWNER_ID } from './storedValues';
 
 // An edit moves a record by less than this, unless it corrects a wrong clock.
-const EDIT_MARGIN_MS = 48 * 3_600_000;
+const EDIT_MARGIN_MS = 48 * millisecondsInHour;
 
 /** Owned by the device. `eventCount` is the source of the federal sequence ID. */
 export const storedEldDevice = defineStoredValue<{ deviceId: string; eventCount: number }>(
@@ -17,10 +20,6 @@ export const storedLogDownload = defineStoredValue<{ serverSequence: number; isC
 
 /** Set while the log days before this instant are deleted from the phone. */
 export const storedKeptFromMs = defineStoredValue<number>('logKeptFromMs');
-
-function parseEvents(rows: { json: string }[]): LogEvent[] {
-  return rows.map(({ json }) => JSON.parse(json) as LogEvent);
-}
 
 /** A downloaded copy replaces the local one, from which it differs only in `serverSequence`. */
 export function upsertLogEvents(
@@ -70,13 +69,12 @@ export async function listDriverEvents(
   fromMs: number,
 ): Promise<LogEvent[]> {
   const startMs = await findHistoryStartMs(session, driverId, fromMs);
-  return parseEvents(
-    await session.getAll(
-      `SELECT json FROM log_event
+  return listJsonRows(
+    session,
+    `SELECT json FROM log_event
        WHERE (driver_id = ? AND start_at_ms >= ?)
          OR id IN (${LAST_TRIP_DETAILS_ID}) OR id IN (${EDIT_IDS_OF_LATER_RECORDS})`,
-      [driverId, startMs, driverId, startMs, driverId, startMs],
-    ),
+    [driverId, startMs, driverId, startMs, driverId, startMs],
   );
 }
 
@@ -87,13 +85,12 @@ export async function listDeviceEvents(
   fromMs: number,
 ): Promise<LogEvent[]> {
   const device = await storedEldDevice.read(session, DEVICE_OWNER_ID);
-  return parseEvents(
-    await session.getAll(
-      `SELECT json FROM log_event
+  return listJsonRows(
+    session,
+    `SELECT json FROM log_event
        WHERE fleet_id = ? AND start_at_ms >= ?
          AND (driver_id IS NULL OR (type IN ('claim', 'malfunction') AND json ->> 'deviceId' = ?))`,
-      [fleetId, fromMs, device?.deviceId ?? null],
-    ),
+    [fleetId, fromMs, device?.deviceId ?? null],
   );
 }
 

@@ -1,4 +1,5 @@
 import type { SqlSession } from '../database';
+import { listJsonRows } from '../jsonRows';
 
 /** The `ownerId` of a value that belongs to the phone. Any other `ownerId` is a driver's ID. */
 export const DEVICE_OWNER_ID = 'device';
@@ -13,11 +14,12 @@ export interface StoredValue<Value> {
 export function defineStoredValue<Value>(key: string): StoredValue<Value> {
   return {
     async read(session, ownerId) {
-      const [row] = await session.getAll<{ json: string }>(
+      const [value] = await listJsonRows<Value>(
+        session,
         'SELECT json FROM stored_value WHERE owner_id = ? AND key = ?',
         [ownerId, key],
       );
-      return row ? (JSON.parse(row.json) as Value) : null;
+      return value ?? null;
     },
     write: (session, ownerId, value) =>
       session.run('INSERT OR REPLACE INTO stored_value (owner_id, key, json) VALUES (?, ?, ?)', [

@@ -1,7 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { filterEvents, type DutyRecord, type LogEvent } from './events';
 
 // A drive in progress has an event every hour, and ends 6 minutes after the vehicle stops.
-export const MAX_EVENT_INTERVAL_MS = 66 * 60_000;
+export const MAX_EVENT_INTERVAL_MS = 66 * millisecondsInMinute;
 
 /** Driving that the vehicle recorded. No other record can shorten it (49 CFR 395.30(c)). */
 export interface DrivingInterval {
@@ -36,6 +38,16 @@ function listDriveEndCandidates(sortedEvents: readonly LogEvent[]): DutyRecord[]
   );
 }
 
+/** Maps a driving record's ID to the start of the next status on the device that recorded it. */
+function findReportedEnds(records: readonly DutyRecord[]): Map<string, number> {
+  const deviceIdsById = new Map(records.map(({ id, deviceId }) => [id, deviceId]));
+  const endAtById = new Map<string, number>();
+  for (const { drivingId, deviceId, startAt } of records) {
+    if (drivingId && deviceIdsById.get(drivingId) === deviceId) endAtById.set(drivingId, startAt);
+  }
+  return endAtById;
+}
+
 /**
  * `sortedEvents` includes replaced records, so an edit moves no interval. The recording device's
  * next status ends a drive. If that device never reports one, as after a dead battery, the first
@@ -48,13 +60,7 @@ export function findDrivingIntervals(sortedEvents: readonly LogEvent[]): Driving
     filterEvents(sortedEvents, 'intermediate').map((log) => [log.drivingId, log.startAt]),
   );
   const endCandidates = listDriveEndCandidates(sortedEvents);
-  const deviceIdsById = new Map(records.map(({ id, deviceId }) => [id, deviceId]));
-  const reportedEndAtById = new Map<string, number>();
-  for (const { drivingId, deviceId, startAt } of records) {
-    if (drivingId && deviceIdsById.get(drivingId) === deviceId) {
-      reportedEndAtById.set(drivingId, startAt);
-    }
-  }
+  const reportedEndAtById = findReportedEnds(records);
 
   return records.filter(isAutomaticDriving).map(({ id, startAt }) => {
     const lastMotionAt = Math.max(startAt, lastMotionAtById.get(id) ?? startAt);

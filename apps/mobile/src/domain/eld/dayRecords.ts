@@ -1,5 +1,7 @@
+import { containsInstant, type Period } from '../period';
 import { filterEvents, type DutyRecord } from './events';
 import type { ResolvedLog } from './log';
+import { listEntriesInPeriod } from './timeline';
 
 export interface DayRecord {
   record: DutyRecord;
@@ -12,15 +14,12 @@ export interface DayRecord {
 }
 
 /** Lists the statuses in effect during a log day and the day's conflicts, newest first. */
-export function listDayRecords(
-  log: ResolvedLog,
-  { startMs, endMs }: { startMs: number; endMs: number },
-): DayRecord[] {
-  const effectiveRecords = log.timeline
-    .filter(({ startAt, endAt }) => startAt < endMs && (endAt ?? Infinity) > startMs)
-    .map(({ record, startAt, endAt }) => ({ record, startAt, endAt, isConflict: false }));
+export function listDayRecords(log: ResolvedLog, day: Period): DayRecord[] {
+  const effectiveRecords = listEntriesInPeriod(log.timeline, day).map(
+    ({ record, startAt, endAt }) => ({ record, startAt, endAt, isConflict: false }),
+  );
   const conflicts = filterEvents(log.events, 'status')
-    .filter(({ id, startAt }) => log.conflictIds.has(id) && startMs <= startAt && startAt < endMs)
+    .filter(({ id, startAt }) => log.conflictIds.has(id) && containsInstant(day, startAt))
     .filter(({ id }) => !log.timeline.some(({ record }) => record.id === id))
     .map((record) => ({ record, startAt: record.startAt, endAt: null, isConflict: true }));
   return [...conflicts, ...effectiveRecords].sort(

@@ -1,7 +1,7 @@
 import { isAutomaticDriving, MAX_EVENT_INTERVAL_MS } from './automaticDriving';
 import { MAX_CLOCK_DEVIATION_MS } from './clockCorrection';
 import { filterEvents, type LogEvent } from './events';
-import type { ResolvedLog } from './log';
+import { getCurrentRecord, type ResolvedLog } from './log';
 import type { EventDraft } from './newEvents';
 
 interface MotionEvidence {
@@ -22,7 +22,7 @@ export function draftDriveContinuation(
   downloadedEvents: readonly LogEvent[],
   { deviceId, nowMs, isMoving, lastMovedAtMs }: MotionEvidence,
 ): EventDraft[] {
-  const drive = log.timeline.at(-1)?.record;
+  const drive = getCurrentRecord(log);
   if (!drive || !isAutomaticDriving(drive) || drive.deviceId !== deviceId) return [];
 
   const loggedAtMs =

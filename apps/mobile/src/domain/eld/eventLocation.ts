@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { describePosition } from '../gazetteer/gazetteer';
 import type { LocationFix, Position } from '../location';
 import { METERS_PER_MILE } from '../units';
@@ -5,10 +7,10 @@ import type { EventLocation } from './events';
 import type { VehicleState } from './vehicleState';
 
 // 49 CFR 395 subpart B, appendix A, 4.3.1.6 and 4.6.1.4.
-export const MAX_FIX_ERROR_M = METERS_PER_MILE / 2;
+const MAX_FIX_ERROR_M = METERS_PER_MILE / 2;
 export const MAX_MILES_SINCE_FIX = 5;
 // Without an odometer: the time that 5 miles take at 75 mph.
-const MAX_FIX_AGE_MS = 4 * 60_000;
+const MAX_FIX_AGE_MS = 4 * millisecondsInMinute;
 
 export const EMPTY_LOCATION: EventLocation = {
   lat: null,
@@ -25,8 +27,12 @@ export interface PositionContext {
   nowMs: number;
 }
 
+export function isAccurateFix({ accuracyM }: LocationFix): boolean {
+  return (accuracyM ?? 0) <= MAX_FIX_ERROR_M;
+}
+
 function getValidPosition({ lastFix, vehicleState, nowMs }: PositionContext): Position | null {
-  if (!lastFix || (lastFix.accuracyM ?? 0) > MAX_FIX_ERROR_M) return null;
+  if (!lastFix || !isAccurateFix(lastFix)) return null;
   const isRecent =
     vehicleState.milesSinceFix === null
       ? Math.abs(nowMs - lastFix.timestampMs) <= MAX_FIX_AGE_MS

@@ -2,6 +2,7 @@ import { findDrivingIntervals, type DrivingInterval } from './automaticDriving';
 import {
   compareEvents,
   filterEvents,
+  type DutyRecord,
   type LogEvent,
   type ResolvedEvent,
   type TripDetails,
@@ -60,6 +61,10 @@ export function resolveLog(events: readonly LogEvent[]): ResolvedLog {
     drivingIntervals,
     ...buildTimeline(activeRecords, drivingIntervals, findAdverseConditions(sortedEvents)),
   };
+}
+
+export function getCurrentRecord({ timeline }: ResolvedLog): DutyRecord | undefined {
+  return timeline.at(-1)?.record;
 }
 
 /** Trip details stay in effect until the driver changes them. The default is the latest ones. */

@@ -7,6 +7,14 @@ import {
   type RecordStatus,
 } from './events';
 
+/** An edit by the driver, or an accepted proposal. */
+interface AppliedEdit {
+  edit: DutyRecord;
+  parentId: string;
+  /** The event that applied the edit: the proposal's answer, or else `edit` itself. */
+  decision: LogEvent;
+}
+
 /** An event that the server has not numbered yet will get a higher number than any known one. */
 export function compareByServerSequence(first: LogEvent, second: LogEvent): number {
   return (
@@ -23,6 +31,25 @@ function findOriginalId(record: DutyRecord, recordsById: Map<string, DutyRecord>
   return parent ? findOriginalId(parent, recordsById) : record.editedFrom;
 }
 
+/** Returns the IDs of all edited records, and of each edit that a concurrent one overrides. */
+function findSupersededIds(
+  edits: readonly AppliedEdit[],
+  recordsById: Map<string, DutyRecord>,
+): Set<string> {
+  const supersededIds = new Set(edits.map(({ parentId }) => parentId));
+  const leafEdits = edits
+    .filter(({ edit }) => !supersededIds.has(edit.id))
+    .sort((first, second) => compareByServerSequence(second.decision, first.decision));
+
+  const editedOriginalIds = new Set<string>();
+  for (const { edit } of leafEdits) {
+    const originalId = findOriginalId(edit, recordsById);
+    if (editedOriginalIds.has(originalId)) supersededIds.add(edit.id);
+    editedOriginalIds.add(originalId);
+  }
+  return supersededIds;
+}
+
 /**
  * Maps the ID of each inactive event to its record status. Of all versions of one record, the one
  * that reached the server last is active; an accepted proposal counts from its acceptance.
@@ -37,7 +64,7 @@ export function findInactiveStatuses(events: readonly LogEvent[]): Map<string, R
       .map((answer) => [answer.proposalId, answer]),
   );
 
-  const edits: { edit: DutyRecord; parentId: string; decision: LogEvent }[] = [];
+  const edits: AppliedEdit[] = [];
   for (const record of records) {
     const answer = answersByProposalId.get(record.id);
     const parent = record.editedFrom ? recordsById.get(record.editedFrom) : undefined;
@@ -50,16 +77,7 @@ export function findInactiveStatuses(events: readonly LogEvent[]): Map<string, R
     }
   }
 
-  for (const { parentId } of edits) statuses.set(parentId, 'changed');
-  const latestEdits = edits
-    .filter(({ edit }) => !statuses.has(edit.id))
-    .sort((first, second) => compareByServerSequence(second.decision, first.decision));
-  const editedOriginalIds = new Set<string>();
-  for (const { edit } of latestEdits) {
-    const originalId = findOriginalId(edit, recordsById);
-    if (editedOriginalIds.has(originalId)) statuses.set(edit.id, 'changed');
-    editedOriginalIds.add(originalId);
-  }
+  for (const id of findSupersededIds(edits, recordsById)) statuses.set(id, 'changed');
 
   for (const { recordIds, isAccepted } of filterEvents(events, 'claim')) {
     if (isAccepted) recordIds.forEach((id) => statuses.set(id, 'changed'));

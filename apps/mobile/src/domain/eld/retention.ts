@@ -15,8 +15,10 @@ export function findDeletionBoundaryMs(log: ResolvedLog, fromMs: number): number
   const records = filterEvents(log.events, 'status');
   const startAtById = new Map(records.map(({ id, startAt }) => [id, startAt]));
   const editSpans = records
-    .map(({ id, editedFrom, startAt }) => [startAt, startAtById.get(editedFrom ?? id) ?? startAt])
-    .map((startsAt) => ({ startMs: Math.min(...startsAt), endMs: Math.max(...startsAt) }))
+    .map(({ id, editedFrom, startAt }) => {
+      const parentStartAt = startAtById.get(editedFrom ?? id) ?? startAt;
+      return { startMs: Math.min(startAt, parentStartAt), endMs: Math.max(startAt, parentStartAt) };
+    })
     .sort((first, second) => second.endMs - first.endMs);
 
   let boundaryMs = initialRecord.startAt;

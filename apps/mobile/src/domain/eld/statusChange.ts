@@ -1,7 +1,7 @@
 import type { Driver } from '../driver';
 import { isAutomaticDriving } from './automaticDriving';
 import type { DutyStatus, SpecialCategory } from './events';
-import type { ResolvedLog } from './log';
+import { getCurrentRecord, type ResolvedLog } from './log';
 
 /** The special category that the fleet lets `driver` combine with `status`, if any. */
 export function getAllowedCategory(
@@ -14,9 +14,10 @@ export function getAllowedCategory(
 
 /** A moving vehicle starts and continues automatic driving; only a stopped driver can end it. */
 export function canSelectStatus(log: ResolvedLog, status: DutyStatus, isMoving: boolean): boolean {
-  const currentRecord = log.timeline.at(-1)?.record;
+  const currentRecord = getCurrentRecord(log);
   const isInAutomaticDrive = currentRecord !== undefined && isAutomaticDriving(currentRecord);
-  return status === 'D' ? !isMoving && !isInAutomaticDrive : !(isMoving && isInAutomaticDrive);
+  if (status === 'D') return !isMoving && !isInAutomaticDrive;
+  return !isMoving || !isInAutomaticDrive;
 }
 
 export function predictNextStatus(log: ResolvedLog): DutyStatus {

@@ -1,3 +1,4 @@
+import type { Period } from '../period';
 import type { DrivingInterval } from './automaticDriving';
 import type { DutyRecord, DutyStatus, SpecialCategory } from './events';
 
@@ -70,4 +71,12 @@ export function findEntryAt<Entry extends { startAt: number; endAt: number | nul
   return entries.find(
     ({ startAt, endAt }) => startAt <= instantMs && instantMs < (endAt ?? Infinity),
   );
+}
+
+/** Lists the entries of `timeline` that overlap the period. */
+export function listEntriesInPeriod(
+  timeline: readonly TimelineEntry[],
+  { startMs, endMs }: Period,
+): TimelineEntry[] {
+  return timeline.filter(({ startAt, endAt }) => startAt < endMs && (endAt ?? Infinity) > startMs);
 }

@@ -1,3 +1,4 @@
+import type { Period } from '../period';
 import { EMPTY_LOCATION } from './eventLocation';
 import { filterEvents, type TripDetails } from './events';
 import type { ResolvedLog } from './log';
@@ -8,7 +9,7 @@ import { EMPTY_READING } from './vehicleState';
 export function draftPastTripDetails(
   log: ResolvedLog,
   details: TripDetails,
-  { startMs, endMs }: { startMs: number; endMs: number },
+  { startMs, endMs }: Period,
 ): EventDraft {
   const lastChange = filterEvents(log.events, 'tripDetails')
     .filter(({ startAt }) => startAt < endMs)

@@ -56,15 +56,14 @@ export function getDayLog({ dutyRecords, date, timezone, nowMs }: DayLogInput): 
 /** Rounds to whole minutes by largest remainder, so that the displayed totals add up to the day. */
 export function roundDayTotals(totalsMs: DayLog['totalsMs']): DayLog['totalsMs'] {
   const getRemainderMs = (status: DutyStatus): number => totalsMs[status] % millisecondsInMinute;
-  const spareMs = DUTY_STATUSES.reduce((sumMs, status) => sumMs + getRemainderMs(status), 0);
-  const spareMinuteCount = Math.floor(spareMs / millisecondsInMinute);
-  const roundedMs = { ...totalsMs };
-  [...DUTY_STATUSES]
+  const remainderMs = DUTY_STATUSES.reduce((sumMs, status) => sumMs + getRemainderMs(status), 0);
+  const roundedUpStatuses = [...DUTY_STATUSES]
     .sort((first, second) => getRemainderMs(second) - getRemainderMs(first))
-    .forEach((status, rank) => {
-      roundedMs[status] -= getRemainderMs(status);
-      if (rank < spareMinuteCount) roundedMs[status] += millisecondsInMinute;
-    });
+    .slice(0, Math.floor(remainderMs / millisecondsInMinute));
+
+  const roundedMs = { ...totalsMs };
+  for (const status of DUTY_STATUSES) roundedMs[status] -= getRemainderMs(status);
+  for (const status of roundedUpStatuses) roundedMs[status] += millisecondsInMinute;
   return roundedMs;
 }
 

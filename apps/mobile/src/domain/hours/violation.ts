@@ -1,3 +1,4 @@
+import type { Period } from '../period';
 import type { HoursRule } from './limits';
 
 /** One unbroken run of driving beyond one limit. Instants are epoch milliseconds. */
@@ -15,7 +16,7 @@ export interface Violation {
  */
 export function findViolation(
   rule: HoursRule,
-  driving: { startMs: number; endMs: number },
+  driving: Period,
   remainingMs: number,
 ): Violation | undefined {
   const startAt = driving.startMs + Math.max(remainingMs, 0);

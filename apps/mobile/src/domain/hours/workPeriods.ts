@@ -1,12 +1,11 @@
 import type { DutyStatus } from '../eld/events';
+import type { Period } from '../period';
 import { isRestStatus, type DutyStatusChange } from './dutyHistory';
 import { SPLIT_MIN_REST_MS, SPLIT_MIN_SLEEPER_MS } from './limits';
 
-/** Consecutive time in one status. `endMs` is exclusive. */
-export interface DutySpan {
+/** Consecutive time in one status. */
+export interface DutySpan extends Period {
   status: DutyStatus;
-  startMs: number;
-  endMs: number;
 }
 
 /** Consecutive OFF and SB time, in any mix. */

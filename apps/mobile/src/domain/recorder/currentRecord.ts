@@ -1,5 +1,4 @@
 import type { DutyRecord } from '../eld/events';
-import type { ResolvedLog } from '../eld/log';
 
 /** What the monitor reads of a profile's current status, which can still be waiting for storage. */
 export type CurrentRecord = Pick<
@@ -7,10 +6,6 @@ export type CurrentRecord = Pick<
   'id' | 'status' | 'specialCategory' | 'origin' | 'startAt'
 > &
   Partial<Pick<DutyRecord, 'locationSource'>>;
-
-export function getCurrentRecord({ timeline }: ResolvedLog): CurrentRecord | undefined {
-  return timeline.at(-1)?.record;
-}
 
 /** Whether `record` accounts for a moving vehicle: Driving, personal conveyance or yard move. */
 export function coversMotion(record: CurrentRecord | undefined): boolean {

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { MAX_CLOCK_DEVIATION_MS } from '../eld/clockCorrection';
 import type { DiagnosticCode, MalfunctionCode } from '../eld/events';
 import type { EventDraft } from '../eld/newEvents';
 import { FAULT_SUMMARIES, type FaultCode } from './faults';
@@ -11,7 +12,6 @@ import { hasTransferMalfunction, type TransferCheck } from './transferCheck';
 // Appendix A 4.6.1.1 to 4.6.1.4. Durations add up over 24 hours.
 const MISSED_DRIVING_LIMIT_MS = 30 * millisecondsInMinute;
 const MAX_DISCONNECTED_MS = 30 * millisecondsInMinute;
-const MAX_CLOCK_OFFSET_MS = 10 * millisecondsInMinute;
 const MAX_UNPOSITIONED_MS = 60 * millisecondsInMinute;
 
 export interface Faults {
@@ -39,7 +39,7 @@ export function detectFaults(
     malfunctions: listActiveCodes<MalfunctionCode>([
       ['P', sumLast24HoursMs(outages.missedDriving, nowMs) >= MISSED_DRIVING_LIMIT_MS],
       ['E', sumLast24HoursMs(outages.disconnected, nowMs) > MAX_DISCONNECTED_MS],
-      ['T', Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS],
+      ['T', Math.abs(clockOffsetMs) > MAX_CLOCK_DEVIATION_MS],
       ['L', sumLast24HoursMs(outages.unpositioned, nowMs) > MAX_UNPOSITIONED_MS],
       ['R', evidence.hasStorageFailure],
       ['S', hasTransferMalfunction(transferCheck)],

@@ -1,7 +1,5 @@
-import { MAX_FIX_ERROR_M, MAX_MILES_SINCE_FIX } from '../eld/eventLocation';
-import type { ResolvedLog } from '../eld/log';
+import { MAX_MILES_SINCE_FIX } from '../eld/eventLocation';
 import type { EventDraft } from '../eld/newEvents';
-import type { LocationFix } from '../location';
 import {
   draftStatusChange,
   draftStopTimeout,
@@ -11,60 +9,17 @@ import {
 import { coversMotion } from './currentRecord';
 import { listPowerActions } from './enginePower';
 import { detectFaults, draftFaultChanges } from './faultDetection';
+import { buildObservation, type MonitorInput } from './monitorInput';
 import { applyFaults, getFaults, getMilesSinceFix, type MonitorState } from './monitorState';
 import { advanceMotion, getGpsSpeedMph, inferMotion } from './motion';
-import { findReadingGap, type Observation } from './observation';
+import type { Observation } from './observation';
 import { trackOutages } from './outages';
 import { hasExcessUnidentifiedDriving } from './unidentifiedDriving';
-
-// A smaller change of the offset is transmission delay, or the recorder's 1-second resolution.
-const CLOCK_TOLERANCE_MS = 5000;
-const MAX_FIX_AGE_MS = 10_000;
-
-export interface MonitorInput extends Pick<Observation, 'reading' | 'driverId' | 'record'> {
-  phoneNowMs: number;
-  /** Null unless a frame has just reported the recorder's clock. */
-  measuredClockOffsetMs: number | null;
-  lastFix: LocationFix | null;
-  deviceLog: ResolvedLog;
-  hasStorageFailure: boolean;
-}
 
 /** A new state, and the events to store with it. */
 export interface MonitorStep {
   state: MonitorState;
   drafts: EventDraft[];
-}
-
-/**
- * Without the recorder only a clock set back shows, because a jump ahead looks like sleep. A phone
- * that is not behind the last known speed may have been corrected, so its time is not advanced.
- */
-function estimateClockOffsetMs(state: MonitorState, phoneNowMs: number): number {
-  const offsetMs = Math.min(state.clockOffsetMs, phoneNowMs - state.observedAtMs);
-  return phoneNowMs < state.motion.observedAtMs ? offsetMs : Math.max(offsetMs, 0);
-}
-
-function getClockOffsetMs(state: MonitorState, input: MonitorInput): number {
-  const offsetMs = input.measuredClockOffsetMs ?? estimateClockOffsetMs(state, input.phoneNowMs);
-  const hasChanged = Math.abs(offsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS;
-  return hasChanged ? Math.round(offsetMs) : state.clockOffsetMs;
-}
-
-function getValidFix({ lastFix, phoneNowMs }: MonitorInput): LocationFix | null {
-  if (!lastFix || (lastFix.accuracyM ?? 0) > MAX_FIX_ERROR_M) return null;
-  return Math.abs(phoneNowMs - lastFix.timestampMs) <= MAX_FIX_AGE_MS ? lastFix : null;
-}
-
-function buildObservation(state: MonitorState, input: MonitorInput): Observation {
-  const { reading, driverId, record } = input;
-  const clockOffsetMs = getClockOffsetMs(state, input);
-  const nowMs = Math.floor(input.phoneNowMs) - clockOffsetMs;
-  const gap =
-    reading &&
-    state.lastReading &&
-    findReadingGap(state.lastReading, { ...reading, readAtMs: nowMs });
-  return { nowMs, clockOffsetMs, reading, gap, fix: getValidFix(input), driverId, record };
 }
 
 function recordReading(state: MonitorState, observation: Observation): MonitorStep {

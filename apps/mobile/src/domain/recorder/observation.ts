@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { LocationFix } from '../location';
+import type { Period } from '../period';
 import type { CurrentRecord } from './currentRecord';
-import type { Period } from './periods';
 import type { EngineReading } from './vehicle';
 
 // One minute (Appendix A 4.6.1.1), plus the time by which a frame can be late.

@@ -1,7 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
+import type { Period } from '../period';
 import { MAX_READING_INTERVAL_MS, type Observation, type ReadingGap } from './observation';
-import { appendPeriod, sumPeriodsMs, truncatePeriods, type Period } from './periods';
+import { appendPeriod, sumPeriodsMs, truncatePeriods } from './periods';
 
 // Converts missed miles to missed driving time, which the engine time caps.
 const ASSUMED_SPEED_MPH = 30;

@@ -1,9 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-export interface Period {
-  startMs: number;
-  endMs: number;
-}
+import type { Period } from '../period';
 
 /** The time that `periods` cover between `fromMs` and `toMs`. They must not overlap. */
 export function sumPeriodsMs(periods: readonly Period[], fromMs: number, toMs: number): number {

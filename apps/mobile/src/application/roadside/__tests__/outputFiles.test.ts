@@ -1,5 +1,5 @@
 import { NetworkError } from '../../../api/errors';
-import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/logReport';
+import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/dateRanges';
 import { serveDutyLog } from '../../../test-utils/dutyLogServer';
 import { createRoadsideApp } from '../../../test-utils/roadside';
 import { simulateLog } from '../../../test-utils/simulatedLog';

@@ -81,10 +81,9 @@ export function buildUnidentifiedRow(event: FederalEvent, context: RowContext): 
 export function buildAnnotationRows(event: FederalEvent, context: RowContext): Row[] {
   const typedLocation = event.locationSource === 'gps' ? '' : event.locationText;
   const exceptionNote = context.exceptionNotes.get(event.id);
-  const comments = [
-    ...(event.note || typedLocation ? [event.note] : []),
-    ...(exceptionNote ? [exceptionNote] : []),
-  ];
+  const comments: string[] = [];
+  if (event.note || typedLocation) comments.push(event.note);
+  if (exceptionNote) comments.push(exceptionNote);
   return comments.map((comment) => [
     formatSequenceId(event),
     formatText(event.eldUsername, 'username'),

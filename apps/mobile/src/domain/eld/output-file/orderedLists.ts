@@ -61,10 +61,12 @@ function isSameListing(first: LogVehicle, second: LogVehicle | null): boolean {
  * Every row needs a vehicle, so an event recorded without one, such as a certification made at
  * home, takes the vehicle of the event before it.
  */
-export function buildVehicleList(source: ReportSource, report: LogReport): VehicleList {
+function assignVehicles(
+  report: LogReport,
+  currentVehicle: LogVehicle | null,
+): Map<string, LogVehicle | null> {
   const { dutyEvents, otherEvents, unidentifiedEvents } = report;
   const events = [...dutyEvents, ...otherEvents, ...unidentifiedEvents].sort(compareEvents);
-  const currentVehicle = getCurrentState(source).vehicle;
 
   const vehiclesByEventId = new Map<string, LogVehicle | null>();
   let lastVehicle = events.find(({ vehicle }) => vehicle)?.vehicle ?? currentVehicle;
@@ -72,6 +74,12 @@ export function buildVehicleList(source: ReportSource, report: LogReport): Vehic
     lastVehicle = vehicle ?? lastVehicle;
     vehiclesByEventId.set(id, lastVehicle);
   }
+  return vehiclesByEventId;
+}
+
+export function buildVehicleList(source: ReportSource, report: LogReport): VehicleList {
+  const currentVehicle = getCurrentState(source).vehicle;
+  const vehiclesByEventId = assignVehicles(report, currentVehicle);
 
   const vehicles: LogVehicle[] = [];
   for (const vehicle of [...vehiclesByEventId.values(), currentVehicle].reverse()) {

@@ -2,12 +2,8 @@
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex } from '@noble/hashes/utils';
 
-import {
-  buildLogReport,
-  type DateRange,
-  type EldRegistration,
-  type ReportSource,
-} from '../report/logReport';
+import type { DateRange } from '../report/dateRanges';
+import { buildLogReport, type EldRegistration, type ReportSource } from '../report/logReport';
 import { calculateFileCheck, calculateLineCheck } from './checkValues';
 import { formatText, type Row } from './fields';
 import { buildFileName } from './fileName';

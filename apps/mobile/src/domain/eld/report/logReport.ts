@@ -1,9 +1,6 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-import { subMonths } from 'date-fns/subMonths';
-
 import type { Driver } from '../../driver';
-import { addDaysToIsoDate, getDayBounds, type IsoDate } from '../../timeZone';
+import { containsInstant, type Period } from '../../period';
+import { getDayBounds } from '../../timeZone';
 import { getEventLocation, type PositionContext } from '../eventLocation';
 import {
   compareEvents,
@@ -16,10 +13,8 @@ import {
 import type { ResolvedLog } from '../log';
 import { findEntryAt } from '../timeline';
 import { EMPTY_READING } from '../vehicleState';
+import type { DateRange } from './dateRanges';
 import { isDutyEvent, listFederalEvents, type FederalEvent } from './federalCodes';
-
-const ROADSIDE_DAY_COUNT = 8;
-const RETENTION_MONTH_COUNT = 6;
 
 /** What the roadside display and the output file are both made from. */
 export interface ReportSource extends PositionContext {
@@ -35,16 +30,8 @@ export interface EldRegistration {
   eldIdentifier: string;
 }
 
-/** Both ends are included. */
-export interface DateRange {
-  fromDate: IsoDate;
-  toDate: IsoDate;
-}
-
 /** Each list is oldest first, and includes inactive records. */
-export interface LogReport {
-  startMs: number;
-  endMs: number;
+export interface LogReport extends Period {
   /** Starts with the record whose status was in effect at `startMs`. */
   dutyEvents: FederalEvent[];
   /** Certifications, logins, engine events, malfunctions and diagnostics. */
@@ -62,24 +49,6 @@ export interface CurrentState {
 
 /** The phone lacks part of the log, and cannot download it without the `eld` entitlement. */
 export class IncompleteLogError extends Error {}
-
-/** Today and the previous 7 days (appendix A, 4.9.1), oldest first. */
-export function listRoadsideDates(today: IsoDate): IsoDate[] {
-  const { fromDate } = getRoadsideRange(today);
-  return Array.from({ length: ROADSIDE_DAY_COUNT }, (_, index) =>
-    addDaysToIsoDate(fromDate, index),
-  );
-}
-
-export function getRoadsideRange(today: IsoDate): DateRange {
-  return { fromDate: addDaysToIsoDate(today, 1 - ROADSIDE_DAY_COUNT), toDate: today };
-}
-
-/** The days of which a driver or an auditor can ask for a copy (appendix A, 4.9.2). */
-export function getRetentionRange(today: IsoDate): DateRange {
-  const firstDay = subMonths(parseISO(today), RETENTION_MONTH_COUNT);
-  return { fromDate: formatISO(firstDay, { representation: 'date' }), toDate: today };
-}
 
 /** The device's own events, such as an engine start before login, also belong in a driver's report. */
 function mergeDeviceEvents({ driver, driverLog, deviceLog }: ReportSource): ResolvedEvent[] {
@@ -105,7 +74,8 @@ export function buildLogReport(source: ReportSource, { fromDate, toDate }: DateR
   const { endMs } = getDayBounds(toDate, driver.timezone);
   const carriedId = findEntryAt(driverLog.timeline, startMs)?.record.id;
 
-  const isInRange = ({ startAt }: FederalEvent): boolean => startMs <= startAt && startAt < endMs;
+  const isInRange = ({ startAt }: FederalEvent): boolean =>
+    containsInstant({ startMs, endMs }, startAt);
   const isCarried = (event: FederalEvent): boolean =>
     (event.type === 'specialCategory' ? event.statusRecordId : event.id) === carriedId;
   const isCertifyingRange = (event: FederalEvent): boolean =>

@@ -1,3 +1,4 @@
+import type { Period } from '../../period';
 import type { LogEvent } from '../events';
 import type { ResolvedLog } from '../log';
 import { findEntryAt } from '../timeline';
@@ -11,7 +12,7 @@ type OdometerSample = Pick<LogEvent, 'startAt' | 'odometer' | 'vehicle'>;
  */
 export function calculateMilesDriven(
   log: ResolvedLog,
-  { startMs, endMs }: { startMs: number; endMs: number },
+  { startMs, endMs }: Period,
   { nowMs, vehicleState }: Pick<ReportSource, 'nowMs' | 'vehicleState'>,
 ): number | null {
   const samples: OdometerSample[] = log.events.filter(

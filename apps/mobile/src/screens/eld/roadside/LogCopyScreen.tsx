@@ -13,7 +13,7 @@ import { useNativeComponents } from '../../../components/native/NativeComponents
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/logReport';
+import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/dateRanges';
 import { addDaysToIsoDate, getIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useLogNowMs } from '../../../hooks/useNowMs';

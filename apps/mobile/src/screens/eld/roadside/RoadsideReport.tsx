@@ -4,17 +4,13 @@ import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { getRoadsideRange, listRoadsideDates } from '../../../domain/eld/report/dateRanges';
 import {
   buildDayHeader,
   formatFaults,
   type ReportProfile,
 } from '../../../domain/eld/report/dayHeader';
-import {
-  buildLogReport,
-  getRoadsideRange,
-  listRoadsideDates,
-  type ReportSource,
-} from '../../../domain/eld/report/logReport';
+import { buildLogReport, type ReportSource } from '../../../domain/eld/report/logReport';
 import { getIsoDate, type IsoDate } from '../../../domain/timeZone';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useEntitlement } from '../../../hooks/useEntitlement';

@@ -15,7 +15,8 @@ import { createLogRecorder } from '../../../../test-utils/logRecorder';
 import { buildReportSource } from '../../../../test-utils/reportSource';
 import { simulateLog } from '../../../../test-utils/simulatedLog';
 import type { LogEvent } from '../../events';
-import { getRoadsideRange, type ReportSource } from '../../report/logReport';
+import { getRoadsideRange } from '../../report/dateRanges';
+import type { ReportSource } from '../../report/logReport';
 import {
   calculateDigest,
   completeSignedFile,
