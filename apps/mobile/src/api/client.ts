@@ -7,7 +7,7 @@ export type ApiClient = Client<paths>;
 export type ApiSchemas = components['schemas'];
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const OK_STATUS = 200;
+const NO_CONTENT_STATUS = 204;
 const NOT_MODIFIED_STATUS = 304;
 
 interface Options {
@@ -22,11 +22,11 @@ interface Options {
 export function createApiClient({ baseUrl, fetch, getToken, onStatus }: Options): ApiClient {
   async function fetchWholeResponse(request: Request, signal: AbortSignal): Promise<Response> {
     const response = await fetch(request, { signal });
-    if (response.status !== OK_STATUS) return response;
+    if (!response.ok || response.status === NO_CONTENT_STATUS) return response;
     // When the connection drops, expo/fetch on Android resolves with the part that has arrived.
     const body = await response.text();
     JSON.parse(body); // Throws if `body` is truncated.
-    return new Response(body, { headers: response.headers });
+    return new Response(body, { status: response.status, headers: response.headers });
   }
 
   async function sendRequest(request: Request): Promise<Response> {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function PasswordSheet({ isRequested, onClose }: Props): ReactNode {
   const isMoving = useIsMoving();
   const signIn = useMutation({ mutationFn: useRuntime().session.signIn });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email, password: '' },
   });
   const submitForm = handleSubmit((credentials) => {

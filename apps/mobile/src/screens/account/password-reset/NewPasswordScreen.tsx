@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ export function NewPasswordScreen({ route }: Props): ReactNode {
   const navigation = useNavigation();
   const reset = useMutation({ mutationFn: useRuntime().session.resetPassword });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(newPasswordSchema),
+    resolver: standardSchemaResolver(newPasswordSchema),
     defaultValues: { password: '' },
   });
   const submitForm = handleSubmit(({ password }) => {

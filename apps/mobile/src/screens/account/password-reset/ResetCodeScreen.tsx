@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -18,7 +18,7 @@ export function ResetCodeScreen({ route }: StaticScreenProps<{ email: string }>)
   const verification = useMutation({ mutationFn: session.verifyResetCode });
   const resend = useMutation({ mutationFn: session.requestResetCode });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(resetCodeSchema),
+    resolver: standardSchemaResolver(resetCodeSchema),
     defaultValues: { code: '' },
   });
 

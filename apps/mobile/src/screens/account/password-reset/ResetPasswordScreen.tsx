@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
   const navigation = useNavigation();
   const request = useMutation({ mutationFn: useRuntime().session.requestResetCode });
   const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(resetRequestSchema),
+    resolver: standardSchemaResolver(resetRequestSchema),
     defaultValues: route.params,
   });
   const openCodeStep = (values: { email: string }): void =>

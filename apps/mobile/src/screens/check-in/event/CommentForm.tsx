@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -15,7 +15,7 @@ import { eventCommentSchema } from '../../../validation/eventComment';
 export function CommentForm({ eventId }: Readonly<{ eventId: string }>): ReactNode {
   const { checkIn, reportError, services } = useRuntime();
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(eventCommentSchema),
+    resolver: standardSchemaResolver(eventCommentSchema),
     defaultValues: { text: '' },
   });
   const submission = useMutation({

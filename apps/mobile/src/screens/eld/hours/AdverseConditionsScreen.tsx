@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
@@ -28,7 +28,7 @@ export function AdverseConditionsScreen(): ReactNode {
   const { hours, services, reportError } = useRuntime();
   const isMoving = useIsMoving();
   const { control, handleSubmit, setValue } = useForm({
-    resolver: valibotResolver(adverseConditionsSchema),
+    resolver: standardSchemaResolver(adverseConditionsSchema),
     defaultValues: { note: '' },
   });
   const note = useWatch({ control, name: 'note' });

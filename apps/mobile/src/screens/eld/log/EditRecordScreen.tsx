@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -46,7 +46,7 @@ export function EditRecordScreen({ route }: Props): ReactNode {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [original] = useState(() => findRecordEntry(log, editedFrom));
   const { control, formState, handleSubmit, setValue } = useForm<RecordEditForm>({
-    resolver: valibotResolver(recordEditSchema),
+    resolver: standardSchemaResolver(recordEditSchema),
     defaultValues: {
       editedFrom,
       status: original?.status ?? 'ON',

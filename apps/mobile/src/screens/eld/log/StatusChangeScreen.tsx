@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export function StatusChangeScreen(): ReactNode {
   const submission = useLogSubmission(useRuntime().dutyLog.changeStatus);
   const { guardStatusChange, restShortfallSheet } = useRestShortfallGuard();
   const { control, clearErrors, handleSubmit, setValue } = useForm<StatusChangeForm>({
-    resolver: valibotResolver(statusChangeSchema),
+    resolver: standardSchemaResolver(statusChangeSchema),
     // Otherwise the resolver stops at the first failed check and hides the second field's error.
     criteriaMode: 'all',
     defaultValues: {

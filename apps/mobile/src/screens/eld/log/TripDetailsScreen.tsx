@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -45,7 +45,7 @@ export function TripDetailsScreen({ route }: Props): ReactNode {
     dutyLog.saveTripDetails(details, date),
   );
   const { control, formState, handleSubmit } = useForm({
-    resolver: valibotResolver(tripDetailsSchema),
+    resolver: standardSchemaResolver(tripDetailsSchema),
     defaultValues: {
       trailerNumbers: trip.trailerNumbers.join(', '),
       shippingDocument: trip.shippingDocument,

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -34,7 +34,7 @@ export function FeedbackScreen({ route }: Props): ReactNode {
     onSuccess: () => void services.haptics.playSuccess().catch(reportError),
   });
   const { control, formState, handleSubmit } = useForm({
-    resolver: valibotResolver(feedbackSchema),
+    resolver: standardSchemaResolver(feedbackSchema),
     defaultValues: { feature: route.params?.feature, text: '' },
   });
   const feature = useController({ control, name: 'feature' });

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useStore } from 'zustand';
@@ -30,7 +30,7 @@ export function TransferSheet({ isVisible, step, onStepChange, onClose }: Props)
   const transfer = useStore(transfers.store, (state) => state.transfer);
   const [request, setRequest] = useState(DEFAULT_REQUEST);
   const { control, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(transferSchema),
+    resolver: standardSchemaResolver(transferSchema),
     defaultValues: DEFAULT_REQUEST,
   });
 
