@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { BackHandler } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { App } from '../App';
@@ -18,6 +19,9 @@ import { FakeDatePicker } from './views/FakeDatePicker';
 import { FakeSignaturePad } from './views/FakeSignaturePad';
 import { FakeTimePicker } from './views/FakeTimePicker';
 import { drawTruckPhoto } from './views/truckPhotos';
+
+// A browser has no hardware Back button, and react-native-web logs an error for each listener.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 const fakes = createFakes({
   storage: localStorage,

@@ -4,6 +4,8 @@ import { createPersistentStore, type FakeStorage } from './environment';
 export interface FakeClock extends Clock {
   /** Lets `durationMs` pass, and runs the timers that fall due in it at their times. */
   advance(durationMs: number): void;
+  /** Lets `durationMs` pass as on a suspended phone: overdue timers run once, at its end. */
+  sleepFor(durationMs: number): void;
   /** Changes the time of day without time passing, as a driver can in the phone's settings. */
   shiftWallClock(shiftMs: number): void;
   /** Timers wait while `isSuspended` returns true. */
@@ -44,6 +46,8 @@ export function createFakeClock(storage: FakeStorage, getBaseMs: () => number): 
       }
       advanceTo(targetMs);
     },
+
+    sleepFor: (durationMs) => advanceTo(getMonotonicMs() + durationMs),
 
     shiftWallClock: (shiftMs) =>
       store.setState(({ wallShiftMs }) => ({ wallShiftMs: wallShiftMs + shiftMs })),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { DevControls } from '../controls';
-import { Actions, Choice, Section } from './inputs';
+import { Actions, Choice, Row, Section } from './inputs';
 
 // The logins of server/dev/seeds/accounts.py.
 const DEMO_PASSWORD = 'mileward-demo';
@@ -14,27 +14,27 @@ export function AccountSection({ runtime, fakes }: DevControls): ReactNode {
 
   return (
     <Section title="Account">
-      <p>Test login: driver@example.com, password {DEMO_PASSWORD}</p>
       <Actions
-        label="Use driver"
+        label="Sign in with"
         actions={{
           'All tools': () => signInAs('driver'),
-          'Check-in only': () => signInAs('checkin'),
-          'ELD only': () => signInAs('eld'),
+          'Check-in': () => signInAs('checkin'),
+          ELD: () => signInAs('eld'),
           'No subscription': () => signInAs('free'),
         }}
       />
+      <Row label="Or type">driver@example.com, password {DEMO_PASSWORD}</Row>
       <Choice
         label="Entitlements"
         store={fakes.entitlements.store}
         field="fixedSet"
-        options={{ Server: null, checkin: ['checkin'], eld: ['eld'], None: [] }}
+        options={{ 'From server': null, 'Check-in': ['checkin'], ELD: ['eld'], None: [] }}
       />
       <Actions
         label="Expire"
         actions={{
-          checkin: () => fakes.entitlements.expireEntitlement('checkin'),
-          eld: () => fakes.entitlements.expireEntitlement('eld'),
+          'Check-in': () => fakes.entitlements.expireEntitlement('checkin'),
+          ELD: () => fakes.entitlements.expireEntitlement('eld'),
         }}
       />
     </Section>

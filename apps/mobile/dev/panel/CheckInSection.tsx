@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { readBody } from '../../src/api/client';
+import { useEntitlement } from '../../src/hooks/useEntitlement';
 import { postDevRoute, type DevControls } from '../controls';
 import { Actions, Section } from './inputs';
 
 export function CheckInSection({ runtime, fakes }: DevControls): ReactNode {
   const { session } = runtime;
+  const hasCheckIn = useEntitlement('checkin');
 
   function createEvent(behaviour: string): Promise<unknown> {
     return postDevRoute(runtime, '/events', { driverId: session.requireDriver().id, behaviour });
@@ -26,13 +28,18 @@ export function CheckInSection({ runtime, fakes }: DevControls): ReactNode {
     <Section title="Check-in">
       <Actions
         label="Add event"
+        isDisabled={!hasCheckIn}
         actions={{
           'Hard braking': () => createEvent('hard_braking'),
           'Lane departure': () => createEvent('lane_departure'),
-          'Unknown behaviour': () => createEvent('wideTurn'),
+          'Unknown type': () => createEvent('wideTurn'),
         }}
       />
-      <Actions label="Push" actions={{ 'Send test message': emitPushMessage }} />
+      <Actions
+        label="Push"
+        isDisabled={!hasCheckIn}
+        actions={{ 'Send test message': emitPushMessage }}
+      />
     </Section>
   );
 }

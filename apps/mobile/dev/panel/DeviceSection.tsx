@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import type { DevControls } from '../controls';
 import { Actions, Choice, Section } from './inputs';
@@ -7,9 +6,6 @@ import { Actions, Choice, Section } from './inputs';
 const HOUR_MS = 3_600_000;
 
 export function DeviceSection({ fakes }: DevControls): ReactNode {
-  // The vehicle ticks every second, which also shows a notification that has become due.
-  useStore(fakes.vehicle.store);
-
   return (
     <Section title="Phone">
       <Choice
@@ -49,22 +45,45 @@ export function DeviceSection({ fakes }: DevControls): ReactNode {
         field="isPermitted"
         options={{ Allowed: true, Denied: false }}
       />
+      <Choice
+        label="Speech"
+        store={fakes.textToSpeech.store}
+        field="isEngineAvailable"
+        options={{ Working: true, Broken: false }}
+      />
+      <Choice
+        label="Map tiles"
+        store={fakes.mapTiles.store}
+        field="canLoad"
+        options={{ Load: true, Fail: false }}
+      />
+      <Choice
+        label="Camera"
+        store={fakes.imagePicker.store}
+        field="hasCameraAccess"
+        options={{ Allowed: true, Denied: false }}
+      />
+      <Choice
+        label="Next photo"
+        store={fakes.imagePicker.store}
+        field="outcome"
+        options={{ Taken: 'photo', Canceled: 'cancel', 'App killed (then reload)': 'kill' }}
+      />
+      <Choice
+        label="Passcode"
+        store={fakes.deviceAuthentication.store}
+        field="passcode"
+        options={{ Correct: 'correct', Wrong: 'wrong', 'Not set': 'none' }}
+      />
       <Actions
         label="Clock"
         actions={{
-          'Wait 1 h': () => fakes.clock.advance(HOUR_MS),
-          'Wait 10 h': () => fakes.clock.advance(10 * HOUR_MS),
-          'Set 1 h back': () => fakes.clock.shiftWallClock(-HOUR_MS),
-          'Set 1 h ahead': () => fakes.clock.shiftWallClock(HOUR_MS),
+          'Wait 1 h': () => fakes.clock.sleepFor(HOUR_MS),
+          'Wait 10 h': () => fakes.clock.sleepFor(10 * HOUR_MS),
+          '1 h slow': () => fakes.clock.shiftWallClock(-HOUR_MS),
+          '1 h fast': () => fakes.clock.shiftWallClock(HOUR_MS),
         }}
       />
-      {fakes.notifications.getShownNotifications().map(({ id, title }) => (
-        <Actions
-          key={id}
-          label="Notified"
-          actions={{ [title]: () => fakes.notifications.pressNotification(id) }}
-        />
-      ))}
     </Section>
   );
 }

@@ -3,18 +3,16 @@ import './panel.css';
 import { useState, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
+import { RuntimeContext } from '../../src/hooks/useRuntime';
 import type { DevControls } from '../controls';
 import { AccountSection } from './AccountSection';
 import { CheckInSection } from './CheckInSection';
 import { DeviceSection } from './DeviceSection';
-import { DutyLogSection } from './DutyLogSection';
-import { InspectionSection } from './InspectionSection';
-import { MapSection } from './MapSection';
+import { EldSection } from './EldSection';
+import { OutputSection } from './OutputSection';
 import { RecorderSection } from './RecorderSection';
-import { RoadsideSection } from './RoadsideSection';
 import { RouteRiskSection } from './RouteRiskSection';
 import { VehicleSection } from './VehicleSection';
-import { VoiceSection } from './VoiceSection';
 
 /** Returns the panel's element, outside the body that frames the app. `?panel=off` omits it. */
 function createContainer(): HTMLElement | null {
@@ -30,7 +28,7 @@ export function PanelHost(controls: DevControls): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   if (!container) return null;
   return createPortal(
-    <>
+    <RuntimeContext value={controls.runtime}>
       <button
         className="handle"
         aria-label="Control panel"
@@ -38,20 +36,24 @@ export function PanelHost(controls: DevControls): ReactNode {
         onClick={() => setIsOpen(!isOpen)}
       />
       <aside className={isOpen ? 'open' : undefined}>
-        <h1>Control panel</h1>
-        <AccountSection {...controls} />
-        <VehicleSection {...controls} />
-        <VoiceSection {...controls} />
-        <DeviceSection {...controls} />
-        <RouteRiskSection {...controls} />
-        <MapSection {...controls} />
-        <RecorderSection {...controls} />
-        <DutyLogSection {...controls} />
-        <InspectionSection {...controls} />
-        <RoadsideSection {...controls} />
-        <CheckInSection {...controls} />
+        <header>
+          <h1>Control panel</h1>Simulates the truck, the phone and the fleet. The app and the server
+          are real.
+        </header>
+        <div>
+          <AccountSection {...controls} />
+          <VehicleSection {...controls} />
+          <OutputSection {...controls} />
+          <RecorderSection {...controls} />
+        </div>
+        <div>
+          <DeviceSection {...controls} />
+          <RouteRiskSection {...controls} />
+          <EldSection {...controls} />
+          <CheckInSection {...controls} />
+        </div>
       </aside>
-    </>,
+    </RuntimeContext>,
     container,
   );
 }

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { readBody } from '../../src/api/client';
+import { useEntitlement } from '../../src/hooks/useEntitlement';
+import { CONNECTION_DISPLAY } from '../../src/screens/eld/recorder/connectionDisplay';
 import type { DevControls } from '../controls';
 import { Actions, Choice, Section } from './inputs';
 
 export function RecorderSection({ runtime, fakes: { recorder } }: DevControls): ReactNode {
   const connection = useStore(runtime.recorder.store, (state) => state.connection);
+  const isMoving = useStore(runtime.recorder.store, (state) => state.isMoving);
+  const hasEld = useEntitlement('eld');
 
   async function selectFirstVehicle(): Promise<void> {
     const api = runtime.session.getApiClient(runtime.session.requireDriver().id);
@@ -15,9 +19,10 @@ export function RecorderSection({ runtime, fakes: { recorder } }: DevControls): 
   }
 
   return (
-    <Section title={`Vehicle unit: ${connection}`}>
+    <Section title={`Vehicle unit: ${CONNECTION_DISPLAY[connection].label.toLowerCase()}`}>
       <Actions
         label="Truck"
+        isDisabled={!hasEld || isMoving}
         actions={{
           'Connect Unit 214': selectFirstVehicle,
           Leave: () => runtime.recorder.selectVehicle(null),

@@ -13,31 +13,49 @@ export function Section({
   );
 }
 
-type ActionsProps = Readonly<{ label: string; actions: Record<string, () => unknown> }>;
+export function Row({
+  label,
+  children,
+}: Readonly<{ label: string; children: ReactNode }>): ReactNode {
+  return (
+    <div className="row" role="group" aria-label={label}>
+      <span>{label}</span>
+      <div>{children}</div>
+    </div>
+  );
+}
 
-/** One button per entry of `actions`. A failure is shown beside them. */
-export function Actions({ label, actions }: ActionsProps): ReactNode {
+type ActionsProps = Readonly<{
+  label: string;
+  actions: Record<string, () => unknown>;
+  isDisabled?: boolean;
+}>;
+
+/** One button per entry of `actions`, disabled while one runs. A failure is shown beside them. */
+export function Actions({ label, actions, isDisabled = false }: ActionsProps): ReactNode {
   const [errorMessage, setErrorMessage] = useState('');
+  const [isRunning, setIsRunning] = useState(false);
 
   async function runAction(action: () => unknown): Promise<void> {
     setErrorMessage('');
+    setIsRunning(true);
     try {
       await action();
     } catch (error) {
       setErrorMessage(String(error));
     }
+    setIsRunning(false);
   }
 
   return (
-    <div className="row" role="group" aria-label={label}>
-      <span>{label}</span>
+    <Row label={label}>
       {Object.entries(actions).map(([name, action]) => (
-        <button key={name} onClick={() => runAction(action)}>
+        <button key={name} disabled={isDisabled || isRunning} onClick={() => runAction(action)}>
           {name}
         </button>
       ))}
       {errorMessage && <span role="alert">{errorMessage}</span>}
-    </div>
+    </Row>
   );
 }
 
@@ -57,17 +75,18 @@ export function Choice<State, Field extends keyof State>({
 }: ChoiceProps<State, Field>): ReactNode {
   const currentValue = useStore(store, (state) => state[field]);
   return (
-    <div className="row" role="group" aria-label={label}>
-      <span>{label}</span>
-      {Object.entries(options).map(([name, value]) => (
-        <button
-          key={name}
-          aria-pressed={JSON.stringify(value) === JSON.stringify(currentValue)}
-          onClick={() => store.setState((state) => ({ ...state, [field]: value }))}
-        >
-          {name}
-        </button>
-      ))}
-    </div>
+    <Row label={label}>
+      <div className="choice">
+        {Object.entries(options).map(([name, value]) => (
+          <button
+            key={name}
+            aria-pressed={JSON.stringify(value) === JSON.stringify(currentValue)}
+            onClick={() => store.setState((state) => ({ ...state, [field]: value }))}
+          >
+            {name}
+          </button>
+        ))}
+      </div>
+    </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -67,7 +67,9 @@ export function Sheet({
     <Modal
       isVisible={isVisible && canPresent}
       aria-label={title}
-      onBackdropPress={onDismiss}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.backdrop} />
+      }
       onBackButtonPress={onDismiss}
       onModalWillShow={() => stack.markPresented(id)}
       onModalHide={handleHide}
@@ -122,6 +124,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
   modal: { justifyContent: 'flex-end', margin: 0 },
   keyboardArea: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   sheet: {

@@ -1,6 +1,6 @@
 // The ELD output file of 49 CFR 395 subpart B, appendix A, 4.8.2.
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { DateRange } from '../report/dateRanges';
 import { buildLogReport, type EldRegistration, type ReportSource } from '../report/logReport';
@@ -60,7 +60,7 @@ export function draftOutputFile(source: ReportSource, range: DateRange): OutputF
 
 /** The hexadecimal SHA-256 that the server signs to make the authentication value. */
 export function calculateDigest({ header, lists }: OutputFileDraft): string {
-  return bytesToHex(sha256(header.text + lists.text));
+  return bytesToHex(sha256(utf8ToBytes(header.text + lists.text)));
 }
 
 function completeContent({ header, lists }: OutputFileDraft, authenticationRow: Row): string {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -32,7 +32,7 @@ export function InspectionListScreen(): ReactNode {
 
   useEffect(() => download(), [download]);
 
-  function renderEmptyState(): ReactNode {
+  function renderEmptyState(): ReactElement {
     if (history?.downloadedAtMs) {
       return (
         <StateView
@@ -73,7 +73,7 @@ export function InspectionListScreen(): ReactNode {
             <OfflineBanner updatedAtMs={history.downloadedAtMs} onRetry={download} />
           ) : null
         }
-        ListEmptyComponent={<>{renderEmptyState()}</>}
+        ListEmptyComponent={renderEmptyState()}
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.list]}
