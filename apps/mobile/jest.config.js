@@ -4,7 +4,7 @@ const preset = require('jest-expo/jest-preset');
 process.env.TZ = 'America/Denver';
 
 const ES_MODULE_PACKAGES =
-  'kdbush|geokdbush|tinyqueue|cheap-ruler|supercluster|d3-|internmap|react-error-boundary';
+  '@noble|kdbush|geokdbush|tinyqueue|cheap-ruler|supercluster|d3-|internmap|react-error-boundary';
 const [nodeModulesPattern, ...otherPatterns] = preset.transformIgnorePatterns;
 
 const sharedConfig = {

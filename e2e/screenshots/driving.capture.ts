@@ -11,6 +11,7 @@ import {
   signIn,
   test,
 } from '../support/fixtures';
+import { connectVehicle } from '../support/recorder';
 
 function setLocationAccess(page: Page, access: LocationAccess) {
   return controlApp(
@@ -64,6 +65,7 @@ test('disclaimer and permissions', async ({ page, createAccount }) => {
 
 test('a drive', async ({ page }) => {
   await signIn(page, DEMO_CREDENTIALS);
+  await connectVehicle(page);
   await startDriving(page);
   await captureScreen(page, 'driving-no-hazard');
   await driveVehicle(page, { speedMph: 62, durationSec: 300 });
@@ -81,6 +83,7 @@ test('a drive', async ({ page }) => {
   await pressButton(page, 'Minimize Driving Mode');
   await captureScreen(page, 'driving-minimized');
   await pressButton(page, /^Return to Driving Mode/);
+  await driveVehicle(page, { speedMph: 0, durationSec: 30 });
   await pressButton(page, 'Stop');
   await captureScreen(page, 'driving-summary');
 });
@@ -114,7 +117,7 @@ test('limited alerts', async ({ page, createAccount }) => {
     fakes.textToSpeech.store.setState({ isEngineAvailable: false });
     await runtime.voiceQueue.checkVoice();
   });
-  await expect(page.getByText('Waiting for GPS')).toBeVisible();
+  await expect(page.getByRole('status').getByText('No GPS')).toBeVisible();
   await captureScreen(page, 'driving-no-gps-no-voice');
 
   await controlApp(page, ({ runtime }) =>

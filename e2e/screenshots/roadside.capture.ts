@@ -32,7 +32,7 @@ async function openRoadside(page: Page) {
 
 test('Certify Logs', async ({ page }) => {
   await signIn(page, DEMO_CREDENTIALS);
-  await page.getByText(/unsigned logs?$/).waitFor();
+  await page.getByText(/^You have .* to certify$/).waitFor();
   await captureScreen(page, 'certify-reminder');
   await pressButton(page, 'Review unsigned logs');
   await captureScreen(page, 'certify', { isMainScreen: true });

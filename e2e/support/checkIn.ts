@@ -7,8 +7,8 @@ import { addDaysToIsoDate, getIsoDate } from '../../apps/mobile/src/domain/timeZ
 import { pressButton, type Account } from './fixtures';
 
 const CLIP_DIRECTORY = path.join(__dirname, '../../server/dev/clips');
-const FLEET_TIMEZONE = 'America/Los_Angeles';
 
+export const FLEET_TIMEZONE = 'America/Los_Angeles';
 export const VIDEO_URL_PATTERN = /video\.mp4\?.*X-Amz-Signature=/;
 
 export function getDateDaysAgo(dayCount: number) {
@@ -25,13 +25,16 @@ async function uploadClip(url: string, fileName: string, contentType: string) {
   expect(response.status).toBe(200);
 }
 
-/** Uploads the media and then stores an event that occurs now, as a fleet system does. */
-export async function postEvent({ fleetApi, driverExternalId }: Account, behaviours: string[]) {
+/** Uploads the media and then stores an event, as a fleet system does. */
+export async function postEvent(
+  { fleetApi, driverExternalId }: Account,
+  behaviours: string[],
+  occurredAt = new Date(),
+) {
   const eventPath = `/fleet/drivers/${driverExternalId}/events/event-1`;
   const urls = await (await fleetApi.post(`${eventPath}/upload-urls`)).json();
   await uploadClip(urls.videoUrl, 'day.mp4', 'video/mp4');
   await uploadClip(urls.thumbnailUrl, 'day.jpg', 'image/jpeg');
-  const occurredAt = new Date().toISOString();
   await fleetApi.put(eventPath, {
     data: { occurredAt, behaviours, durationSec: 12, lat: 41.68, lon: -92.96, speedMph: 61 },
   });

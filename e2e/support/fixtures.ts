@@ -81,3 +81,7 @@ export function driveVehicle(
 ) {
   return controlApp(page, ({ fakes }, value) => fakes.vehicle.drive(value), options);
 }
+
+export function getSpokenTexts(page: Page) {
+  return controlApp(page, ({ fakes }) => fakes.textToSpeech.getSpokenTexts());
+}

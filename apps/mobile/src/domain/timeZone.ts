@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzName } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -11,6 +11,11 @@ const ISO_DATE_PATTERN = 'yyyy-MM-dd';
 /** Formats `instantMs` with a date-fns `pattern`, as a clock in `timezone` shows it. */
 export function formatInstant(instantMs: number, timezone: string, pattern: string): string {
   return format(requireValidDate(new TZDate(instantMs, timezone)), pattern);
+}
+
+/** For example "CST". */
+export function formatZoneName(instantMs: number, timezone: string): string {
+  return tzName(timezone, new Date(instantMs), 'short');
 }
 
 export function formatIsoDate(date: IsoDate, pattern: string): string {

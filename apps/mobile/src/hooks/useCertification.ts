@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { listCertificationDays, type CertificationDay } from '../domain/eld/certification';
+import { listCertificationDays, type DayCertification } from '../domain/eld/certification';
 import { getDayIndex } from '../domain/hours/logDays';
 import { useDriver } from './useDriver';
 import { useDutyLog } from './useDutyLog';
@@ -8,7 +8,7 @@ import { useEntitlement } from './useEntitlement';
 import { useLogNowMs } from './useNowMs';
 
 /** Oldest first, ending with today. Empty while the log may be incomplete or the tool is locked. */
-export function useCertificationDays(): CertificationDay[] {
+export function useCertificationDays(): DayCertification[] {
   const { timezone } = useDriver();
   const { log, history, keptFromMs } = useDutyLog();
   const canCertify = useEntitlement('eld') && history === 'restored';
@@ -20,6 +20,6 @@ export function useCertificationDays(): CertificationDay[] {
 }
 
 /** The finished days that await a signature, oldest first. */
-export function useUncertifiedDays(): CertificationDay[] {
+export function useUncertifiedDays(): DayCertification[] {
   return useCertificationDays().filter((day) => !day.isToday && day.status !== 'certified');
 }

@@ -8,8 +8,8 @@ import {
 import type { PushMessage } from '../../sync/push';
 import type { Core } from '../core';
 
-// `isMoving` is also false during a signal loss, and after a launch until the first reading.
-const MIN_STOP_DURATION_MS = 30_000;
+// `isMoving` is also false at a red light, during a signal loss, and before the first reading.
+const MIN_STOP_DURATION_MS = 180_000;
 
 /**
  * Presents push messages about new events: as a banner in the foreground, otherwise as a system

@@ -4,7 +4,7 @@ import { readBody } from '../../api/client';
 import { storedEldRegistration } from '../../db/repositories/roadside';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import { hasHeldEntitlement } from '../../domain/driver';
-import type { CertificationDay } from '../../domain/eld/certification';
+import type { DayCertification } from '../../domain/eld/certification';
 import type { EldRegistration } from '../../domain/eld/report/logReport';
 import type { Core, Feature } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
@@ -24,7 +24,7 @@ export interface RoadsideFeature extends Feature, Pick<OutputFiles, 'shareCopy'>
   screenLock: RoadsideLock;
   transfers: TransferSender;
   /** Certifies the records in `day`, so one that arrives during signing needs recertification. */
-  certifyDay(day: CertificationDay, signature: string): Promise<void>;
+  certifyDay(day: DayCertification, signature: string): Promise<void>;
   dismissReminder(): void;
 }
 

@@ -14,12 +14,14 @@ export const CERTIFIABLE_DAY_COUNT = 30;
 /** `changed` is a day whose records differ from those that the driver certified. */
 export type CertificationStatus = 'uncertified' | 'certified' | 'changed';
 
-export interface CertificationDay {
+export interface DayCertification {
   date: IsoDate;
   startMs: number;
   endMs: number;
   isToday: boolean;
   status: CertificationStatus;
+  /** The instant of the latest signature, also if the day has changed since. */
+  certifiedAt: number | null;
   /** What a certification covers: the status carried into the day, and the day's active entries. */
   recordIds: string[];
 }
@@ -44,7 +46,7 @@ export function listCertificationDays(
   log: ResolvedLog,
   todayIndex: DayIndex,
   timezone: string,
-): CertificationDay[] {
+): DayCertification[] {
   const [firstEntry] = log.timeline;
   if (!firstEntry) return [];
   const certifications = filterEvents(log.events, 'certification');
@@ -57,7 +59,7 @@ export function listCertificationDays(
     todayIndex - CERTIFIABLE_DAY_COUNT,
   );
 
-  const days: CertificationDay[] = [];
+  const days: DayCertification[] = [];
   for (let dayIndex = firstIndex; dayIndex <= todayIndex; dayIndex += 1) {
     const date = getDateOfDay(dayIndex);
     const startMs = getDayStartMs(dayIndex, timezone);
@@ -66,11 +68,16 @@ export function listCertificationDays(
     const recordIds = records
       .filter(({ id, startAt }) => id === carriedId || (startMs <= startAt && startAt < endMs))
       .map(({ id }) => id);
-    const status = getCertificationStatus(
+    const dayCertifications = certifications.filter((certification) => certification.date === date);
+    days.push({
+      date,
+      startMs,
+      endMs,
+      isToday: dayIndex === todayIndex,
+      status: getCertificationStatus(recordIds, dayCertifications),
+      certifiedAt: dayCertifications.at(-1)?.startAt ?? null,
       recordIds,
-      certifications.filter((certification) => certification.date === date),
-    );
-    days.push({ date, startMs, endMs, isToday: dayIndex === todayIndex, status, recordIds });
+    });
   }
   return days;
 }
@@ -97,7 +104,7 @@ export function collectTripDetails(
 }
 
 /** 49 CFR 395.8(d) asks for these fields. A day without driving needs neither. */
-export function findMissingTripFields(log: ResolvedLog, day: CertificationDay): TripField[] {
+export function findMissingTripFields(log: ResolvedLog, day: DayCertification): TripField[] {
   const hasDriving = log.timeline.some(
     ({ status, startAt, endAt }) =>
       status === 'D' && startAt < day.endMs && (endAt ?? Infinity) > day.startMs,

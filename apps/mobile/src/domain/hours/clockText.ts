@@ -1,7 +1,6 @@
-import { tzName, tzOffset } from '@date-fns/tz';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { formatInstant } from '../timeZone';
+import { formatInstant, formatZoneName } from '../timeZone';
 import { roundUpToMinute } from './durationText';
 import { getDayIndex } from './logDays';
 
@@ -17,13 +16,12 @@ export function formatClockTime(instantMs: number, nowMs: number, timezone: stri
   return formatInstant(instantMs, timezone, isWithinWeek ? 'EEE h:mm a' : 'MMM d, h:mm a');
 }
 
-/**
- * Rounds up, so that a driver who starts at the displayed time has completed the rest. Names the
- * zone if the clocks change before then, because one hour occurs twice in the fall.
- */
+/** Adds the name of `timezone`, because the phone's clock can be in another zone. */
+export function formatZonedTime(instantMs: number, nowMs: number, timezone: string): string {
+  return `${formatClockTime(instantMs, nowMs, timezone)} ${formatZoneName(instantMs, timezone)}`;
+}
+
+/** Rounds up, so that a driver who starts at the displayed time has completed the rest. */
 export function formatCompletionTime(instantMs: number, nowMs: number, timezone: string): string {
-  const completion = new Date(roundUpToMinute(instantMs));
-  const timeText = formatClockTime(completion.getTime(), nowMs, timezone);
-  const hasSameOffset = tzOffset(timezone, completion) === tzOffset(timezone, new Date(nowMs));
-  return hasSameOffset ? timeText : `${timeText} ${tzName(timezone, completion, 'short')}`;
+  return formatZonedTime(roundUpToMinute(instantMs), nowMs, timezone);
 }

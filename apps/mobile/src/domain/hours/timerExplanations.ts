@@ -1,4 +1,4 @@
-import { formatClockTime } from './clockText';
+import { formatClockTime, formatZonedTime } from './clockText';
 import { formatDuration, roundUpToMinute } from './durationText';
 import { findFirstLimit, getTimerLevel } from './firstLimit';
 import type { HoursCalculator, HoursOfService, HoursTimer } from './hoursOfService';
@@ -67,7 +67,7 @@ function explainShiftTimers(
       WINDOW_14: `Your split moved the start to ${startText}. ${splitText ?? 'Its second rest does not count.'}`,
     };
   }
-  const endText = formatClockTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
+  const endText = formatZonedTime(shift.startMs + timers.WINDOW_14.limitMs, nowMs, timezone);
   return {
     DRIVE_11: `${drivenText} since ${startText}. It resets after 10 hours of rest.`,
     WINDOW_14: `Your window is ${startText} to ${endText}. ${splitText ?? 'Stops do not pause it. After it you may work, but not drive.'}`,

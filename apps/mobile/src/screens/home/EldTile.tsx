@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { StatRow } from '../../components/StatRow';
 import { getStatusLabel } from '../../domain/eld/labels';
-import { formatClockTime } from '../../domain/hours/clockText';
+import { formatZonedTime } from '../../domain/hours/clockText';
 import { useDutyLog } from '../../hooks/useDutyLog';
 import { useHours } from '../../hooks/useHours';
+import { useRuntime } from '../../hooks/useRuntime';
 import { UncertifiedDaysNotice } from '../eld/certify/UncertifiedDaysNotice';
 import { getTimerStat, MAIN_RULES } from '../eld/hours/timerStyle';
+import { RecordingWarning } from '../eld/recorder/RecordingWarning';
 import { ToolTile } from './ToolTile';
 
 export function EldTile({ onPress }: Readonly<{ onPress: () => void }>): ReactNode {
@@ -21,11 +24,22 @@ export function EldTile({ onPress }: Readonly<{ onPress: () => void }>): ReactNo
   const { hours, timezone } = snapshot;
   const entry = log.timeline.at(-1);
   const subtitle = entry
-    ? `${getStatusLabel(entry)} since ${formatClockTime(entry.startAt, hours.nowMs, timezone)}`
+    ? `${getStatusLabel(entry)} since ${formatZonedTime(entry.startAt, hours.nowMs, timezone)}`
     : 'No records yet';
   return (
-    <ToolTile tool="eld" subtitle={subtitle} onPress={onPress} footer={<UncertifiedDaysNotice />}>
+    <ToolTile tool="eld" subtitle={subtitle} onPress={onPress} footer={<EldNotices />}>
       <StatRow stats={MAIN_RULES.map((rule) => getTimerStat(hours, rule))} />
     </ToolTile>
+  );
+}
+
+function EldNotices(): ReactNode {
+  // After sign-in, `CertificationReminder` shows the same count below Home.
+  const isReminderDue = useStore(useRuntime().roadside.store, (state) => state.isReminderDue);
+  return (
+    <>
+      <RecordingWarning />
+      {!isReminderDue && <UncertifiedDaysNotice />}
+    </>
   );
 }

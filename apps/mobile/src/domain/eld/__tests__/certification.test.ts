@@ -49,6 +49,13 @@ describe('listCertificationDays', () => {
     ]);
   });
 
+  it('sets certifiedAt to the instant of the latest signature', () => {
+    const startAt = certification.startAt + 60_000;
+    const recertification = { ...certification, id: 'recertification', startAt };
+
+    expect(findDay([recertification, ...certifiedEvents]).certifiedAt).toBe(startAt);
+  });
+
   it('starts at most 30 days before today', () => {
     const days = listDays([buildDutyRecord({ startAt: getHourMs(8, '2026-06-01') })]);
 

@@ -34,7 +34,7 @@ it.each([
   { cause: 'the reset', schedule: 'D 6, ON 1, D 5, OFF 4', expected: '8:12 PM' },
   { cause: 'the recap', schedule: `${FULL_WEEK}ON 7, OFF 1`, expected: 'Sat 12:00 AM' },
 ])('says when $cause restores driving time', ({ schedule, expected }) => {
-  expect(getSummaryText(schedule)).toContain(`You can drive again at ${expected}.`);
+  expect(getSummaryText(schedule)).toContain(`You can drive again at ${expected} CST.`);
 });
 
 it('counts the hours that return at midnight during the drive', () => {

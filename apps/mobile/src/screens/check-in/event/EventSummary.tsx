@@ -17,7 +17,7 @@ import {
 import { formatDegrees, formatPlaceName } from '../../../domain/check-in/locationText';
 import { TREND_DAY_COUNT } from '../../../domain/check-in/scoreTrend';
 import { formatCount } from '../../../domain/text';
-import { formatInstant } from '../../../domain/timeZone';
+import { formatInstant, formatZoneName } from '../../../domain/timeZone';
 import { useBehaviourStats } from '../../../hooks/check-in/usePerformance';
 import { useDriver } from '../../../hooks/useDriver';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -26,8 +26,9 @@ import { getBehaviourIcon } from '../behaviourIcons';
 export function EventSummary({ event }: Readonly<{ event: DrivingEvent }>): ReactNode {
   const { timezone } = useDriver();
   const { units } = usePreferences();
+  const occurredAtMs = Date.parse(event.occurredAt);
   const formatOccurredAt = (pattern: string): string =>
-    formatInstant(Date.parse(event.occurredAt), timezone, pattern);
+    formatInstant(occurredAtMs, timezone, pattern);
 
   return (
     <>
@@ -37,7 +38,7 @@ export function EventSummary({ event }: Readonly<{ event: DrivingEvent }>): Reac
             { label: 'Speed', ...formatEventSpeed(event, units) },
             { label: 'Length', ...formatEventDuration(event.durationSec) },
             {
-              label: formatOccurredAt('MMM d'),
+              label: `${formatOccurredAt('MMM d')} · ${formatZoneName(occurredAtMs, timezone)}`,
               value: formatOccurredAt('h:mm'),
               unit: formatOccurredAt('a'),
             },

@@ -39,7 +39,7 @@ export function CertificationReminder(): ReactNode {
     >
       <View style={styles.row}>
         <AppText accessibilityLiveRegion="polite" variant="label" style={styles.text}>
-          {`You have ${formatCount(dayCount, 'unsigned log')}`}
+          {`You have ${formatCount(dayCount, 'day')} to certify`}
         </AppText>
         <Button
           label="Review"

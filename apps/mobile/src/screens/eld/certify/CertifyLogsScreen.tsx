@@ -6,7 +6,7 @@ import { Screen, SCREEN_CONTENT_STYLE } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StateView } from '../../../components/StateView';
-import type { CertificationDay } from '../../../domain/eld/certification';
+import type { DayCertification } from '../../../domain/eld/certification';
 import { isRestStatus } from '../../../domain/hours/dutyHistory';
 import { formatCount } from '../../../domain/text';
 import { useCertificationDays } from '../../../hooks/useCertification';
@@ -49,7 +49,7 @@ function UncertifiedDayList(): ReactNode {
   const currentEntry = log.timeline.at(-1);
   const violations = useHours()?.hours.violations ?? [];
   const [requestedDate, setRequestedDate] = useState<string>();
-  const [signing, setSigning] = useState<{ day: CertificationDay; isVisible: boolean }>();
+  const [signing, setSigning] = useState<{ day: DayCertification; isVisible: boolean }>();
 
   const openDays = useCertificationDays().filter(({ status }) => status !== 'certified');
   const listedDays = openDays.filter(({ date, isToday }) => !isToday || date === requestedDate);
@@ -81,7 +81,7 @@ function UncertifiedDayList(): ReactNode {
             <ProposedEditsBanner />
             <DeletedDaysBanner />
             {listedDays.length > 0 && (
-              <SectionHeader title={`${formatCount(listedDays.length, 'day')} to sign`} />
+              <SectionHeader title={`${formatCount(listedDays.length, 'day')} to certify`} />
             )}
           </>
         }

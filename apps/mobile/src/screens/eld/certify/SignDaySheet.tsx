@@ -11,14 +11,14 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { getErrorMessage } from '../../../components/errorMessage';
 import { Sheet } from '../../../components/Sheet';
 import { SignatureField } from '../../../components/SignatureField';
-import { CERTIFICATION_STATEMENT, type CertificationDay } from '../../../domain/eld/certification';
+import { CERTIFICATION_STATEMENT, type DayCertification } from '../../../domain/eld/certification';
 import { formatIsoDate } from '../../../domain/timeZone';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { signatureSchema } from '../../../validation/signature';
 
 const certificationSchema = v.object({ signature: signatureSchema });
 
-type Props = Readonly<{ day: CertificationDay; isVisible: boolean; onClose: () => void }>;
+type Props = Readonly<{ day: DayCertification; isVisible: boolean; onClose: () => void }>;
 
 export function SignDaySheet({ day, isVisible, onClose }: Props): ReactNode {
   const { roadside, services, reportError } = useRuntime();

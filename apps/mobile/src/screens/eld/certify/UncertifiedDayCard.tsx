@@ -11,9 +11,10 @@ import { Card } from '../../../components/Card';
 import { DutyGrid } from '../../../components/DutyGrid';
 import {
   findMissingTripFields,
-  type CertificationDay,
+  type DayCertification,
   type TripField,
 } from '../../../domain/eld/certification';
+import { formatZonedTime } from '../../../domain/hours/clockText';
 import { clipViolationsToDay, getDayLog } from '../../../domain/hours/dayLog';
 import type { Violation } from '../../../domain/hours/violation';
 import { formatCount } from '../../../domain/text';
@@ -30,7 +31,7 @@ const TRIP_FIELD_NAMES: Record<TripField, string> = {
 };
 
 type Props = Readonly<{
-  day: CertificationDay;
+  day: DayCertification;
   /** Violations of any day. */
   violations: readonly Violation[];
   onSign: () => void;
@@ -71,8 +72,13 @@ export function UncertifiedDayCard({ day, violations, onSign }: Props): ReactNod
           <DutyGrid day={dayLog} violations={violations} />
           <ViolationList violations={dayViolations} timezone={timezone} />
         </View>
-        {day.status === 'changed' && (
-          <Banner tone="warning" icon="pencil-outline" title="Changed since you signed it" />
+        {day.status === 'changed' && day.certifiedAt !== null && (
+          <Banner
+            tone="warning"
+            icon="pencil-outline"
+            title="Changed since you signed it"
+            message={`Signed ${formatZonedTime(day.certifiedAt, nowMs, timezone)}`}
+          />
         )}
         {missingNames.length > 0 && (
           <Banner

@@ -6,7 +6,7 @@ import { formatCount } from '../../../domain/text';
 import { useUncertifiedDays } from '../../../hooks/useCertification';
 
 type Props = Readonly<{
-  /** Adds an action that opens Certify Logs, and is called just before it does. */
+  /** Called just before Certify Logs opens. */
   onOpen?: () => void;
 }>;
 
@@ -25,7 +25,7 @@ export function UncertifiedDaysNotice({ onOpen }: Props): ReactNode {
       tone="warning"
       icon="draw"
       title={`${formatCount(dayCount, 'day')} to certify`}
-      action={onOpen && { label: 'Sign now', onPress: openCertifyLogs }}
+      action={{ label: 'Sign now', onPress: openCertifyLogs }}
     />
   );
 }

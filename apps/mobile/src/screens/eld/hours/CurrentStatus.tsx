@@ -1,4 +1,3 @@
-import { tzName } from '@date-fns/tz';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { DUTY_STATUS_LABELS, getStatusLabel } from '../../../domain/eld/labels';
-import { formatClockTime } from '../../../domain/hours/clockText';
+import { formatZonedTime } from '../../../domain/hours/clockText';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
@@ -24,11 +23,10 @@ function useStatusText(): typeof UNKNOWN_STATUS {
   const entry = log.timeline.at(-1);
   if (!entry) return history === 'restored' ? EMPTY_LOG_STATUS : UNKNOWN_STATUS;
 
-  const zoneName = tzName(timezone, new Date(entry.startAt), 'short');
   return {
     code: entry.specialCategory ?? entry.status,
     title: getStatusLabel(entry),
-    subtitle: `Since ${formatClockTime(entry.startAt, nowMs, timezone)} ${zoneName}`,
+    subtitle: `Since ${formatZonedTime(entry.startAt, nowMs, timezone)}`,
   };
 }
 

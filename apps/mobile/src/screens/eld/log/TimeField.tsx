@@ -1,4 +1,3 @@
-import { tzName } from '@date-fns/tz';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { useNativeComponents } from '../../../components/native/NativeComponents';
 import { Touchable } from '../../../components/Touchable';
 import { getClockTime, resolveClockTime } from '../../../domain/eld/editTimes';
-import { formatInstant, getIsoDate } from '../../../domain/timeZone';
+import { formatInstant, formatZoneName, getIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
@@ -27,7 +26,7 @@ export function TimeField({ label, valueMs, error, onChange }: Props): ReactNode
   const { TimePicker } = useNativeComponents();
   const [isOpen, setIsOpen] = useState(false);
   const date = getIsoDate(valueMs, timezone);
-  const zoneName = tzName(timezone, new Date(valueMs), 'short');
+  const zoneName = formatZoneName(valueMs, timezone);
   const timeText = `${formatInstant(valueMs, timezone, 'h:mm a')} ${zoneName}`;
   const validBorderColor = isOpen ? colors.accent : colors.surface;
 

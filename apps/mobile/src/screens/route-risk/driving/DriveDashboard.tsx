@@ -17,6 +17,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useWakeLock } from '../../../hooks/useWakeLock';
 import { SPACING } from '../../../theme/metrics';
 import { DriveTimePill } from '../../eld/hours/DriveTimePill';
+import { RecordingWarning } from '../../eld/recorder/RecordingWarning';
 import { DriveWarning } from './DriveWarning';
 import { RoadAheadCard } from './RoadAheadCard';
 import { StatusPill } from './StatusPill';
@@ -41,6 +42,7 @@ export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNo
           contentContainerStyle={styles.roadAhead}
         >
           <DriveWarning />
+          <RecordingWarning />
           <RoadAheadCard view={view} />
         </ScrollView>
         <View style={[styles.controls, isWide && styles.fill]}>

@@ -12,6 +12,7 @@ import { formatTimer } from '../../../domain/hours/durationText';
 import { formatDistance } from '../../../domain/units';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { StillDrivingBanner } from '../../eld/log/StillDrivingBanner';
 
 export function DriveSummaryView(): ReactNode {
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ export function DriveSummaryView(): ReactNode {
     <Screen
       footer={
         <>
+          <StillDrivingBanner />
           <Button
             label="Rate the alerts"
             icon="star-outline"

@@ -65,12 +65,15 @@ export function StartDrivingButton(): ReactNode {
           message="Alerts are off. Keep Mileward open and try again."
         />
       )}
-      <Button
-        label={isDriving ? 'Open Driving Mode' : 'Start Driving Mode'}
-        icon="navigation"
-        isBusy={attempt.isPending}
-        onPress={() => attempt.mutate(undefined)}
-      />
+      {/* During a drive, `ActiveDriveBar` is directly below and opens Driving Mode. */}
+      {(!isDriving || attempt.isPending) && (
+        <Button
+          label="Start Driving Mode"
+          icon="navigation"
+          isBusy={attempt.isPending}
+          onPress={() => attempt.mutate(undefined)}
+        />
+      )}
       <ConfirmSheet
         {...sheetText}
         isVisible={isSheetVisible}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TEST_SIGNATURE } from '../../../../test-utils/builders';
 import { serveDutyLog, signInWithLog } from '../../../../test-utils/dutyLogServer';
 import { buildErrorResponse } from '../../../../test-utils/fakeServer';
 import { buildDutyHistory } from '../../../../test-utils/logEvents';
@@ -9,7 +10,7 @@ import {
   renderApp,
   runAndSettle,
 } from '../../../../test-utils/renderApp';
-import { drawSignature, TEST_SIGNATURE } from '../../../../test-utils/signature';
+import { drawSignature } from '../../../../test-utils/signature';
 import { createTestApp } from '../../../../test-utils/testApp';
 
 // Starts on Thursday at 6:12 AM, with 9 hours of driving and no break.
@@ -41,11 +42,19 @@ async function signDay(title = 'Thursday, Jan 7') {
   await screen.findByText('All days are signed');
 }
 
-it('mentions unsigned days on Home and in the sign-in reminder', async () => {
+it('mentions uncertified days once after sign-in', async () => {
   await renderHome();
 
-  expect(screen.getByText('1 day to certify')).toBeOnTheScreen();
-  expect(screen.getByText('You have 1 unsigned log')).toBeOnTheScreen();
+  expect(screen.getAllByText(/1 day to certify/)).toHaveLength(1);
+});
+
+it('opens from the notice on Home', async () => {
+  await renderHome();
+  await pressButton('Hide reminder');
+
+  await pressButton('Sign now');
+
+  expect(screen.getByRole('button', { name: 'Sign Thursday, Jan 7' })).toBeOnTheScreen();
 });
 
 it.each(['Hide reminder', 'Review unsigned logs'])('ends the reminder after %s', async (name) => {
@@ -53,7 +62,7 @@ it.each(['Hide reminder', 'Review unsigned logs'])('ends the reminder after %s',
 
   await pressButton(name);
 
-  expect(screen.queryByText('You have 1 unsigned log')).not.toBeOnTheScreen();
+  expect(screen.queryByText('You have 1 day to certify')).not.toBeOnTheScreen();
 });
 
 it("shows a day's violations and missing trip details", async () => {
@@ -79,7 +88,7 @@ it('leaves the day uncertified after Not ready', async () => {
 
   await pressButton('Not ready');
 
-  expect(screen.getByText('1 day to sign')).toBeOnTheScreen();
+  expect(screen.getByText('1 day to certify')).toBeOnTheScreen();
 });
 
 it('uploads an offline certification when signal returns', async () => {

@@ -110,13 +110,13 @@ describe('the explanation', () => {
   it('says when the window closes', async () => {
     await openExplanation(WORKDAY);
 
-    expect(screen.getByText(/^Your window is 5:30 AM to 7:30 PM\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Your window is 5:30 AM to 7:30 PM CST\./)).toBeOnTheScreen();
   });
 
   it('says when a split completes and the hours it gives', async () => {
     await openExplanation('D 7, SB 8, D 4, OFF 1');
 
-    expect(screen.getByText('3:12 PM')).toBeOnTheScreen();
+    expect(screen.getByText('3:12 PM CST')).toBeOnTheScreen();
     expect(screen.getByText('7 h to drive, 10 h window')).toBeOnTheScreen();
   });
 });

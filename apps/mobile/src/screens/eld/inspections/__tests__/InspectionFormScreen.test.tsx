@@ -3,7 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import type { PriorDefect } from '../../../../domain/inspections/priorDefects';
 import { buildDefect } from '../../../../test-utils/inspections';
 import { openInspections } from '../../../../test-utils/inspectionScreens';
-import { listEvents, VEHICLE_214 } from '../../../../test-utils/recorder';
+import { driveFor, listEvents, parkFor, VEHICLE_214 } from '../../../../test-utils/recorder';
 import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
 import { drawSignature } from '../../../../test-utils/signature';
 
@@ -203,6 +203,17 @@ it.each([
   await pressButton(answer);
 
   expect(listEvents(app, 'status').at(-1)).toMatchObject(expectedRecord);
+});
+
+it('offers On Duty to a driver who has just parked in Driving', async () => {
+  const app = await openInspections({});
+  await runAndSettle(() => driveFor(app, 1));
+  await runAndSettle(() => parkFor(app, 1));
+  await pressButton('New inspection');
+
+  await pressButton('Go On Duty');
+
+  expect(listEvents(app, 'status').map(({ status }) => status)).toEqual(['ON', 'D', 'ON']);
 });
 
 it('asks for a location before On Duty when there is no position', async () => {

@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { getErrorMessage } from '../../../../components/errorMessage';
 import { getEventLocation } from '../../../../domain/eld/eventLocation';
 import { useDutyLog } from '../../../../hooks/useDutyLog';
+import { useIsMoving } from '../../../../hooks/useIsMoving';
 import { useRuntime } from '../../../../hooks/useRuntime';
 
 /** Inspecting a vehicle is on-duty time (49 CFR 395.2). `note` annotates the status change. */
@@ -17,7 +18,8 @@ export function OnDutyOffer({ note }: Readonly<{ note: string }>): ReactNode {
   const [isAnswered, setIsAnswered] = useState(false);
   const [shortfall] = useState(() => hours.findRestShortfall('ON'));
   const status = log.timeline.at(-1)?.status ?? 'OFF';
-  const isVisible = !isAnswered && history === 'restored' && (status === 'OFF' || status === 'SB');
+  const isMoving = useIsMoving();
+  const isVisible = !isAnswered && !isMoving && history === 'restored' && status !== 'ON';
   const statusChange = useMutation({
     mutationFn: () => dutyLog.changeStatus({ status: 'ON', note }),
     onSuccess: () => setIsAnswered(true),
@@ -43,7 +45,7 @@ export function OnDutyOffer({ note }: Readonly<{ note: string }>): ReactNode {
     <ConfirmSheet
       isVisible={isVisible}
       title="Go On Duty first?"
-      message="Your log shows you resting, and an inspection counts as On Duty time."
+      message={`Your log shows you ${status === 'D' ? 'driving' : 'resting'}, and an inspection counts as On Duty time.`}
       confirmLabel="Go On Duty"
       cancelLabel="Not now"
       isBusy={statusChange.isPending}
