@@ -94,5 +94,5 @@ test('Activity without saved events', async ({ page, createAccount }) => {
   await pressButton(page, /^Check-in/);
   await captureScreen(page, 'activity-error');
   await setNetworkMode(page, 'stalled');
-  await captureScreen(page, 'activity-loading');
+  await captureScreen(page, 'activity-loading', { isLoading: true });
 });

@@ -30,7 +30,7 @@ test('Hazard Map loading', async ({ page }) => {
   await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
   await expect(page.getByText('Saved for driving without signal.')).toBeHidden();
   await pressButton(page, 'Open hazard map');
-  await captureScreen(page, 'hazard-map-loading');
+  await captureScreen(page, 'hazard-map-loading', { isLoading: true });
 });
 
 test('Hazard Map offline', async ({ page }) => {
@@ -88,7 +88,7 @@ test('Road Conditions without reports', async ({ page }) => {
   await pressButton(page, 'Show list');
   await setNetworkMode(page, 'stalled');
   await pressButton(page, /^Road conditions/);
-  await captureScreen(page, 'road-conditions-loading');
+  await captureScreen(page, 'road-conditions-loading', { isLoading: true });
   await expect(page.getByText('Can’t load road conditions')).toBeVisible({ timeout: 30_000 });
   await captureScreen(page, 'road-conditions-error');
   await setNetworkMode(page, 'online');

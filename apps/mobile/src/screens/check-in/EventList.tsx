@@ -14,9 +14,9 @@ import { refetchEvents, type EventPagesQuery } from '../../hooks/check-in/useEve
 import type { EventListResult } from '../../hooks/check-in/useEvents';
 import { useToday } from '../../hooks/check-in/useToday';
 import { useDriver } from '../../hooks/useDriver';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { SPACING } from '../../theme/metrics';
 import { EventRow } from './EventRow';
-import { useRefreshControl } from './useRefreshControl';
 
 const ROW_HEIGHT = 104;
 const ROW_GAP = 10;

@@ -1,10 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { Badge } from '../../components/Badge';
 import { StatRow } from '../../components/StatRow';
+import { WrappingRow } from '../../components/WrappingRow';
 import { formatScore, hasScore, type TrendDay } from '../../domain/check-in/scoreTrend';
 import { useNewEvents } from '../../hooks/check-in/useEvents';
 import { useBehaviourStats, useScoreTrend } from '../../hooks/check-in/usePerformance';
@@ -28,12 +28,12 @@ export function CheckInTile({ onPress }: Readonly<{ onPress: () => void }>): Rea
       onPress={onPress}
     >
       {latestDay && (
-        <View style={styles.trend}>
+        <WrappingRow>
           <StatRow stats={[{ label: 'Latest score', value: formatScore(latestDay.score) }]} />
           <Sparkline
             days={days.filter(({ date }) => date <= latestDay.date).slice(-SPARKLINE.dayCount)}
           />
-        </View>
+        </WrappingRow>
       )}
     </ToolTile>
   );
@@ -53,12 +53,3 @@ function Sparkline({ days }: Readonly<{ days: TrendDay[] }>): ReactNode {
     </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  trend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -54,7 +53,7 @@ export function DeleteLocalDataSheet({
           leading={<Icon name="shield-check-outline" color="accent" />}
         />
       </ListCard>
-      {deletion.isError && <Banner tone="danger" title={getErrorMessage(deletion.error)} />}
+      <ErrorBanner error={deletion.error} />
     </ConfirmSheet>
   );
 }

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { WrappingRow } from '../../../components/WrappingRow';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useRuntime } from '../../../hooks/useRuntime';
 
@@ -42,7 +42,7 @@ export function DisplaySection(): ReactNode {
           onChange={(theme) => update.mutate({ theme })}
         />
       </ListCard>
-      {update.isError && <Banner tone="danger" title={getErrorMessage(update.error)} />}
+      <ErrorBanner error={update.error} />
     </>
   );
 }
@@ -51,20 +51,13 @@ function ChoiceRow<Value extends string>(
   props: ComponentProps<typeof ChipGroup<Value>>,
 ): ReactNode {
   return (
-    <View style={styles.row}>
+    <WrappingRow style={styles.row}>
       <AppText variant="bodyStrong">{props.label}</AppText>
       <ChipGroup {...props} />
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingVertical: 8,
-  },
+  row: { paddingVertical: 8 },
 });

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
+import { WrappingRow } from '../../../components/WrappingRow';
 import { useDriver } from '../../../hooks/useDriver';
 import { useUnsentRecords } from '../../../hooks/useUnsentRecords';
 
@@ -13,7 +14,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card style={styles.card}>
       <IconTile icon="account-outline" />
-      <View style={styles.details}>
+      <WrappingRow style={styles.details}>
         <View style={styles.identity}>
           <AppText variant="bodyStrong">{driver.name}</AppText>
           <AppText variant="secondary" color="textMuted">
@@ -21,7 +22,7 @@ export function ProfileCard(): ReactNode {
           </AppText>
         </View>
         <SyncSummaryBadge />
-      </View>
+      </WrappingRow>
     </Card>
   );
 }
@@ -43,13 +44,6 @@ function SyncSummaryBadge(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  details: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
+  details: { flex: 1 },
   identity: { maxWidth: '100%' },
 });

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { UncertifiedDaysNotice } from '../../eld/certify/UncertifiedDaysNotice';
 import { UploadStatusBanner } from './UploadStatusBanner';
@@ -24,7 +23,7 @@ export function SignOutSheet({ isVisible, isUploading, onClose }: Props): ReactN
     >
       <UploadStatusBanner isUploading={isUploading} />
       <UncertifiedDaysNotice onOpen={onClose} />
-      {signOut.isError && <Banner tone="danger" title={getErrorMessage(signOut.error)} />}
+      <ErrorBanner error={signOut.error} />
     </ConfirmSheet>
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Icon } from '../../../components/Icon';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -59,7 +59,7 @@ export function VoiceSection(): ReactNode {
           isBusy={testAlert.isPending}
         />
       </Card>
-      {update.isError && <Banner tone="danger" title={getErrorMessage(update.error)} />}
+      <ErrorBanner error={update.error} />
       {(testAlert.data === 'failed' || testAlert.data === 'refused') && (
         <Banner
           tone="warning"

@@ -1,31 +1,29 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FormTextField } from '../../../components/FormTextField';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { eventCommentSchema } from '../../../validation/eventComment';
 
 export function CommentForm({ eventId }: Readonly<{ eventId: string }>): ReactNode {
-  const { checkIn, reportError, services } = useRuntime();
+  const { checkIn } = useRuntime();
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: standardSchemaResolver(eventCommentSchema),
     defaultValues: { text: '' },
   });
-  const submission = useMutation({
-    mutationFn: (text: string) => checkIn.addComment(eventId, text),
-    onSuccess() {
+  const submission = useSubmission(
+    (text: string) => checkIn.addComment(eventId, text),
+    () => {
       reset();
       Keyboard.dismiss();
-      services.haptics.playSuccess().catch(reportError);
     },
-  });
+  );
 
   return (
     <>
@@ -37,7 +35,7 @@ export function CommentForm({ eventId }: Readonly<{ eventId: string }>): ReactNo
         hint="Your fleet can read it with this event."
         multiline
       />
-      {submission.isError && <Banner tone="danger" title={getErrorMessage(submission.error)} />}
+      <ErrorBanner error={submission.error} />
       <Button
         label="Send comment"
         onPress={handleSubmit(({ text }) => submission.mutate(text))}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { SyncBadge } from '../../../components/SyncBadge';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { DrivingEvent } from '../../../domain/check-in/events';
 import { formatDayAndTime } from '../../../domain/check-in/eventText';
 import { useEventComments } from '../../../hooks/check-in/useEvents';
@@ -20,22 +21,16 @@ export function EventComments({ event }: Readonly<{ event: DrivingEvent }>): Rea
   return comments.map(({ id, text, createdAt }) => (
     <Card key={id} style={styles.card}>
       <AppText selectable>{text}</AppText>
-      <View style={styles.status}>
+      <WrappingRow>
         <AppText variant="caption" color="textMuted">
           {formatDayAndTime(createdAt, timezone, today)}
         </AppText>
         <SyncBadge state={getSyncState(id)} />
-      </View>
+      </WrappingRow>
     </Card>
   ));
 }
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });

@@ -10,7 +10,7 @@ import { StateView } from '../../../components/StateView';
 import { listBehaviourTotals, type BehaviourTotal } from '../../../domain/check-in/behaviourStats';
 import { hasScore, TREND_DAY_COUNT, type TrendDay } from '../../../domain/check-in/scoreTrend';
 import { useBehaviourStats, useScoreTrend } from '../../../hooks/check-in/usePerformance';
-import { useRefreshControl } from '../useRefreshControl';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { BehaviourTotals } from './BehaviourTotals';
 import { ScoreCard } from './ScoreCard';
 

@@ -13,6 +13,7 @@ import { useCertificationDays } from '../../../hooks/useCertification';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useHours } from '../../../hooks/useHours';
 import { useIsMoving } from '../../../hooks/useIsMoving';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { SPACING } from '../../../theme/metrics';
 import { DeletedDaysBanner } from '../log/DeletedDaysBanner';
 import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
@@ -49,7 +50,7 @@ function UncertifiedDayList(): ReactNode {
   const currentEntry = log.timeline.at(-1);
   const violations = useHours()?.hours.violations ?? [];
   const [requestedDate, setRequestedDate] = useState<string>();
-  const [signing, setSigning] = useState<{ day: DayCertification; isVisible: boolean }>();
+  const signingSheet = useSheetState<DayCertification>();
 
   const openDays = useCertificationDays().filter(({ status }) => status !== 'certified');
   const listedDays = openDays.filter(({ date, isToday }) => !isToday || date === requestedDate);
@@ -72,7 +73,7 @@ function UncertifiedDayList(): ReactNode {
           <UncertifiedDayCard
             day={day}
             violations={violations}
-            onSign={() => setSigning({ day, isVisible: true })}
+            onSign={() => signingSheet.open(day)}
           />
         )}
         ListHeaderComponentStyle={styles.listHeader}
@@ -105,11 +106,12 @@ function UncertifiedDayList(): ReactNode {
           </StateView>
         }
       />
-      {signing && (
+      {signingSheet.content && (
         <SignDaySheet
-          key={signing.day.date}
-          {...signing}
-          onClose={() => setSigning({ ...signing, isVisible: false })}
+          key={signingSheet.content.date}
+          day={signingSheet.content}
+          isVisible={signingSheet.isVisible}
+          onClose={signingSheet.close}
         />
       )}
     </>

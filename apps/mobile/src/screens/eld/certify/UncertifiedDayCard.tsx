@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { DutyGrid } from '../../../components/DutyGrid';
+import { WrappingRow } from '../../../components/WrappingRow';
 import {
   findMissingTripFields,
   type DayCertification,
@@ -54,7 +55,7 @@ export function UncertifiedDayCard({ day, violations, onSign }: Props): ReactNod
   return (
     <View style={styles.day}>
       <Card>
-        <View style={styles.heading}>
+        <WrappingRow>
           <AppText role="heading" variant="bodyStrong">
             {title}
           </AppText>
@@ -67,7 +68,7 @@ export function UncertifiedDayCard({ day, violations, onSign }: Props): ReactNod
               icon="alert-octagon-outline"
             />
           )}
-        </View>
+        </WrappingRow>
         <View>
           <DutyGrid day={dayLog} violations={violations} />
           <ViolationList violations={dayViolations} timezone={timezone} />
@@ -112,11 +113,4 @@ export function UncertifiedDayCard({ day, violations, onSign }: Props): ReactNod
 
 const styles = StyleSheet.create({
   day: { gap: 4 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
 });

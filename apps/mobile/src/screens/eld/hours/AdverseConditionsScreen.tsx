@@ -1,22 +1,19 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { getErrorMessage } from '../../../components/errorMessage';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenSubmission } from '../../../hooks/useSubmission';
 import { adverseConditionsSchema } from '../../../validation/dutyLog';
+import { SubmitFooter } from '../log/SubmitFooter';
 
 const NOTE_OPTIONS = ['Snow or ice', 'Heavy fog', 'Crash ahead', 'Road closed'].map((note) => ({
   value: note,
@@ -24,37 +21,24 @@ const NOTE_OPTIONS = ['Snow or ice', 'Heavy fog', 'Crash ahead', 'Road closed'].
 }));
 
 export function AdverseConditionsScreen(): ReactNode {
-  const navigation = useNavigation();
-  const { hours, services, reportError } = useRuntime();
   const isMoving = useIsMoving();
   const { control, handleSubmit, setValue } = useForm({
     resolver: standardSchemaResolver(adverseConditionsSchema),
     defaultValues: { note: '' },
   });
   const note = useWatch({ control, name: 'note' });
-  const declaration = useMutation({
-    mutationFn: (form: { note: string }) => hours.declareAdverseConditions(form.note),
-    onSuccess: () => void services.haptics.playSuccess().catch(reportError),
-  });
-
-  useEffect(() => {
-    if (declaration.isSuccess) navigation.goBack();
-  }, [declaration.isSuccess, navigation]);
+  const declaration = useScreenSubmission(useRuntime().hours.declareAdverseConditions);
 
   return (
     <Screen
       header={<ScreenHeader title="Adverse driving conditions" isModal />}
       footer={
-        <>
-          {isMoving && <Banner tone="warning" title="Stop the truck to declare." />}
-          {declaration.error && <Banner tone="danger" title={getErrorMessage(declaration.error)} />}
-          <Button
-            label="Declare and add 2 hours"
-            isBusy={declaration.isPending}
-            isDisabled={isMoving}
-            onPress={handleSubmit((form) => declaration.mutate(form))}
-          />
-        </>
+        <SubmitFooter
+          label="Declare and add 2 hours"
+          submission={declaration}
+          needsStop={isMoving}
+          onSubmit={handleSubmit((form) => declaration.mutate(form.note))}
+        />
       }
     >
       <Card>

@@ -3,11 +3,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -70,7 +69,7 @@ function WithdrawButton(): ReactNode {
         onConfirm={withdrawal.mutate}
         onCancel={() => setIsConfirming(false)}
       >
-        {withdrawal.error && <Banner tone="danger" title={getErrorMessage(withdrawal.error)} />}
+        <ErrorBanner error={withdrawal.error} />
       </ConfirmSheet>
     </>
   );

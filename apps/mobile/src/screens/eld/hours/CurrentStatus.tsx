@@ -10,8 +10,8 @@ import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useLogNowMs } from '../../../hooks/useNowMs';
-import { RADIUS, SPACING } from '../../../theme/metrics';
-import { useColors } from '../../../theme/ThemeContext';
+import { SPACING } from '../../../theme/metrics';
+import { StatusSymbol } from '../log/StatusSymbol';
 
 const EMPTY_LOG_STATUS = { code: 'OFF', title: DUTY_STATUS_LABELS.OFF, subtitle: 'No records yet' };
 const UNKNOWN_STATUS = { code: '?', title: 'Status unknown', subtitle: 'Log not downloaded' };
@@ -32,18 +32,13 @@ function useStatusText(): typeof UNKNOWN_STATUS {
 
 /** The duty status, with the button that changes it while the vehicle is stationary. */
 export function CurrentStatus(): ReactNode {
-  const colors = useColors();
   const navigation = useNavigation();
   const isMoving = useIsMoving();
   const { code, title, subtitle } = useStatusText();
-  const fill = code === UNKNOWN_STATUS.code ? 'textMuted' : 'accent';
+
   return (
     <View style={styles.row}>
-      <View aria-hidden style={[styles.code, { backgroundColor: colors[fill] }]}>
-        <AppText variant="overline" color="onAccent" maxFontSizeMultiplier={1.2}>
-          {code}
-        </AppText>
-      </View>
+      <StatusSymbol aria-hidden code={code} isCurrent={code !== UNKNOWN_STATUS.code} />
       <View style={styles.text}>
         <AppText role="heading" variant="header">
           {title}
@@ -66,12 +61,5 @@ export function CurrentStatus(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  code: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
   text: { flex: 1 },
 });

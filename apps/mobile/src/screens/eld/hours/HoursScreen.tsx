@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { TwoColumnLayout } from '../../../components/TwoColumnLayout';
 import { getIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useHours } from '../../../hooks/useHours';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { SPACING } from '../../../theme/metrics';
 import { DayRecordList } from '../log/DayRecordList';
 import { FutureRecordsBanner } from '../log/FutureRecordsBanner';
 import { ProposedEditsBanner } from '../log/ProposedEditsBanner';
@@ -43,22 +42,26 @@ function MovingContent(): ReactNode {
 
 function StationaryContent({ isWide }: Readonly<{ isWide: boolean }>): ReactNode {
   const snapshot = useHours();
-  const columnStyle = [styles.stack, isWide && styles.column];
+
   return (
     <>
       <FutureRecordsBanner />
       <UnidentifiedDrivingBanner />
       <ProposedEditsBanner />
-      <View style={[styles.stack, isWide && styles.columns]}>
-        <View style={columnStyle}>
-          {snapshot ? <TimersCard snapshot={snapshot} /> : <LogRestoreCard />}
-          {isWide && <TripDetailsCard />}
-        </View>
-        <View style={columnStyle}>
-          {snapshot ? <DayLogSection snapshot={snapshot} /> : <LatestRecords />}
-          {!isWide && <TripDetailsCard />}
-        </View>
-      </View>
+      <TwoColumnLayout
+        first={
+          <>
+            {snapshot ? <TimersCard snapshot={snapshot} /> : <LogRestoreCard />}
+            {isWide && <TripDetailsCard />}
+          </>
+        }
+        second={
+          <>
+            {snapshot ? <DayLogSection snapshot={snapshot} /> : <LatestRecords />}
+            {!isWide && <TripDetailsCard />}
+          </>
+        }
+      />
     </>
   );
 }
@@ -69,9 +72,3 @@ function LatestRecords(): ReactNode {
   const latestEntry = useDutyLog().log.timeline.at(-1);
   return latestEntry && <DayRecordList date={getIsoDate(latestEntry.startAt, timezone)} />;
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.gap },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { useDutyLog } from '../../../hooks/useDutyLog';
@@ -30,7 +29,7 @@ export function LogRestoreCard(): ReactNode {
           title="Your hours are unknown"
           message="This phone needs signal to download your earlier log. What you record now is saved."
         >
-          {download.error && <Banner tone="danger" title={getErrorMessage(download.error)} />}
+          <ErrorBanner error={download.error} />
           {!isMoving && (
             <Button
               label="Retry"

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { DutyStatus } from '../../../domain/eld/events';
 import type { RestShortfall } from '../../../domain/hours/restMilestones';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSheetState } from '../../../hooks/useSheetState';
 
 interface RestShortfallGuard {
   /** Calls `changeStatus` at once, or after a confirmation if it ends a nearly complete rest. */
@@ -15,38 +16,34 @@ interface RestShortfallGuard {
 
 export function useRestShortfallGuard(): RestShortfallGuard {
   const { hours } = useRuntime();
-  // `request` outlives `isVisible`, so that the sheet keeps its text while it closes.
-  const [request, setRequest] = useState<RestShortfall & { changeStatus: () => void }>();
-  const [isVisible, setIsVisible] = useState(false);
-  const closeSheet = (): void => setIsVisible(false);
+  const sheet = useSheetState<RestShortfall & { changeStatus: () => void }>();
 
   function confirmChange(): void {
-    closeSheet();
-    request?.changeStatus();
+    sheet.close();
+    sheet.content?.changeStatus();
   }
 
   return {
     guardStatusChange(nextStatus, changeStatus) {
       const shortfall = hours.findRestShortfall(nextStatus);
       if (!shortfall) return changeStatus();
-      setRequest({ ...shortfall, changeStatus });
-      setIsVisible(true);
+      sheet.open({ ...shortfall, changeStatus });
     },
 
-    restShortfallSheet: request && (
+    restShortfallSheet: sheet.content && (
       <Sheet
-        isVisible={isVisible}
-        title={request.title}
-        message={request.message}
-        onDismiss={closeSheet}
+        isVisible={sheet.isVisible}
+        title={sheet.content.title}
+        message={sheet.content.message}
+        onDismiss={sheet.close}
         footer={
           <>
-            <Button label="Keep resting" onPress={closeSheet} />
+            <Button label="Keep resting" onPress={sheet.close} />
             <Button
               label="Change anyway"
               variant="outlined"
               onPress={confirmChange}
-              isDisabled={!isVisible}
+              isDisabled={!sheet.isVisible}
             />
           </>
         }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
+import { WrappingRow } from '../../../components/WrappingRow';
 import { formatPart } from '../../../domain/inspections/checklist';
 import type { Defect, DefectStatus } from '../../../domain/inspections/inspection';
 import { formatInstant } from '../../../domain/timeZone';
@@ -29,10 +30,10 @@ export function DefectCard({ defect, reportedAt }: Props): ReactNode {
   return (
     <Card>
       <View style={styles.text}>
-        <View style={styles.heading}>
+        <WrappingRow>
           <AppText variant="bodyStrong">{formatPart(defect)}</AppText>
           <Badge {...STATUS_BADGES[defect.status]} />
-        </View>
+        </WrappingRow>
         <AppText>{defect.note}</AppText>
         {reportedAt ? (
           <AppText variant="caption" color="textMuted">
@@ -57,12 +58,5 @@ export function DefectCard({ defect, reportedAt }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   text: { gap: 4 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
   certification: { gap: 2, padding: 12, borderRadius: RADIUS.field },
 });

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { useDefectPhotos, type DefectPhoto } from '../../../hooks/useInspections';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
 
@@ -40,10 +41,8 @@ export function PhotoStrip({
 }: Props): ReactNode {
   const colors = useColors();
   const photos = useDefectPhotos(defectId, photoKeys);
-  // `openedPhoto` outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [openedPhoto, setOpenedPhoto] = useState<DefectPhoto>();
-  const [isOpen, setIsOpen] = useState(false);
-  const closePhoto = (): void => setIsOpen(false);
+  const viewer = useSheetState<DefectPhoto>();
+  const openedPhoto = viewer.content;
 
   return (
     <View style={styles.strip}>
@@ -51,10 +50,7 @@ export function PhotoStrip({
         <Touchable
           key={photo.key}
           aria-label={`${partLabel}: photo ${index + 1}`}
-          onPress={() => {
-            setOpenedPhoto(photo);
-            setIsOpen(true);
-          }}
+          onPress={() => viewer.open(photo)}
           style={[PHOTO_TILE_STYLE, { backgroundColor: colors.divider }]}
         >
           <PhotoImage photo={photo} contentFit="cover" />
@@ -63,12 +59,12 @@ export function PhotoStrip({
       {children}
       {openedPhoto && (
         <Sheet
-          isVisible={isOpen}
+          isVisible={viewer.isVisible}
           title={partLabel}
           message={
             openedPhoto.uri ? undefined : 'This photo shows once it’s uploaded and you have signal.'
           }
-          onDismiss={closePhoto}
+          onDismiss={viewer.close}
           footer={
             <ButtonRow>
               {onRemove && (
@@ -76,12 +72,12 @@ export function PhotoStrip({
                   label="Remove photo"
                   variant="tonalDanger"
                   onPress={() => {
-                    closePhoto();
+                    viewer.close();
                     onRemove(openedPhoto.key);
                   }}
                 />
               )}
-              <Button label="Done" onPress={closePhoto} />
+              <Button label="Done" onPress={viewer.close} />
             </ButtonRow>
           }
         >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
@@ -12,6 +12,7 @@ import { formatDuration } from '../../../domain/hours/durationText';
 import { formatInstant, getDayBounds, type IsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useSheetState } from '../../../hooks/useSheetState';
 import { useSyncStates } from '../../../hooks/useSyncStates';
 import { RecordDetailsSheet } from './RecordDetailsSheet';
 import { RecordRow } from './RecordRow';
@@ -34,16 +35,10 @@ export function DayRecordList({ date }: Readonly<{ date: IsoDate }>): ReactNode 
   const { timezone } = useDriver();
   const { log, history } = useDutyLog();
   const getSyncState = useSyncStates();
-  // `selectedRecord` outlives `isSheetVisible`, so that the sheet keeps its text while it closes.
-  const [selectedRecord, setSelectedRecord] = useState<DayRecord>();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const detailsSheet = useSheetState<DayRecord>();
+  const selectedRecord = detailsSheet.content;
   const dayBounds = getDayBounds(date, timezone);
   const dayRecords = listDayRecords(log, dayBounds);
-
-  function openDetails(dayRecord: DayRecord): void {
-    setSelectedRecord(dayRecord);
-    setIsSheetVisible(true);
-  }
 
   return (
     <>
@@ -54,7 +49,7 @@ export function DayRecordList({ date }: Readonly<{ date: IsoDate }>): ReactNode 
       ) : (
         <ListCard>
           {dayRecords.map((dayRecord) => (
-            <Touchable key={dayRecord.record.id} onPress={() => openDetails(dayRecord)}>
+            <Touchable key={dayRecord.record.id} onPress={() => detailsSheet.open(dayRecord)}>
               <RecordRow
                 record={dayRecord.record}
                 title={formatRowTitle(dayRecord, dayBounds.startMs, timezone)}
@@ -82,8 +77,8 @@ export function DayRecordList({ date }: Readonly<{ date: IsoDate }>): ReactNode 
       {selectedRecord && (
         <RecordDetailsSheet
           dayRecord={selectedRecord}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
+          isVisible={detailsSheet.isVisible}
+          onClose={detailsSheet.close}
           onEdit={() =>
             navigation.navigate('EditRecord', { date, recordId: selectedRecord.record.id })
           }

@@ -17,8 +17,7 @@ import { formatCount } from '../../../domain/text';
 import type { IsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
-
-const RULES = ['DRIVE_11', 'WINDOW_14', 'CYCLE', 'BREAK_30'] as const;
+import { ALL_RULES } from '../hours/timerStyle';
 
 type Props = Readonly<{ drafts: readonly EventDraft[]; date: IsoDate; nowMs: number }>;
 
@@ -43,7 +42,7 @@ export function EditEffect({ drafts, date, nowMs }: Props): ReactNode {
         violations={hoursAfter.violations}
       />
       <View style={styles.timers}>
-        {RULES.map((rule) => (
+        {ALL_RULES.map((rule) => (
           <TimerChange
             key={rule}
             label={TIMER_LABELS[rule]}

@@ -20,12 +20,12 @@ import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenSubmission } from '../../../hooks/useSubmission';
 import { recordEditSchema, type RecordEditForm } from '../../../validation/dutyLog';
 import { EditEffect } from './EditEffect';
 import { EditTimeFields } from './EditTimeFields';
 import { SpecialCategorySwitch } from './SpecialCategorySwitch';
 import { SubmitFooter } from './SubmitFooter';
-import { useLogSubmission } from './useLogSubmission';
 
 const CLOCK_INTERVAL_MS = 15_000;
 const STATUS_OPTIONS = DUTY_STATUSES.map((value) => ({ value, label: DUTY_STATUS_LABELS[value] }));
@@ -42,7 +42,7 @@ export function EditRecordScreen({ route }: Props): ReactNode {
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
   const nowMs = useLogNowMs(CLOCK_INTERVAL_MS);
-  const submission = useLogSubmission(useRuntime().dutyLog.editRecord);
+  const submission = useScreenSubmission(useRuntime().dutyLog.editRecord);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [original] = useState(() => findRecordEntry(log, editedFrom));
   const { control, formState, handleSubmit, setValue } = useForm<RecordEditForm>({

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { canCorrectClock, isLogAheadOfClock } from '../../../domain/eld/clockCorrection';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
@@ -46,7 +46,7 @@ export function FutureRecordsBanner(): ReactNode {
         onConfirm={correction.mutate}
         onCancel={() => setIsSheetVisible(false)}
       >
-        {correction.error && <Banner tone="danger" title={getErrorMessage(correction.error)} />}
+        <ErrorBanner error={correction.error} />
       </ConfirmSheet>
     </>
   );

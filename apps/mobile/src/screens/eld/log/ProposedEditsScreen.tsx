@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StateView } from '../../../components/StateView';
@@ -15,6 +14,7 @@ import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { ProposalReview } from './ProposalReview';
 
 const CLOCK_INTERVAL_MS = 15_000;
@@ -41,15 +41,14 @@ const OUTCOMES = {
 /** Shows one proposal at a time. An outcome follows each, so a double tap cannot answer two. */
 export function ProposedEditsScreen(): ReactNode {
   const navigation = useNavigation();
-  const { dutyLog, services, reportError } = useRuntime();
+  const { dutyLog } = useRuntime();
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
   const nowMs = useLogNowMs(CLOCK_INTERVAL_MS);
-  const answer = useMutation({
-    mutationFn: ({ proposal, isAccepted }: { proposal: DutyRecord; isAccepted: boolean }) =>
+  const answer = useSubmission(
+    ({ proposal, isAccepted }: { proposal: DutyRecord; isAccepted: boolean }) =>
       dutyLog.answerProposal(proposal.id, isAccepted),
-    onSuccess: () => void services.haptics.playSuccess().catch(reportError),
-  });
+  );
   const [proposal] = listOpenProposals(log);
   const header = <ScreenHeader title="Suggested edit" />;
 
@@ -76,7 +75,7 @@ export function ProposedEditsScreen(): ReactNode {
       footer={
         <>
           {isMoving && <Banner tone="warning" title="Stop the truck to answer." />}
-          {answer.error && <Banner tone="danger" title={getErrorMessage(answer.error)} />}
+          <ErrorBanner error={answer.error} />
           <ButtonRow>
             <Button
               label="Reject"

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { DetailList } from '../../../components/DetailList';
 import { ListCard } from '../../../components/ListCard';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
@@ -15,7 +14,6 @@ import { formatDuration } from '../../../domain/hours/durationText';
 import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useSyncStates } from '../../../hooks/useSyncStates';
-import { SPACING } from '../../../theme/metrics';
 import { RecordRow } from './RecordRow';
 import { formatRecordTime, formatUserName, getLocationLabel } from './recordText';
 
@@ -26,9 +24,9 @@ type Props = Readonly<{
   onEdit: () => void;
 }>;
 
-function listDetails({ record, startAt, endAt }: DayRecord): [label: string, value?: string][] {
+function formatDetails({ record, startAt, endAt }: DayRecord): Record<string, string | undefined> {
   const { odometer, proposedBy } = record;
-  return Object.entries({
+  return {
     Duration: endAt === null ? '' : formatDuration(endAt - startAt),
     Location: getLocationLabel(record),
     Note: record.note,
@@ -36,7 +34,7 @@ function listDetails({ record, startAt, endAt }: DayRecord): [label: string, val
     Odometer: odometer === null ? '' : `${Math.floor(odometer).toLocaleString('en-US')} mi`,
     'Engine hours': record.engineHours?.toLocaleString('en-US', { maximumFractionDigits: 1 }),
     'Suggested by': proposedBy ? formatUserName(proposedBy) : '',
-  }).filter(([, value]) => value);
+  };
 }
 
 export function RecordDetailsSheet({ dayRecord, isVisible, onClose, onEdit }: Props): ReactNode {
@@ -66,18 +64,7 @@ export function RecordDetailsSheet({ dayRecord, isVisible, onClose, onEdit }: Pr
       }
     >
       <RecordNotices dayRecord={dayRecord} />
-      <ListCard>
-        {listDetails(dayRecord).map(([label, value]) => (
-          <View key={label} style={styles.detail}>
-            <AppText variant="secondary" color="textMuted">
-              {label}
-            </AppText>
-            <AppText variant="label" style={styles.value}>
-              {value}
-            </AppText>
-          </View>
-        ))}
-      </ListCard>
+      <DetailList valuesByLabel={formatDetails(dayRecord)} />
       {earlierVersions.length > 0 && (
         <>
           <SectionHeader title="Before the edit" />
@@ -125,8 +112,3 @@ function RecordNotices({ dayRecord }: Pick<Props, 'dayRecord'>): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  detail: { flexDirection: 'row', gap: SPACING.gap, paddingVertical: 10 },
-  value: { flex: 1, textAlign: 'right' },
-});

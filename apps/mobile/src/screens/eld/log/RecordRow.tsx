@@ -2,32 +2,28 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { DutyRecord } from '../../../domain/eld/events';
 import { getStatusLabel } from '../../../domain/eld/labels';
-import { RADIUS, SPACING } from '../../../theme/metrics';
-import { useColors } from '../../../theme/ThemeContext';
+import { SPACING } from '../../../theme/metrics';
 import { getLocationLabel, getOriginLabel, joinDetails } from './recordText';
+import { StatusSymbol } from './StatusSymbol';
 
 type Props = Readonly<{ record: DutyRecord; title: string; badge?: ReactNode }>;
 
 export function RecordRow({ record, title, badge }: Props): ReactNode {
-  const colors = useColors();
   return (
     <View style={styles.row}>
-      <View
+      <StatusSymbol
         role="img"
         aria-label={getStatusLabel(record)}
-        style={[styles.code, { backgroundColor: colors.divider }]}
-      >
-        <AppText variant="overline" maxFontSizeMultiplier={1.2}>
-          {record.specialCategory ?? record.status}
-        </AppText>
-      </View>
+        code={record.specialCategory ?? record.status}
+      />
       <View style={styles.text}>
-        <View style={styles.heading}>
+        <WrappingRow>
           <AppText variant="bodyStrong">{title}</AppText>
           {badge}
-        </View>
+        </WrappingRow>
         {record.note ? <AppText variant="secondary">{record.note}</AppText> : null}
         <AppText variant="caption" color="textMuted">
           {joinDetails(getLocationLabel(record), getOriginLabel(record))}
@@ -39,19 +35,5 @@ export function RecordRow({ record, title, badge }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 10 },
-  code: {
-    width: 42,
-    height: 42,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
   text: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 4,
-  },
 });

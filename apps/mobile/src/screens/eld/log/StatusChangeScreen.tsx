@@ -13,6 +13,7 @@ import { canSelectStatus, predictNextStatus } from '../../../domain/eld/statusCh
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenSubmission } from '../../../hooks/useSubmission';
 import { SPACING } from '../../../theme/metrics';
 import { statusChangeSchema, type StatusChangeForm } from '../../../validation/dutyLog';
 import { useRestShortfallGuard } from '../hours/useRestShortfallGuard';
@@ -20,7 +21,6 @@ import { CurrentLocationField } from './CurrentLocationField';
 import { SpecialCategorySwitch } from './SpecialCategorySwitch';
 import { StatusTile } from './StatusTile';
 import { SubmitFooter } from './SubmitFooter';
-import { useLogSubmission } from './useLogSubmission';
 
 const CHOICES: Record<DutyStatus | SpecialCategory, { action: string; quickNotes: string[] }> = {
   OFF: { action: 'Go Off Duty', quickNotes: ['Meal break', 'Rest', 'End of day'] },
@@ -37,7 +37,7 @@ const CHOICES: Record<DutyStatus | SpecialCategory, { action: string; quickNotes
 export function StatusChangeScreen(): ReactNode {
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
-  const submission = useLogSubmission(useRuntime().dutyLog.changeStatus);
+  const submission = useScreenSubmission(useRuntime().dutyLog.changeStatus);
   const { guardStatusChange, restShortfallSheet } = useRestShortfallGuard();
   const { control, clearErrors, handleSubmit, setValue } = useForm<StatusChangeForm>({
     resolver: standardSchemaResolver(statusChangeSchema),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 
 type Props = Readonly<{
   label: string;
@@ -16,7 +16,7 @@ export function SubmitFooter({ label, submission, needsStop, onSubmit }: Props):
   return (
     <>
       {needsStop && <Banner tone="warning" title="Stop the truck to change your log." />}
-      {submission.error && <Banner tone="danger" title={getErrorMessage(submission.error)} />}
+      <ErrorBanner error={submission.error} />
       <Button
         label={label}
         isBusy={submission.isPending || submission.isSuccess}

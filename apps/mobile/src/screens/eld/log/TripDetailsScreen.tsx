@@ -7,9 +7,7 @@ import { useStore } from 'zustand';
 import { Banner } from '../../../components/Banner';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../../../components/FormTextField';
-import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -20,9 +18,10 @@ import { useDriver } from '../../../hooks/useDriver';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useScreenSubmission } from '../../../hooks/useSubmission';
 import { tripDetailsSchema } from '../../../validation/tripDetails';
+import { VehicleRow } from '../recorder/VehicleRow';
 import { SubmitFooter } from './SubmitFooter';
-import { useLogSubmission } from './useLogSubmission';
 
 const EMPTY_CO_DRIVER = { firstName: '', lastName: '', eldUsername: '' };
 const CO_DRIVER_FIELDS = [
@@ -41,7 +40,7 @@ export function TripDetailsScreen({ route }: Props): ReactNode {
   const { log } = useDutyLog();
   const isMoving = useIsMoving();
   const trip = getTripDetails(log, date ? getDayBounds(date, timezone).endMs - 1 : Infinity);
-  const submission = useLogSubmission((details: TripDetails) =>
+  const submission = useScreenSubmission((details: TripDetails) =>
     dutyLog.saveTripDetails(details, date),
   );
   const { control, formState, handleSubmit } = useForm({
@@ -105,12 +104,7 @@ function VehicleLink(): ReactNode {
   const vehicle = useStore(useRuntime().recorder.store, (state) => state.vehicle);
   return (
     <ListCard>
-      <ListRow
-        title={vehicle ? `Unit ${vehicle.unitNumber}` : 'Choose your truck'}
-        subtitle={vehicle ? `VIN ${vehicle.vin}` : 'No truck selected'}
-        leading={<IconTile icon="truck-outline" />}
-        onPress={() => navigation.navigate('SelectVehicle')}
-      />
+      <VehicleRow vehicle={vehicle} onPress={() => navigation.navigate('SelectVehicle')} />
     </ListCard>
   );
 }

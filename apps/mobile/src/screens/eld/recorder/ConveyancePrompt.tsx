@@ -1,26 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
 import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 
 type Answer = 'PC' | 'OFF' | 'ON';
 
 export function ConveyancePrompt(): ReactNode {
-  const { dutyLog, recorder, services } = useRuntime();
+  const { dutyLog, recorder } = useRuntime();
   const isDue = useRecorder((state) => state.needsConveyanceConfirmation);
-  const answer = useMutation({
-    mutationFn: (status: Answer) =>
-      status === 'PC'
-        ? recorder.continuePersonalConveyance()
-        : dutyLog.changeStatus({ status, note: 'End of personal conveyance' }),
-    onSuccess: () => services.haptics.playSuccess(),
-  });
+  const answer = useSubmission((status: Answer) =>
+    status === 'PC'
+      ? recorder.continuePersonalConveyance()
+      : dutyLog.changeStatus({ status, note: 'End of personal conveyance' }),
+  );
 
   function selectStatus(status: Answer): void {
     if (isDue && !answer.isPending) answer.mutate(status);
@@ -43,7 +40,7 @@ export function ConveyancePrompt(): ReactNode {
         </>
       }
     >
-      {answer.error && <Banner tone="danger" title={getErrorMessage(answer.error)} />}
+      <ErrorBanner error={answer.error} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { StatRow } from '../../../components/StatRow';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { Vehicle } from '../../../domain/recorder/vehicle';
 import { useRecorder } from '../../../hooks/useRecorder';
 import { CONNECTION_DISPLAY } from './connectionDisplay';
@@ -19,10 +20,10 @@ export function CurrentVehicleCard({ vehicle }: Readonly<{ vehicle: Vehicle }>):
   return (
     <Card>
       <View>
-        <View style={styles.heading}>
+        <WrappingRow>
           <AppText variant="headline">Unit {vehicle.unitNumber}</AppText>
           <Badge {...CONNECTION_DISPLAY[connection]} />
-        </View>
+        </WrappingRow>
         <AppText variant="secondary" color="textMuted">
           VIN {engineVin ?? vehicle.vin}
         </AppText>
@@ -50,13 +51,3 @@ export function CurrentVehicleCard({ vehicle }: Readonly<{ vehicle: Vehicle }>):
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
-});

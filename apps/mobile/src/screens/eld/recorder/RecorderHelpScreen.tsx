@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { Numeral } from '../../../components/Numeral';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { StateView } from '../../../components/StateView';
+import { StepList } from '../../../components/StepList';
 import { FAULT_SUMMARIES, type FaultCode } from '../../../domain/recorder/faults';
 import { useRecorder } from '../../../hooks/useRecorder';
 import type { ColorName } from '../../../theme/colors';
-import { SPACING } from '../../../theme/metrics';
 import { DisconnectCard } from './DisconnectCard';
 import { FAULT_REMEDIES, MALFUNCTION_STEPS } from './faultRemedies';
 
@@ -85,17 +83,7 @@ function StepsCard({ title, steps }: Readonly<{ title: string; steps: string[] }
   return (
     <Card>
       <AppText variant="bodyStrong">{title}</AppText>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <Numeral value={String(index + 1)} size={20} color="accent" />
-          <AppText style={styles.stepText}>{step}</AppText>
-        </View>
-      ))}
+      <StepList steps={steps} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: SPACING.gap },
-  stepText: { flex: 1 },
-});

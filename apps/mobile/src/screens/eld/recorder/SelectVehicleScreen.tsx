@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { Vehicle } from '../../../domain/recorder/vehicle';
@@ -53,7 +53,7 @@ export function SelectVehicleScreen(): ReactNode {
         )
       }
     >
-      {error && <Banner tone="danger" title={getErrorMessage(error)} />}
+      <ErrorBanner error={error} />
       {vehicle ? (
         <CurrentVehicleCard vehicle={vehicle} />
       ) : (

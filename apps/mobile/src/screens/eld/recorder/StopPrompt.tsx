@@ -1,13 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Numeral } from '../../../components/Numeral';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Sheet } from '../../../components/Sheet';
@@ -16,16 +14,15 @@ import { STOP_PROMPT_TIMEOUT_MS } from '../../../domain/recorder/automaticStatus
 import { useLogNowMs } from '../../../hooks/useNowMs';
 import { useRecorder } from '../../../hooks/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { SPACING } from '../../../theme/metrics';
 
 export function StopPrompt(): ReactNode {
-  const { dutyLog, recorder, services } = useRuntime();
+  const { dutyLog, recorder } = useRuntime();
   const isDue = useRecorder((state) => state.isStopPromptDue);
-  const answer = useMutation({
-    mutationFn: (status: DutyStatus) =>
-      status === 'D' ? recorder.continueDriving() : dutyLog.changeStatus({ status }),
-    onSuccess: () => services.haptics.playSuccess(),
-  });
+  const answer = useSubmission((status: DutyStatus) =>
+    status === 'D' ? recorder.continueDriving() : dutyLog.changeStatus({ status }),
+  );
 
   function selectStatus(status: DutyStatus): void {
     if (isDue && !answer.isPending) answer.mutate(status);
@@ -40,7 +37,7 @@ export function StopPrompt(): ReactNode {
       message="You’ve been stopped for 5 minutes."
     >
       <Countdown />
-      {answer.error && <Banner tone="danger" title={getErrorMessage(answer.error)} />}
+      <ErrorBanner error={answer.error} />
       <View style={styles.answers}>
         <ButtonRow>
           <Button label="Off Duty" variant="tonal" onPress={() => selectStatus('OFF')} />

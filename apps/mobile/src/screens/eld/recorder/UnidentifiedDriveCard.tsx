@@ -10,6 +10,7 @@ import { formatDuration, roundUpToMinute } from '../../../domain/hours/durationT
 import type { UnidentifiedDrive } from '../../../domain/recorder/unidentifiedDriving';
 import { formatInstant } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
+import { getLocationLabel } from '../log/recordText';
 
 export type DriveAnswer = 'claim' | 'decline';
 
@@ -57,7 +58,7 @@ function Endpoint({ icon, record }: Readonly<{ icon: IconName; record: DutyRecor
       <Icon name={icon} size={18} color="accent" />
       <AppText variant="label">{formatInstant(record.startAt, timezone, 'h:mm a')}</AppText>
       <AppText variant="secondary" color="textMuted" style={styles.location}>
-        {record.locationText || 'No location'}
+        {getLocationLabel(record)}
       </AppText>
     </View>
   );

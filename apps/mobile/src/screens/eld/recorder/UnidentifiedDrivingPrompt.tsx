@@ -1,30 +1,25 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
 import { useCanReviewDrives } from '../../../hooks/useCanReviewDrives';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { UnidentifiedDriveCard, type DriveAnswer } from './UnidentifiedDriveCard';
 
 export function UnidentifiedDrivingPrompt(): ReactNode {
-  const { recorder, services } = useRuntime();
-  const { driveReview } = recorder;
+  const { driveReview } = useRuntime().recorder;
   const { drives, isPostponed } = useStore(driveReview.store);
   const canReviewDrives = useCanReviewDrives();
   const [answersById, setAnswersById] = useState<Record<string, DriveAnswer>>({});
   const answeredDrives = drives.filter(({ start }) => answersById[start.id]);
-  const submission = useMutation({
-    async mutationFn() {
-      for (const drive of answeredDrives) {
-        await driveReview.answerDrive(drive, answersById[drive.start.id] === 'claim');
-      }
-    },
-    onSuccess: () => services.haptics.playSuccess(),
+  const submission = useSubmission(async () => {
+    for (const drive of answeredDrives) {
+      await driveReview.answerDrive(drive, answersById[drive.start.id] === 'claim');
+    }
   });
   const postponeReview = (): void => driveReview.setPostponed(true);
 
@@ -37,7 +32,7 @@ export function UnidentifiedDrivingPrompt(): ReactNode {
       onDismiss={postponeReview}
       footer={
         <>
-          {submission.error && <Banner tone="danger" title={getErrorMessage(submission.error)} />}
+          <ErrorBanner error={submission.error} />
           <ButtonRow>
             <Button label="Later" variant="outlined" onPress={postponeReview} />
             <Button

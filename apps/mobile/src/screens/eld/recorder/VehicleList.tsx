@@ -3,9 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
-import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
@@ -14,6 +12,7 @@ import { TextField } from '../../../components/TextField';
 import { searchVehicles, type Vehicle } from '../../../domain/recorder/vehicle';
 import { formatCount } from '../../../domain/text';
 import { useVehicles } from '../../../hooks/useVehicles';
+import { VehicleRow } from './VehicleRow';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;
 const MAX_ROW_COUNT = 30;
@@ -71,13 +70,7 @@ export function VehicleList({ selectedVehicle, onSelect }: Props): ReactNode {
       ) : (
         <ListCard>
           {matches.slice(0, MAX_ROW_COUNT).map((vehicle) => (
-            <ListRow
-              key={vehicle.id}
-              leading={<IconTile icon="truck-outline" />}
-              title={`Unit ${vehicle.unitNumber}`}
-              subtitle={`VIN ${vehicle.vin}`}
-              onPress={() => onSelect(vehicle)}
-            />
+            <VehicleRow key={vehicle.id} vehicle={vehicle} onPress={() => onSelect(vehicle)} />
           ))}
         </ListCard>
       )}

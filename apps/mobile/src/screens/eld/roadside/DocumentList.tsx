@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { Numeral } from '../../../components/Numeral';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
-import { SPACING } from '../../../theme/metrics';
+import { StepList } from '../../../components/StepList';
 import { INSTRUCTIONS, type Instructions } from './instructions';
 
 export function DocumentList({ canShareCopy }: Readonly<{ canShareCopy: boolean }>): ReactNode {
@@ -52,18 +49,8 @@ function InstructionsRow({ title, subtitle, icon, steps }: Readonly<Instructions
         onDismiss={closeSheet}
         footer={<Button label="Done" onPress={closeSheet} />}
       >
-        {steps.map((step, index) => (
-          <View key={step} accessible style={styles.step}>
-            <Numeral value={String(index + 1)} size={22} color="accent" />
-            <AppText style={styles.stepText}>{step}</AppText>
-          </View>
-        ))}
+        <StepList steps={steps} />
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', gap: SPACING.gap },
-  stepText: { flex: 1 },
-});

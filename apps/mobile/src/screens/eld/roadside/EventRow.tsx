@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import type { IconName } from '../../../components/Icon';
 import {
   formatEngineHours,
   formatMiles,
@@ -13,8 +13,8 @@ import type { FederalEvent } from '../../../domain/eld/report/federalCodes';
 import type { LogReport } from '../../../domain/eld/report/logReport';
 import { formatInstant } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
-import { RADIUS, SPACING } from '../../../theme/metrics';
-import { useColors } from '../../../theme/ThemeContext';
+import { SPACING } from '../../../theme/metrics';
+import { StatusSymbol } from '../log/StatusSymbol';
 
 const EVENT_ICONS: Record<Exclude<FederalEvent['type'], 'status'>, IconName> = {
   intermediate: 'map-marker-outline',
@@ -29,7 +29,6 @@ const EVENT_ICONS: Record<Exclude<FederalEvent['type'], 'status'>, IconName> = {
 type Props = Readonly<{ event: FederalEvent; report: LogReport }>;
 
 export function EventRow({ event, report }: Props): ReactNode {
-  const colors = useColors();
   const { timezone } = useDriver();
   const isOnReportDay = report.startMs <= event.startAt && event.startAt < report.endMs;
   const inactiveStyle = event.recordStatus !== 'active' && styles.inactive;
@@ -39,15 +38,11 @@ export function EventRow({ event, report }: Props): ReactNode {
 
   return (
     <View accessible testID="event-row" style={styles.row}>
-      <View style={[styles.symbol, { backgroundColor: colors.divider }]}>
-        {event.type === 'status' ? (
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15}>
-            {event.specialCategory ?? event.status}
-          </AppText>
-        ) : (
-          <Icon name={EVENT_ICONS[event.type]} size={22} />
-        )}
-      </View>
+      {event.type === 'status' ? (
+        <StatusSymbol code={event.specialCategory ?? event.status} />
+      ) : (
+        <StatusSymbol icon={EVENT_ICONS[event.type]} />
+      )}
       <View style={styles.content}>
         <View style={styles.heading}>
           <View style={styles.title}>
@@ -77,13 +72,6 @@ export function EventRow({ event, report }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.gap, paddingVertical: SPACING.gap },
-  symbol: {
-    width: 44,
-    height: 44,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
   content: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', gap: 8 },
   title: { flex: 1 },

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useNativeComponents } from '../../../components/native/NativeComponents';
@@ -82,9 +82,7 @@ export function LogCopyScreen(): ReactNode {
         />
       </ListCard>
       {share.isSuccess && <CopyReceipt {...share.data} />}
-      {share.isError && (
-        <Banner tone="danger" title="No copy was made" message={getErrorMessage(share.error)} />
-      )}
+      <ErrorBanner title="No copy was made" error={share.error} />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { ChipGroup } from '../../../components/ChipGroup';
+import { TwoColumnLayout } from '../../../components/TwoColumnLayout';
 import { getRoadsideRange, listRoadsideDates } from '../../../domain/eld/report/dateRanges';
 import {
   buildDayHeader,
@@ -14,9 +14,7 @@ import { buildLogReport, type ReportSource } from '../../../domain/eld/report/lo
 import { getIsoDate, type IsoDate } from '../../../domain/timeZone';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useEntitlement } from '../../../hooks/useEntitlement';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { SPACING } from '../../../theme/metrics';
 import { DayGridCard } from './DayGridCard';
 import { DayHeaderCard } from './DayHeaderCard';
 import { DaySelector } from './DaySelector';
@@ -33,7 +31,6 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
   const isLogComplete = useDutyLog().history === 'restored';
   const canDownloadLog = useEntitlement('eld');
   const isAwaitingDownload = !isLogComplete && canDownloadLog;
-  const isWide = useIsWideLayout();
   const [selectedDate, setSelectedDate] = useState<IsoDate>();
   const [selectedProfile, setSelectedProfile] = useState<ReportProfile>('driver');
 
@@ -49,7 +46,6 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
   const hasUnidentifiedRecords = unidentifiedDates.length > 0;
   const profile = hasUnidentifiedRecords ? selectedProfile : 'driver';
   const header = buildDayHeader({ source, report, profile, registration });
-  const columnStyle = [styles.stack, isWide && styles.column];
 
   function selectProfile(newProfile: ReportProfile): void {
     setSelectedProfile(newProfile);
@@ -83,27 +79,23 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
           onChange={selectProfile}
         />
       )}
-      <View style={[styles.stack, isWide && styles.columns]}>
-        <View style={columnStyle}>
-          <DayHeaderCard header={header} />
-          {isAwaitingDownload ? (
-            <IncompleteLogState />
-          ) : (
-            <DayGridCard source={source} date={date} profile={profile} />
-          )}
-        </View>
-        <View style={columnStyle}>
-          {(isLogComplete || report.dutyEvents.length > 0) && (
+      <TwoColumnLayout
+        first={
+          <>
+            <DayHeaderCard header={header} />
+            {isAwaitingDownload ? (
+              <IncompleteLogState />
+            ) : (
+              <DayGridCard source={source} date={date} profile={profile} />
+            )}
+          </>
+        }
+        second={
+          (isLogComplete || report.dutyEvents.length > 0) && (
             <EventList report={report} profile={profile} />
-          )}
-        </View>
-      </View>
+          )
+        }
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.gap },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
-});

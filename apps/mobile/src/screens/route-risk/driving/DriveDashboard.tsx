@@ -9,6 +9,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { Numeral } from '../../../components/Numeral';
+import { Pill } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
 import { formatSpeed, joinMeasurement } from '../../../domain/units';
 import { AppSizeContext, useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -20,7 +21,7 @@ import { DriveTimePill } from '../../eld/hours/DriveTimePill';
 import { RecordingWarning } from '../../eld/recorder/RecordingWarning';
 import { DriveWarning } from './DriveWarning';
 import { RoadAheadCard } from './RoadAheadCard';
-import { StatusPill } from './StatusPill';
+import { STATUS_DISPLAY } from './statusDisplay';
 
 export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNode {
   const navigation = useNavigation();
@@ -32,7 +33,7 @@ export function DriveDashboard({ view }: Readonly<{ view: DriveView }>): ReactNo
   return (
     <Screen isScrollable={false} isFullWidth>
       <View style={styles.pills}>
-        <StatusPill status={view.status} />
+        <Pill role="status" aria-live="polite" {...STATUS_DISPLAY[view.status]} />
         <DriveTimePill />
       </View>
       <View style={[styles.body, isWide && styles.columns]}>

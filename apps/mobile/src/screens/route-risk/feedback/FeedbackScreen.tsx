@@ -1,20 +1,19 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { FieldError } from '../../../components/FieldError';
 import { FormTextField } from '../../../components/FormTextField';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { feedbackSchema, type FeedbackInput } from '../../../validation/feedback';
 import { FeedbackReceipt } from './FeedbackReceipt';
 import { RatingInput } from './RatingInput';
@@ -28,11 +27,7 @@ const FEATURE_OPTIONS = [
 type Props = StaticScreenProps<Pick<FeedbackInput, 'feature'> | undefined>;
 
 export function FeedbackScreen({ route }: Props): ReactNode {
-  const { feedback, reportError, services } = useRuntime();
-  const submission = useMutation({
-    mutationFn: feedback.submitFeedback,
-    onSuccess: () => void services.haptics.playSuccess().catch(reportError),
-  });
+  const submission = useSubmission(useRuntime().feedback.submitFeedback);
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(feedbackSchema),
     defaultValues: { feature: route.params?.feature, text: '' },
@@ -80,7 +75,7 @@ export function FeedbackScreen({ route }: Props): ReactNode {
         hint="Sent with your account, without your location."
         multiline
       />
-      {submission.isError && <Banner tone="danger" title={getErrorMessage(submission.error)} />}
+      <ErrorBanner error={submission.error} />
       <Button
         label="Send feedback"
         onPress={handleSubmit((input) => submission.mutate(input))}

@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { WrappingRow } from '../../../components/WrappingRow';
 import { CONDITION_LABELS, DISPLAYED_CONDITIONS } from '../../../domain/roadConditions';
 import { getConditionStroke } from '../../../theme/conditionLines';
 import { MAP_CONTROL_SHADOW } from '../../../theme/mapColors';
@@ -26,7 +27,7 @@ export function ConditionLegend({ layer, onPress }: Props): ReactNode {
   const scheme = use(ThemeContext);
   return (
     <Card fill="background" onPress={onPress} style={styles.card}>
-      <View style={styles.entries}>
+      <WrappingRow>
         {DISPLAYED_CONDITIONS.map((condition) => (
           <View key={condition} style={styles.entry}>
             <Svg width={38} height={10}>
@@ -35,7 +36,7 @@ export function ConditionLegend({ layer, onPress }: Props): ReactNode {
             <AppText variant="badge">{CONDITION_LABELS[condition]}</AppText>
           </View>
         ))}
-      </View>
+      </WrappingRow>
       <View style={styles.row}>
         <AppText
           variant="caption"
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     boxShadow: MAP_CONTROL_SHADOW,
   },
-  entries: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
   entry: { alignItems: 'center', gap: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   status: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -14,6 +14,7 @@ import { listNearbySegments, MAX_REPORT_AGE_HOURS } from '../../../domain/roadCo
 import { useRoadSegments } from '../../../hooks/map/useRoadSegments';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { usePreferences } from '../../../hooks/usePreferences';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { SegmentRow } from './SegmentRow';
 
 export const SKELETON_HEIGHTS = [70, 70, 70, 70, 70];
@@ -23,15 +24,9 @@ type Props = Readonly<{ origin: Position; originLabel: string }>;
 export function SegmentList({ origin, originLabel }: Props): ReactNode {
   const { data, dataUpdatedAt, error, refetch } = useRoadSegments(origin);
   const nowMs = useNowMs(30_000);
-  const [isPulling, setIsPulling] = useState(false);
+  const refreshControl = useRefreshControl(refetch);
   const segments = useMemo(() => listNearbySegments(data ?? [], origin), [data, origin]);
   const rangeLabel = `${NEARBY_RADIUS_LABELS[usePreferences().units]} of ${originLabel}`;
-
-  async function refreshSegments(): Promise<void> {
-    setIsPulling(true);
-    await refetch();
-    setIsPulling(false);
-  }
 
   function renderEmptyState(): ReactNode {
     if (data) {
@@ -70,8 +65,7 @@ export function SegmentList({ origin, originLabel }: Props): ReactNode {
         </View>
       }
       ListEmptyComponent={<View style={styles.emptyState}>{renderEmptyState()}</View>}
-      refreshing={isPulling}
-      onRefresh={refreshSegments}
+      refreshControl={refreshControl}
       contentContainerStyle={[SCREEN_CONTENT_STYLE, styles.spacing]}
     />
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon, type IconName } from '../../../components/Icon';
+import { WrappingRow } from '../../../components/WrappingRow';
 import type { Position } from '../../../domain/location';
 import { formatRelativePosition } from '../../../domain/proximity';
 import {
@@ -49,14 +50,14 @@ export function SegmentRow({ segment, origin, nowMs }: Props): ReactNode {
             color={condition === 'unknown' ? 'textMuted' : 'text'}
           />
         </View>
-        <View style={styles.details}>
+        <WrappingRow>
           <AppText variant="caption" color="textMuted">
             {formatRelativePosition(origin, segment, units)}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {formatReportAge(segment, nowMs)}
           </AppText>
-        </View>
+        </WrappingRow>
       </View>
     </Card>
   );
@@ -73,10 +74,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   heading: { flexDirection: 'row', gap: 8 },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
 });

@@ -1,15 +1,11 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { createAppWithSchedule } from '../../../../test-utils/hoursApp';
-import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
 import { createTestApp } from '../../../../test-utils/testApp';
 import { LIGHT_COLORS } from '../../../../theme/colors';
 
 const WORKDAY = 'OFF 12, ON 0:30, D 4:30, OFF 0:45, D 2:15, ON 0:42';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 async function openHours(schedule: string) {
   const app = await createAppWithSchedule(schedule);

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../../components/errorMessage';
+import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { useRuntime } from '../../../../hooks/useRuntime';
-import { useLogSubmission } from '../../log/useLogSubmission';
+import { useScreenSubmission } from '../../../../hooks/useSubmission';
 
 export function DiscardDraftButton({ draftId }: Readonly<{ draftId: string }>): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useLogSubmission(useRuntime().inspections.discardDraft);
+  const deletion = useScreenSubmission(useRuntime().inspections.discardDraft);
   return (
     <>
       <Button
@@ -31,7 +30,7 @@ export function DiscardDraftButton({ draftId }: Readonly<{ draftId: string }>): 
         onConfirm={() => deletion.mutate(draftId)}
         onCancel={() => setIsConfirming(false)}
       >
-        {deletion.error && <Banner tone="danger" title={getErrorMessage(deletion.error)} />}
+        <ErrorBanner error={deletion.error} />
       </ConfirmSheet>
     </>
   );

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { Banner } from '../../../../components/Banner';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { getErrorMessage } from '../../../../components/errorMessage';
+import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { getEventLocation } from '../../../../domain/eld/eventLocation';
 import { useDutyLog } from '../../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../../hooks/useIsMoving';
@@ -53,7 +53,7 @@ export function OnDutyOffer({ note }: Readonly<{ note: string }>): ReactNode {
       onCancel={() => setIsAnswered(true)}
     >
       {shortfall && <Banner tone="warning" title={shortfall.title} message={shortfall.message} />}
-      {statusChange.error && <Banner tone="danger" title={getErrorMessage(statusChange.error)} />}
+      <ErrorBanner error={statusChange.error} />
     </ConfirmSheet>
   );
 }

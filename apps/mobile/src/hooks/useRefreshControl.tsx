@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useColors } from '../../theme/ThemeContext';
+import { useColors } from '../theme/ThemeContext';
 
 /** The spinner shows only after a pull, and not during a background refetch. */
 export function useRefreshControl(
