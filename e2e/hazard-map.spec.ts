@@ -33,7 +33,7 @@ test('the saved hazards are listed after a restart without signal or tiles', asy
   await page.reload();
   await pressButton(page, 'Open hazard map');
 
-  await expect(page.getByText('The map could not load')).toBeVisible();
+  await expect(page.getByText('The map couldn’t load')).toBeVisible();
   await expect(page.getByTestId('hazard-row').first()).toContainText('US-101');
 });
 

@@ -1,22 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { signInAsDemoDriver } from '../support/demoDriver';
 import { openPerformance, postEvent, postScores, VIDEO_URL_PATTERN } from '../support/checkIn';
-import {
-  controlApp,
-  DEMO_CREDENTIALS,
-  pressButton,
-  setNetworkMode,
-  signIn,
-  test,
-} from '../support/fixtures';
+import { controlApp, pressButton, setNetworkMode, signIn, test } from '../support/fixtures';
 
 test('Check-in with 90 days of history', async ({ page }) => {
   // The seeded events must stay new for the other captures.
   await page.route('**/viewed', (route) => route.fulfill({ status: 204 }));
-  await signIn(page, DEMO_CREDENTIALS);
-  await page.getByText('Latest score').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'check-in-tile');
+  await signInAsDemoDriver(page);
   await pressButton(page, /^Check-in/);
   await captureScreen(page, 'activity', { isMainScreen: true });
   await pressButton(page, /New Following distance/);
@@ -25,7 +17,6 @@ test('Check-in with 90 days of history', async ({ page }) => {
   await page.getByRole('tab', { name: 'Performance' }).click();
   await captureScreen(page, 'performance', { isMainScreen: true });
   await pressButton(page, /^Following distance, /);
-  await expect(page.getByRole('button', { name: /Today · / })).toBeVisible();
   await captureScreen(page, 'behaviour-detail', { isMainScreen: true });
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Activity' }).click();

@@ -2,9 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import type { LocationAccess } from '../../apps/mobile/src/domain/location';
 import { captureScreen } from '../support/captureScreen';
+import { signInAsDemoDriver } from '../support/demoDriver';
+import { HIGH_SEVERITY_ALERT_DISTANCE_M, pinMovingVehicle } from '../support/driving';
 import {
   controlApp,
-  DEMO_CREDENTIALS,
   driveVehicle,
   pressButton,
   setNetworkMode,
@@ -23,17 +24,6 @@ function setLocationAccess(page: Page, access: LocationAccess) {
     },
     access,
   );
-}
-
-/** Reports highway speed at a fixed point of the route, until the returned handle is called. */
-function pinMovingVehicle(page: Page, routeDistanceM: number) {
-  return page.evaluateHandle((pinnedM) => {
-    const { store } = window.mileward.fakes.vehicle;
-    store.setState({ speedMph: 62, routeDistanceM: pinnedM });
-    return store.subscribe((state) => {
-      if (state.routeDistanceM !== pinnedM) store.setState({ routeDistanceM: pinnedM });
-    });
-  }, routeDistanceM);
 }
 
 async function startDriving(page: Page) {
@@ -64,7 +54,7 @@ test('disclaimer and permissions', async ({ page, createAccount }) => {
 });
 
 test('a drive', async ({ page }) => {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await connectVehicle(page);
   await startDriving(page);
   await captureScreen(page, 'driving-no-hazard');
@@ -72,7 +62,7 @@ test('a drive', async ({ page }) => {
 
   for (const [testId, routeDistanceM] of [
     ['next-hazard', 100],
-    ['hazard-alert', 9920],
+    ['hazard-alert', HIGH_SEVERITY_ALERT_DISTANCE_M],
   ] as const) {
     const unpinVehicle = await pinMovingVehicle(page, routeDistanceM);
     await expect(page.getByTestId(testId)).toBeVisible();
@@ -82,7 +72,13 @@ test('a drive', async ({ page }) => {
 
   await pressButton(page, 'Minimize Driving Mode');
   await captureScreen(page, 'driving-minimized');
-  await pressButton(page, /^Return to Driving Mode/);
+});
+
+test('the summary of a drive', async ({ page, createAccount }) => {
+  await signIn(page, await createAccount(['eld']));
+  await connectVehicle(page);
+  await startDriving(page);
+  await driveVehicle(page, { speedMph: 62, durationSec: 900, stepSec: 3 });
   await driveVehicle(page, { speedMph: 0, durationSec: 30 });
   await pressButton(page, 'Stop');
   await captureScreen(page, 'driving-summary');
@@ -106,7 +102,7 @@ test('limited alerts', async ({ page, createAccount }) => {
     runtime.voiceQueue.store.setState({ voiceFailure: 'refused' }),
   );
   await captureScreen(page, 'driving-audio-refused');
-  await pressButton(page, 'Try again');
+  await pressButton(page, 'Retry');
 
   await controlApp(page, ({ runtime }) => runtime.routeRisk.hazardCache.clear());
   await expect(page.getByRole('status').getByText('No hazard data')).toBeVisible();

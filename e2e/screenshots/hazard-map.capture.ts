@@ -1,19 +1,12 @@
 import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import {
-  controlApp,
-  DEMO_CREDENTIALS,
-  pressButton,
-  setNetworkMode,
-  signIn,
-  test,
-} from '../support/fixtures';
+import { signInAsDemoDriver } from '../support/demoDriver';
+import { controlApp, pressButton, setNetworkMode, test } from '../support/fixtures';
 import { dragMap, getSummary, openHazardMap, zoomMap } from '../support/hazardMap';
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page, DEMO_CREDENTIALS);
-  await expect(page.getByText('Saved for driving without signal.')).toBeVisible();
+  await signInAsDemoDriver(page);
 });
 
 test('Hazard Map', async ({ page }) => {
@@ -38,11 +31,11 @@ test('Hazard Map offline', async ({ page }) => {
   await openHazardMap(page);
   await captureScreen(page, 'hazard-map-offline');
   await zoomMap(page, -5.5);
-  await expect(page.getByText('Part of this area is not downloaded')).toBeVisible();
+  await expect(page.getByText('Part of this area isn’t downloaded')).toBeVisible();
   await captureScreen(page, 'hazard-map-partly-downloaded');
   await dragMap(page, 0, 300);
   await dragMap(page, 0, 200);
-  await expect(page.getByText('This area is not downloaded', { exact: true })).toBeVisible();
+  await expect(page.getByText('This area isn’t downloaded', { exact: true })).toBeVisible();
   await captureScreen(page, 'hazard-map-not-downloaded');
   await zoomMap(page, -3);
   await expect(page.getByText('Zoom in to see crash areas')).toBeVisible();
@@ -110,6 +103,7 @@ test('Feedback', async ({ page }) => {
   await captureScreen(page, 'feedback', { isMainScreen: true });
   await setNetworkMode(page, 'offline');
   await pressButton(page, 'Send feedback');
+  await expect(page.getByText('Feedback saved')).toBeVisible();
   await captureScreen(page, 'feedback-saved');
   await setNetworkMode(page, 'online');
   await expect(page.getByText('Feedback sent')).toBeVisible();

@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { runWithFontScale } from './fontScale';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+export const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const RENDER_DELAY_MS = 300;
 const LARGE_FONT_SCALE = 1.5;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -15,11 +15,13 @@ const OTHER_VIEWPORTS = {
   landscape: { width: 844, height: 390 },
 };
 
-/** Waits until no skeleton or loading image is in the viewport. Those below it load on scroll. */
-function waitForContent(page: Page) {
+/** Waits until the viewport has no skeleton, busy button or loading image. */
+export function waitForContent(page: Page) {
   return page.waitForFunction(() =>
     [
-      ...document.querySelectorAll('[role="progressbar"][aria-label="Loading"]'),
+      ...document.querySelectorAll(
+        '[role="progressbar"][aria-label="Loading"], [aria-busy="true"]',
+      ),
       ...[...document.images].filter((image) => !image.complete),
     ]
       .map((element) => element.getBoundingClientRect())
@@ -27,9 +29,13 @@ function waitForContent(page: Page) {
   );
 }
 
-async function saveScreenshot(page: Page, fileName: string) {
+export async function takeScreenshot(page: Page, filePath?: string) {
   await page.waitForTimeout(RENDER_DELAY_MS);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+  return page.screenshot({ path: filePath });
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await takeScreenshot(page, path.join(OUTPUT_DIRECTORY, `${fileName}.png`));
 }
 
 async function scanAccessibility(page: Page, name: string) {

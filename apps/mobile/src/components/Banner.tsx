@@ -57,7 +57,12 @@ export function Banner({
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={foreground} style={styles.actionLabel}>
+          <AppText
+            variant="label"
+            color={foreground}
+            maxFontSizeMultiplier={1.2}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touchable>

@@ -22,7 +22,13 @@ export function ScreenHeader({ title, isModal = false, trailing }: Props): React
         label={isModal ? 'Close' : 'Back'}
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="header" numberOfLines={2} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="header"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {trailing}

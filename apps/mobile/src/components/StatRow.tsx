@@ -16,7 +16,7 @@ export function StatRow({ stats }: Props): ReactNode {
       {stats.map(({ label, ...numeral }) => (
         <View key={label} accessible style={styles.stat}>
           <Numeral {...numeral} size={28} />
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </View>

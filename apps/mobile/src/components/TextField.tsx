@@ -66,7 +66,7 @@ export function TextField({
       </View>
       <FieldError message={error} />
       {hint && !error ? (
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" style={styles.hint}>
           {hint}
         </AppText>
       ) : null}
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  hint: { marginBottom: 4 },
   multiline: { minHeight: 104, paddingVertical: 14, textAlignVertical: 'top' },
 });

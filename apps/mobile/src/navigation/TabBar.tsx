@@ -33,7 +33,13 @@ export function TabBar({ state, descriptors, navigation }: Readonly<BottomTabBar
               >
                 {tabBarIcon?.({ focused: isFocused, color: colors[color], size: 24 })}
               </View>
-              <AppText variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="badge"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                adjustsFontSizeToFit
+              >
                 {title}
               </AppText>
             </Touchable>

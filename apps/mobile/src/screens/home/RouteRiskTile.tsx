@@ -29,7 +29,7 @@ function describeNearbyHazards(
     return `${count} within ${NEARBY_RADIUS_LABELS[units]}. Saved for driving without signal.`;
   }
   return hasDownloadFailed
-    ? 'Crash areas near you are not downloaded yet.'
+    ? 'Crash areas near you aren’t downloaded yet.'
     : 'Hear a warning before places where crashes keep happening.';
 }
 

@@ -45,7 +45,7 @@ export function AdverseConditionsScreen(): ReactNode {
         <AppText variant="header">Up to 2 more hours</AppText>
         <AppText color="textMuted">
           Drive up to 13 hours in a 16-hour window, only to finish your run or reach a safe place.
-          Your break and cycle do not change.
+          Your break and cycle don’t change.
         </AppText>
         <AppText color="textMuted">
           It counts only if neither you nor dispatch could have known about the conditions before

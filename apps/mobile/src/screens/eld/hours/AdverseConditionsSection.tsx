@@ -42,8 +42,8 @@ export function AdverseConditionsSection({
 function describeAvailability(hours: HoursOfService): string {
   if (hours.shift.extensionMs > 0) return 'Declared. This shift has 2 more hours to drive.';
   return canDeclareAdverseConditions(hours)
-    ? 'Up to 2 more hours for weather or traffic you could not foresee.'
-    : 'You can declare them once you are back on duty.';
+    ? 'Up to 2 more hours for weather or traffic you couldn’t foresee.'
+    : 'You can declare them once you’re back on duty.';
 }
 
 function WithdrawButton(): ReactNode {

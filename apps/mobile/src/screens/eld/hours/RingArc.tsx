@@ -1,14 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedProps,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
+import { usePulseStyle } from '../../../hooks/usePulseStyle';
 import type { ColorName } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';
@@ -16,7 +11,6 @@ import { useColors } from '../../../theme/ThemeContext';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const FILL_DURATION_MS = 600;
-const PULSE_DURATION_MS = 900;
 const MAX_STROKE_WIDTH = 18;
 
 type Props = Readonly<{ diameter: number; fraction: number; color: ColorName; isPulsing: boolean }>;
@@ -58,11 +52,7 @@ export function RingArc({ diameter, fraction, color, isPulsing }: Props): ReactN
 
 function WarningPulse({ inset }: Readonly<{ inset: number }>): ReactNode {
   const { warningSoft } = useColors();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.1, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+  const pulseStyle = usePulseStyle(1, 0.1);
 
   return (
     <Animated.View

@@ -20,7 +20,7 @@ export function TimerBar({ label, durationMs, fraction, level = 'normal' }: Prop
       aria-label={`${label} ${formatSpokenDuration(durationMs)}`}
       style={styles.row}
     >
-      <AppText variant="label" color="textMuted" style={styles.label}>
+      <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.15} style={styles.label}>
         {label}
       </AppText>
       <View style={styles.bar}>
@@ -35,7 +35,7 @@ export function TimerBar({ label, durationMs, fraction, level = 'normal' }: Prop
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  label: { minWidth: 86 },
+  label: { minWidth: 100 },
   bar: { flex: 1 },
   value: { minWidth: 46, alignItems: 'flex-end' },
 });

@@ -27,7 +27,7 @@ export function TimerRing({ rule, timer, diameter, isProminent = false }: Props)
     <AppText
       variant={isProminent ? 'headline' : 'label'}
       color="textMuted"
-      maxFontSizeMultiplier={isProminent ? 1.15 : 1.5}
+      maxFontSizeMultiplier={1.15}
       isCentered
       style={styles.label}
     >
@@ -51,7 +51,7 @@ export function TimerRing({ rule, timer, diameter, isProminent = false }: Props)
         />
         <Numeral
           value={formatTimer(remainingMs)}
-          size={Math.round(diameter * (isProminent ? 0.35 : 0.265))}
+          size={Math.round(diameter * (isProminent ? 0.35 : 0.255))}
           color={textColor}
         />
         {isProminent && label}

@@ -68,7 +68,8 @@ export function ProposedEditsScreen(): ReactNode {
   }
 
   const refusal = findEditRefusal(log, proposal, nowMs);
-  const isDisabled = isMoving || answer.isPending;
+  const isAccepting = answer.isPending && answer.variables.isAccepted;
+const isRejecting = answer.isPending && !isAccepting;
   return (
     <Screen
       header={header}
@@ -80,12 +81,11 @@ export function ProposedEditsScreen(): ReactNode {
             <Button
               label="Reject"
               variant="outlined"
-              isDisabled={isDisabled}
-              onPress={() => answer.mutate({ proposal, isAccepted: false })}
+              isDisabled={isMoving || isAccepting} isBusy={isRejecting} onPress={() => answer.mutate({ proposal, isAccepted: false })}
             />
             <Button
               label="Accept"
-              isDisabled={isDisabled || refusal !== null}
+              isDisabled={isMoving || isRejecting || refusal !== null} isBusy={isAccepting}
               onPress={() => answer.mutate({ proposal, isAccepted: true })}
             />
           </ButtonRow>

@@ -70,7 +70,7 @@ export function TripDetailsScreen({ route }: Props): ReactNode {
         control={control}
         name="trailerNumbers"
         label="Trailers"
-        hint="Up to 3, with commas between them. Leave empty when bobtailing."
+        hint="Up to 3, with commas. Leave empty when bobtailing."
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -78,7 +78,7 @@ export function TripDetailsScreen({ route }: Props): ReactNode {
         control={control}
         name="shippingDocument"
         label="Shipping document"
-        hint="The bill of lading or manifest number, or the shipper and commodity."
+        hint="BOL or manifest number, or shipper and commodity."
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '../../../components/AppText';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import type { Vehicle } from '../../../domain/recorder/vehicle';
@@ -11,7 +12,9 @@ export function VehicleRow({ vehicle, onPress }: Props): ReactNode {
     <ListRow
       leading={<IconTile icon="truck-outline" />}
       title={vehicle ? `Unit ${vehicle.unitNumber}` : 'Choose your truck'}
-      subtitle={vehicle && `VIN ${vehicle.vin}`}
+      subtitle={vehicle && (
+// Any larger, the 17 characters would break across lines.
+<AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>VIN {vehicle.vin}</AppText>)}
       onPress={onPress}
     />
   );

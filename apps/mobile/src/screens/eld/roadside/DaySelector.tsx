@@ -46,10 +46,10 @@ export function DaySelector({ dates, markedDates, value, onChange }: Props): Rea
               <View
                 style={[styles.day, { backgroundColor: colors[isSelected ? 'text' : 'surface'] }]}
               >
-                <AppText variant="caption" color={color}>
+                <AppText variant="caption" color={color} maxFontSizeMultiplier={1.15}>
                   {formatIsoDate(date, 'EEE')}
                 </AppText>
-                <AppText variant="header" color={color}>
+                <AppText variant="header" color={color} maxFontSizeMultiplier={1.3}>
                   {formatIsoDate(date, 'd')}
                 </AppText>
                 {isMarked && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}

@@ -22,7 +22,7 @@ it('says when the nearby hazards were never downloaded', async () => {
 
   await renderApp(app);
 
-  expect(await screen.findByText('Crash areas near you are not downloaded yet.')).toBeOnTheScreen();
+  expect(await screen.findByText('Crash areas near you aren’t downloaded yet.')).toBeOnTheScreen();
 });
 
 it('requests no hazards after the preview is withdrawn', async () => {

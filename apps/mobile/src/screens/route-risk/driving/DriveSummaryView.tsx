@@ -50,7 +50,7 @@ export function DriveSummaryView(): ReactNode {
             <StatRow
               stats={[
                 { label: 'Distance', ...formatDistance(summary.distanceM, units) },
-                { label: 'Time', value: formatTimer(summary.durationMs), unit: 'h' },
+                { label: 'Hours', value: formatTimer(summary.durationMs) },
                 { label: 'Alerts', value: String(summary.alertCount) },
               ]}
             />

@@ -9,8 +9,8 @@ import { useOnForeground } from '../../../hooks/useOnForeground';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 const VOICE_FAILURE_TEXTS: Record<VoiceFailure, { title: string; message: string }> = {
-  failed: { title: 'The voice did not start', message: 'You will hear only a chime.' },
-  refused: { title: 'An alert could not play', message: 'A phone call can block the sound.' },
+  failed: { title: 'The voice didn’t start', message: 'You’ll hear only a chime.' },
+  refused: { title: 'An alert couldn’t play', message: 'A phone call can block the sound.' },
 };
 
 /** The most serious condition that limits the running drive, and the way to fix it. */
@@ -28,7 +28,7 @@ export function DriveWarning(): ReactNode {
 
   const openSettings = access === 'servicesOff' ? openLocationSettings : openSystemSettings;
   const settingsAction = {
-    label: 'Open Settings',
+    label: 'Settings',
     onPress: () => openSettings().catch(reportError),
   };
 
@@ -47,7 +47,7 @@ export function DriveWarning(): ReactNode {
       <Banner
         tone="warning"
         {...VOICE_FAILURE_TEXTS[voiceFailure]}
-        action={{ label: 'Try again', onPress: account.playTestAlert }}
+        action={{ label: 'Retry', onPress: account.playTestAlert }}
       />
     );
   }

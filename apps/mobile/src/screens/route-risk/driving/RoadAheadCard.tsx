@@ -50,7 +50,7 @@ export function RoadAheadCard({ view }: Readonly<{ view: DriveView }>): ReactNod
   const notice = OUTAGE_NOTICES[view.status] ?? NO_HAZARD_NOTICE;
 
   function measureCard({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setCardSize(Math.min(layout.height, layout.width * 1.3));
+    setCardSize(Math.min(layout.height, layout.width * 1.7));
   }
 
   return (

@@ -61,7 +61,7 @@ export function StartDrivingButton(): ReactNode {
       {attempt.isError && (
         <Banner
           tone="danger"
-          title="Driving Mode did not start"
+          title="Driving Mode didn’t start"
           message="Alerts are off. Keep Mileward open and try again."
         />
       )}

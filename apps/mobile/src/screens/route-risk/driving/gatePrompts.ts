@@ -63,7 +63,7 @@ const PERMISSION_PROMPTS: Record<Exclude<PromptedBlocker, 'disclaimer'>, GatePro
   },
   approximate: {
     title: 'Precise location is off',
-    message: 'An approximate location can’t tell which road you are on.',
+    message: 'An approximate location can’t tell which road you’re on.',
     statements: [
       {
         icon: 'crosshairs-question',

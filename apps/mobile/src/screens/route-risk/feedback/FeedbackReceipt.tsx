@@ -21,7 +21,7 @@ const RECEIPTS: Record<SyncState, ComponentProps<typeof StateView>> = {
     icon: 'alert-circle-outline',
     tone: 'danger',
     title: 'Feedback not accepted',
-    message: 'Mileward could not take it. It stays saved on this phone.',
+    message: 'Mileward couldn’t take it. It stays saved on this phone.',
   },
 };
 

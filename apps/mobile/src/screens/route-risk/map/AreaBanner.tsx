@@ -26,7 +26,7 @@ export function AreaBanner({ area, bounds }: Props): ReactNode {
     <Banner
       tone="warning"
       icon="cloud-off-outline"
-      title="Part of this area is not downloaded"
+      title="Part of this area isn’t downloaded"
       action={{ label: 'Retry', onPress: area.retryDownload }}
     />
   );

@@ -68,7 +68,7 @@ function EmptyArea({
 function SeverityCounts({ hazards }: Readonly<{ hazards: Hazard[] }>): ReactNode {
   return (
     <View style={styles.summary}>
-      <AppText role="heading" variant="headline">
+      <AppText role="heading" variant="headline" maxFontSizeMultiplier={1.2}>
         {formatCount(hazards.length, 'crash area')} in view
       </AppText>
       <View style={styles.counts}>

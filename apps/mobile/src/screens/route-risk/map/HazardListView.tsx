@@ -43,7 +43,7 @@ export function HazardListView({
               <Banner
                 tone="warning"
                 icon="map-marker-off-outline"
-                title="The map could not load"
+                title="The map couldn’t load"
                 message="Driving Mode works without it."
                 action={{ label: 'Reload', onPress: onShowMap }}
               />

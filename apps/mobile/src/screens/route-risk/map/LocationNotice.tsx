@@ -8,20 +8,20 @@ import { useRuntime } from '../../../hooks/useRuntime';
 
 const NOTICES: Record<LocationProblem, { title: string; message: string }> = {
   undetermined: {
-    title: 'See what is near you',
-    message: 'Mileward needs your location to show what is around you and how far it is.',
+    title: 'See what’s near you',
+    message: 'Mileward needs your location to show what’s around you and how far it is.',
   },
   denied: {
     title: 'Location access is off',
-    message: 'Allow location for Mileward in Settings to see what is near you.',
+    message: 'Allow location for Mileward in Settings to see what’s near you.',
   },
   approximate: {
     title: 'Location is only approximate',
-    message: 'Turn on precise location for Mileward in Settings to see what is near you.',
+    message: 'Turn on precise location for Mileward in Settings to see what’s near you.',
   },
   servicesOff: {
     title: 'This phone’s location is off',
-    message: 'Turn on location in Settings to see what is near you.',
+    message: 'Turn on location in Settings to see what’s near you.',
   },
   noFix: {
     title: 'No GPS signal',

@@ -31,7 +31,7 @@ export function getEmptyAreaNotice(area: AreaHazards, bounds: BoundingBox): Area
     return {
       icon: 'cloud-off-outline',
       tone: 'warning',
-      title: 'This area is not downloaded',
+      title: 'This area isn’t downloaded',
       message: `There may be crash areas here. ${getErrorMessage(area.error)}`,
     };
   }

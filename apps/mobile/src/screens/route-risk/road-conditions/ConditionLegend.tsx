@@ -15,7 +15,7 @@ import type { ConditionLayer } from './useConditionLayer';
 const STATUS_MESSAGES: Record<ConditionLayer['status'], string> = {
   tooWide: 'Zoom in to see conditions',
   loading: 'Loading reports…',
-  failed: 'Reports could not load',
+  failed: 'Reports couldn’t load',
   saved: 'Can’t refresh. Showing saved reports',
   empty: 'No reports in this area',
   current: 'Uncolored roads have no report',

@@ -155,7 +155,7 @@ describe('transfer', () => {
 
     await sendLogs(app);
 
-    expect(await screen.findByText(/^Your logs were not sent. Show the officer/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your logs weren’t sent. Show the officer/)).toBeOnTheScreen();
   });
 
   it('refuses a routing code over 60 characters', async () => {

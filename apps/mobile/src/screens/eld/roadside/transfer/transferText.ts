@@ -64,14 +64,14 @@ const DESCRIPTIONS: Record<TransferStatus, TransferDescription> = {
   },
   noSignal: {
     title: 'No signal',
-    message: `Your logs were not sent. ${SHOW_DISPLAY}`,
+    message: `Your logs weren’t sent. ${SHOW_DISPLAY}`,
     icon: 'cloud-off-outline',
     tone: 'warning',
     canRetry: true,
   },
   notConfigured: {
     title: 'Transfer isn’t set up',
-    message: `Your logs were not sent, because this method isn’t set up for your fleet. ${SHOW_DISPLAY}`,
+    message: `Your logs weren’t sent, because this method isn’t set up for your fleet. ${SHOW_DISPLAY}`,
     icon: 'link-variant-off',
     tone: 'warning',
     canRetry: true,

@@ -90,7 +90,7 @@ it.each([
   });
 
   expect(screen.getByText(warning)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
 
 it('says that only a chime sounds when the voice fails', async () => {
@@ -99,7 +99,7 @@ it('says that only a chime sounds when the voice fails', async () => {
 
   await runAndSettle(() => driveDistance(app, 1700));
 
-  expect(screen.getByText('You will hear only a chime.')).toBeOnTheScreen();
+  expect(screen.getByText('You’ll hear only a chime.')).toBeOnTheScreen();
 });
 
 it('keeps the voice warning after Try again until something is spoken', async () => {
@@ -107,7 +107,7 @@ it('keeps the voice warning after Try again until something is spoken', async ()
   jest.spyOn(app.fakes.textToSpeech, 'speak').mockResolvedValue('failed');
   await runAndSettle(() => driveDistance(app, 1700));
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(screen.getByText('Voice unavailable')).toBeOnTheScreen();
 });

@@ -88,5 +88,5 @@ it('says so when the drive fails to start', async () => {
 
   await pressStart(app);
 
-  expect(screen.getByText('Driving Mode did not start')).toBeOnTheScreen();
+  expect(screen.getByText('Driving Mode didn’t start')).toBeOnTheScreen();
 });

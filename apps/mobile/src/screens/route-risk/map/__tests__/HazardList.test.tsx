@@ -52,7 +52,7 @@ describe('when the map fails to load', () => {
   it('opens the list', async () => {
     await openHazardMap(await createRouteRiskApp(HAZARDS), { MapView: FailingMapView });
 
-    expect(screen.getByText('The map could not load')).toBeOnTheScreen();
+    expect(screen.getByText('The map couldn’t load')).toBeOnTheScreen();
     expect(screen.getAllByTestId('hazard-row')).toHaveLength(2);
   });
 

@@ -154,7 +154,7 @@ describe('without signal', () => {
 
     await moveMap(DENVER_CAMERA);
 
-    expect(screen.getByText('This area is not downloaded')).toBeOnTheScreen();
+    expect(screen.getByText('This area isn’t downloaded')).toBeOnTheScreen();
     expect(screen.getByText('Shaded area')).toBeOnTheScreen();
   });
 
@@ -163,7 +163,7 @@ describe('without signal', () => {
 
     await moveMap({ center: TEST_ORIGIN, zoom: 6 });
 
-    expect(screen.getByText('Part of this area is not downloaded')).toBeOnTheScreen();
+    expect(screen.getByText('Part of this area isn’t downloaded')).toBeOnTheScreen();
   });
 
   it('asks to zoom in from a view of the whole country', async () => {
