@@ -1,6 +1,7 @@
 const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
-const { Dimensions, FlatList, Platform, SectionList } = require('react-native');
+const { act } = require('react');
+const { Dimensions, Platform } = require('react-native');
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -14,8 +15,14 @@ jest.mock(
 notifyManager.setScheduler(queueMicrotask);
 // A sheet's animation would otherwise keep rendering outside that scope.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
-// A list would too, on the timer that renders its next batch of rows.
-FlatList.defaultProps = SectionList.defaultProps = { updateCellsBatchingPeriod: 600_000 };
+// Lists and the tab navigator set state from timers, which can fire between two `act` scopes.
+const startTimer = setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...args) =>
+  startTimer(() => {
+    if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void callback(...args));
+    else callback(...args);
+  }, delayMs);
+
 configure({ asyncUtilTimeout: 10_000 });
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 

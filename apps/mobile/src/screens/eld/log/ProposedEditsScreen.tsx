@@ -69,7 +69,7 @@ export function ProposedEditsScreen(): ReactNode {
 
   const refusal = findEditRefusal(log, proposal, nowMs);
   const isAccepting = answer.isPending && answer.variables.isAccepted;
-const isRejecting = answer.isPending && !isAccepting;
+  const isRejecting = answer.isPending && !isAccepting;
   return (
     <Screen
       header={header}
@@ -81,11 +81,14 @@ const isRejecting = answer.isPending && !isAccepting;
             <Button
               label="Reject"
               variant="outlined"
-              isDisabled={isMoving || isAccepting} isBusy={isRejecting} onPress={() => answer.mutate({ proposal, isAccepted: false })}
+              isDisabled={isMoving || isAccepting}
+              isBusy={isRejecting}
+              onPress={() => answer.mutate({ proposal, isAccepted: false })}
             />
             <Button
               label="Accept"
-              isDisabled={isMoving || isRejecting || refusal !== null} isBusy={isAccepting}
+              isDisabled={isMoving || isRejecting || refusal !== null}
+              isBusy={isAccepting}
               onPress={() => answer.mutate({ proposal, isAccepted: true })}
             />
           </ButtonRow>

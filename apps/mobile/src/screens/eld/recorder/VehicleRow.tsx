@@ -12,9 +12,14 @@ export function VehicleRow({ vehicle, onPress }: Props): ReactNode {
     <ListRow
       leading={<IconTile icon="truck-outline" />}
       title={vehicle ? `Unit ${vehicle.unitNumber}` : 'Choose your truck'}
-      subtitle={vehicle && (
-// Any larger, the 17 characters would break across lines.
-<AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>VIN {vehicle.vin}</AppText>)}
+      subtitle={
+        vehicle && (
+          // Any larger, the 17 characters would break across lines.
+          <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
+            VIN {vehicle.vin}
+          </AppText>
+        )
+      }
       onPress={onPress}
     />
   );

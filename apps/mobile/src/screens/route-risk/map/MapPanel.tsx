@@ -26,7 +26,11 @@ export function MapPanel({ isOverMap, onHeightChange, children }: Props): ReactN
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[
         styles.panel,
-        { backgroundColor: colors.background, borderColor: colors.divider, paddingBottom: insets.bottom + SPACING.gap },
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.divider,
+          paddingBottom: insets.bottom + SPACING.gap,
+        },
         Boolean(children) && styles.raised,
         isOverMap &&
           isWideLayout && [styles.sidePanel, { left: insets.left + SPACING.screenMargin }],
@@ -54,9 +58,9 @@ const styles = StyleSheet.create({
   },
   raised: {
     paddingTop: 20,
-// The shadow is invisible in the dark theme.
-borderWidth: 1,
-borderBottomWidth: 0,
+    // The shadow is invisible in the dark theme.
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: MAP_CONTROL_SHADOW,
