@@ -1,6 +1,5 @@
 const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
-const { act } = require('react');
 const { Dimensions, Platform } = require('react-native');
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,12 +14,15 @@ jest.mock(
 notifyManager.setScheduler(queueMicrotask);
 // A sheet's animation would otherwise keep rendering outside that scope.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
-// Lists and the tab navigator set state from timers, which can fire between two `act` scopes.
+// Lists and the tab navigator set state from real timers, which fire between `act` scopes at random.
+// Their callbacks run outside the act environment, as `waitFor` does.
 const startTimer = setTimeout;
 globalThis.setTimeout = (callback, delayMs, ...args) =>
   startTimer(() => {
-    if (globalThis.IS_REACT_ACT_ENVIRONMENT) act(() => void callback(...args));
-    else callback(...args);
+    const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    callback(...args);
+    globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
   }, delayMs);
 
 configure({ asyncUtilTimeout: 10_000 });
