@@ -5,7 +5,6 @@ from pathlib import Path
 
 import typer
 
-from mileward.app import build_openapi_document
 from mileward.feature_flags.commands import commands as feature_flag_commands
 from mileward.fleets.commands import commands as fleet_commands
 from mileward.hazards.commands import commands as hazard_commands
@@ -21,6 +20,9 @@ cli.add_typer(feature_flag_commands)
 @cli.command()
 def export_openapi(output_path: Path) -> None:
     """Write the OpenAPI document to OUTPUT_PATH."""
+    # Loading every route takes about a second, which the other commands do not need.
+    from mileward.app import build_openapi_document
+
     output_path.write_text(json.dumps(build_openapi_document(), indent=2) + "\n")
 
 

@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+import psycopg
 from sqlalchemy.exc import OperationalError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,3 +26,5 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
         return asyncio.run(run_operation())
     except OperationalError as error:
         raise SystemExit(f"The database at DATABASE_URL failed: {error.orig}") from None
+    except psycopg.OperationalError as error:  # COPY runs on the driver's connection.
+        raise SystemExit(f"The database at DATABASE_URL failed: {error}") from None

@@ -1,11 +1,12 @@
 """PostgreSQL engines and sessions."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from uuid import UUID
 
-from sqlalchemy import URL, NullPool, make_url
+from sqlalchemy import ARRAY, URL, ColumnElement, NullPool, String, any_, literal, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import Mapped
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -14,6 +15,11 @@ from mileward.config import DatabaseSettings
 
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_libpq_url(database_url: str | URL) -> str:
+    """Return the form of `database_url` that psycopg accepts without SQLAlchemy."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 def create_pooled_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -40,6 +46,11 @@ async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
     async with AsyncSession(engine, expire_on_commit=False) as session:
         yield session
         await session.commit()
+
+
+def build_any_condition(column: Mapped[str], values: Sequence[str]) -> ColumnElement[bool]:
+    """Like `column.in_(values)`, but with one array parameter: a statement takes only 65,535."""
+    return column == any_(literal(values, ARRAY(String)))
 
 
 async def lock_feed(session: AsyncSession, feed_name: str, owner_id: UUID) -> None:

@@ -61,9 +61,12 @@ class CrashFormat:
     type_rules: list[tuple[str, ColumnRule]] = field(default_factory=list)
     is_fars: bool = False
 
-    def list_attribute_columns(self) -> list[str]:
+    def list_rule_columns(self) -> list[str]:
         rules = self.highway_rules + [rule for _, rule in self.type_rules]
-        return [name for name in (self.road_column, *(rule.column for rule in rules)) if name]
+        return list(dict.fromkeys(rule.column for rule in rules))
+
+    def list_attribute_columns(self) -> list[str]:
+        return [name for name in (self.road_column, *self.list_rule_columns()) if name]
 
     def list_required_columns(self) -> list[str]:
         names = [self.latitude_column, self.longitude_column, *self.id_columns, self.date_column]

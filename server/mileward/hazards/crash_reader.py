@@ -2,10 +2,8 @@
 
 import csv
 import zlib
-from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
-from datetime import date
 from pathlib import Path
 from typing import BinaryIO
 from zipfile import BadZipFile
@@ -14,19 +12,10 @@ from mileward.bounding_box import BoundingBox
 from mileward.hazards.crash_files import open_as_text
 from mileward.hazards.crash_formats import CrashFormat
 from mileward.hazards.crash_records import CrashRecord, reject_reused_id
-from mileward.hazards.crash_values import (
-    parse_coordinate,
-    parse_crash_date,
-    parse_id,
-    parse_road_name,
-    reject_ambiguous_day_and_month,
-)
 from mileward.hazards.csv_table import Header, MissingColumnsError, read_header, read_rows
+from mileward.hazards.row_parser import RowParser
 from mileward.importing.report import FileReport, ImportInputError, SkippedRecordError
 
-# FARS codes an unknown position as the longitude 777.7777, 888.8888 or 999.9999.
-MIN_SENTINEL_LONGITUDE = 777
-MAX_SENTINEL_LONGITUDE = 1000
 # Two decimals put crashes on a 1 km grid, whose points would cluster into hazards off the road.
 COARSE_DECIMAL_COUNT = 2
 MIN_PRECISION_SAMPLE_SIZE = 20
@@ -56,14 +45,6 @@ def list_absent_columns(crash_format: CrashFormat, file_format: CrashFormat) -> 
     return sorted(columns)
 
 
-def describe_out_of_bounds(bounds: BoundingBox, lat: float, lon: float) -> str:
-    if bounds.contains_position(lon, lat):
-        return "out of bounds (latitude and longitude are swapped)"
-    if bounds.contains_position(lat, -lon):
-        return "out of bounds (longitude has the wrong sign)"
-    return "out of bounds"
-
-
 def reject_rounded_positions(crashes: list[CrashRecord]) -> None:
     coordinates = (value for crash in crashes for value in (crash.lat, crash.lon))
     if any(value != round(value, COARSE_DECIMAL_COUNT) for value in coordinates):
@@ -72,68 +53,6 @@ def reject_rounded_positions(crashes: list[CrashRecord]) -> None:
         raise ImportInputError(
             f"every position is rounded to {COARSE_DECIMAL_COUNT} decimals or fewer, which is "
             "about 1 km. Export the coordinates with all their digits"
-        )
-
-
-@dataclass
-class RowParser:
-    """Parses the rows of one file."""
-
-    crash_format: CrashFormat
-    bounds: BoundingBox
-    occurrence_counts: Counter[str] = field(default_factory=Counter)
-
-    def parse_position(self, row: dict[str, str]) -> tuple[float, float]:
-        try:
-            lat = parse_coordinate(row[self.crash_format.latitude_column])
-            lon = parse_coordinate(row[self.crash_format.longitude_column])
-        except ValueError:
-            raise SkippedRecordError("position not in decimal degrees") from None
-        if lat is None or lon is None:
-            raise SkippedRecordError("missing position")
-        if MIN_SENTINEL_LONGITUDE <= abs(lon) <= MAX_SENTINEL_LONGITUDE:
-            raise SkippedRecordError("unknown-position sentinel")
-        if lat == 0 and lon == 0:
-            raise SkippedRecordError("position 0/0")
-        if not self.bounds.contains_position(lat, lon):
-            raise SkippedRecordError(describe_out_of_bounds(self.bounds, lat, lon))
-        return lat, lon
-
-    def parse_date(self, row: dict[str, str]) -> date | None:
-        if not self.crash_format.date_column:
-            return None
-        value = row[self.crash_format.date_column]
-        # Hazards use only the year, but without an ID column the whole date identifies a crash.
-        if not (self.crash_format.id_columns or self.crash_format.date_format):
-            reject_ambiguous_day_and_month(value)
-        return parse_crash_date(value, self.crash_format.date_format)
-
-    def build_record_id(self, row: dict[str, str], date_and_position: str) -> str:
-        if not self.crash_format.id_columns:
-            # The counter keeps two crashes of one day at one intersection distinct.
-            self.occurrence_counts[date_and_position] += 1
-            return f"{date_and_position}:{self.occurrence_counts[date_and_position]}"
-        id_parts = [parse_id(row[column]) for column in self.crash_format.id_columns]
-        if not all(id_parts):
-            raise SkippedRecordError("missing ID")
-        return ":".join(id_parts)
-
-    def parse_row(self, row: dict[str, str]) -> CrashRecord:
-        crash_format = self.crash_format
-        if not all(rule.matches_row(row) for rule in crash_format.row_filters):
-            raise SkippedRecordError("excluded by --where")
-        lat, lon = self.parse_position(row)
-        crash_date = self.parse_date(row)
-        road_column, highway_rules = crash_format.road_column, crash_format.highway_rules
-        return CrashRecord(
-            record_id=self.build_record_id(row, f"{crash_date}:{lat:.5f}:{lon:.5f}"),
-            lat=lat,
-            lon=lon,
-            year=crash_date.year if crash_date else None,
-            road_name=parse_road_name(row[road_column]) if road_column else None,
-            # An unknown road class gets the longer warning distance.
-            is_highway=not highway_rules or any(rule.matches_row(row) for rule in highway_rules),
-            types=sorted({name for name, rule in crash_format.type_rules if rule.matches_row(row)}),
         )
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import NamedTuple
 
 from mileward.importing.report import ImportInputError
@@ -12,7 +13,7 @@ class CrashRecord(NamedTuple):
     year: int | None
     road_name: str | None
     is_highway: bool
-    types: list[str]
+    types: Sequence[str]
 
 
 def reject_reused_id(previous: CrashRecord, crash: CrashRecord) -> None:

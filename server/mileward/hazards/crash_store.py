@@ -3,15 +3,16 @@
 from collections import Counter
 from dataclasses import dataclass
 
-from sqlalchemy import ARRAY, String, any_, delete, literal, text
+from sqlalchemy import delete, text
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from mileward.database import build_any_condition
 from mileward.hazards.crash_formats import FARS_SOURCE_NAME
 from mileward.hazards.crash_records import CrashRecord, reject_reused_id
 from mileward.hazards.hazard_rules import build_hazards, find_superseded_ids
 from mileward.hazards.models import Crash, CrashSource, Hazard
-from mileward.importing.upsert import upsert_rows
+from mileward.importing.bulk_insert import copy_rows
 
 # Files that repeat this share of a stored year's crashes revise the year. Others are an extract.
 MIN_REVISION_OVERLAP = 0.9
@@ -49,8 +50,15 @@ def find_retracted_ids(
 
 
 async def delete_crashes(session: AsyncSession, source_name: str, record_ids: list[str]) -> None:
-    is_listed = col(Crash.record_id) == any_(literal(record_ids, ARRAY(String)))
+    is_listed = build_any_condition(col(Crash.record_id), record_ids)
     await session.exec(delete(Crash).where(col(Crash.source_name) == source_name, is_listed))
+
+
+async def insert_crashes(
+    session: AsyncSession, source_name: str, crashes: list[CrashRecord]
+) -> None:
+    rows = ((source_name, *crash) for crash in crashes)
+    await copy_rows(session, Crash, ["source_name", *CrashRecord._fields], rows)
 
 
 async def replace_hazards(session: AsyncSession, source_name: str, hazards: list[Hazard]) -> None:
@@ -72,7 +80,8 @@ async def store_crashes(
     # Serializes imports, which read each other's hazards. It does not block API reads.
     connection = await session.connection()
     await connection.execute(text("LOCK TABLE crash_source IN EXCLUSIVE MODE"))
-    await upsert_rows(session, CrashSource, [source.model_dump()])
+    await session.merge(source)
+    await session.flush()
     if should_replace:
         await session.exec(delete(Crash).where(col(Crash.source_name) == source.name))
 
@@ -83,13 +92,13 @@ async def store_crashes(
     updated_crashes = [crash for crash in changed_crashes if crash.record_id in stored_by_id]
     for crash in updated_crashes:
         reject_reused_id(stored_by_id[crash.record_id], crash)
-    rows = (crash._asdict() | {"source_name": source.name} for crash in changed_crashes)
-    await upsert_rows(session, Crash, rows)
 
     # NHTSA publishes each year twice. Another source's export can be a moving window of dates.
     is_fars = source.name == FARS_SOURCE_NAME
     retracted_ids = find_retracted_ids(stored_by_id, crashes_by_id) if is_fars else []
-    await delete_crashes(session, source.name, retracted_ids)
+    updated_ids = [crash.record_id for crash in updated_crashes]
+    await delete_crashes(session, source.name, retracted_ids + updated_ids)
+    await insert_crashes(session, source.name, changed_crashes)
     for record_id in retracted_ids:
         del stored_by_id[record_id]
 

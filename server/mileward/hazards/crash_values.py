@@ -15,6 +15,9 @@ DEFAULT_DATE = datetime(1, 1, 1, tzinfo=UTC)
 TIME_OF_DAY = re.compile(r"[T ]\d\d?:\d\d(:[\d.]+)? ?([AP]M)? ?(Z|[+-][\d:]+)?", re.IGNORECASE)
 AMBIGUOUS_DAY_AND_MONTH = re.compile(r"0?([1-9]|1[0-2])[/.-]0?(?!\1[/.-])([1-9]|1[0-2])[/.-]")
 HOUR_DIRECTIVE = re.compile(r"%[HIXc]")
+# Nearly every value has one of these two forms, which need no cleaning.
+PLAIN_DECIMAL = re.compile(r"-?[0-9]{1,3}\.[0-9]{1,20}")
+PLAIN_INTEGER = re.compile(r"[1-9][0-9]{0,19}")
 ACCOUNTING_NEGATIVE = re.compile(r"^\((.+)\)$|^(.+)-$")
 GROUPED_INTEGER = re.compile(r"\d{1,3}([,. '])\d{3}(\1\d{3})*([.,]0{1,2})?")
 EXPONENT_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
@@ -37,6 +40,8 @@ def parse_code(value: str) -> str:
 
 def parse_coordinate(value: str) -> float | None:
     """Parse decimal degrees. Return None for a missing value; raise ValueError for other text."""
+    if PLAIN_DECIMAL.fullmatch(value):
+        return float(value)
     text = ACCOUNTING_NEGATIVE.sub(r"-\1\2", clean_text(value).replace("\N{MINUS SIGN}", "-"))
     # Degrees stay below 1,000, so a comma can only be a decimal separator.
     return float(text.replace(",", ".")) if text else None
@@ -55,6 +60,7 @@ def parse_calendar_date(text: str, date_format: str | None) -> date:
     return year_last.date()
 
 
+@lru_cache(maxsize=16384)
 def parse_crash_date(value: str, date_format: str | None) -> date | None:
     """Parse a date whose year is certain. Its day and month can be swapped."""
     text = parse_code(value)
@@ -82,6 +88,8 @@ def reject_ambiguous_day_and_month(value: str) -> None:
 
 
 def parse_id(value: str) -> str:
+    if PLAIN_INTEGER.fullmatch(value):
+        return value
     text = parse_code(value)
     if EXPONENT_NOTATION.fullmatch(text):
         raise ImportInputError(
@@ -91,7 +99,7 @@ def parse_id(value: str) -> str:
     return (text.lstrip("0") or "0") if text.isdecimal() else text
 
 
-@lru_cache(maxsize=16384)
+@lru_cache(maxsize=131_072)
 def parse_road_name(value: str) -> str | None:
     """Return the name in title case and without a direction, since a hazard covers both."""
     name = TRAVEL_DIRECTION.sub("", clean_text(value).upper())

@@ -4,14 +4,15 @@ from collections import Counter
 from datetime import datetime
 from typing import Literal, NamedTuple
 
-from sqlalchemy import ARRAY, String, any_, delete, literal, select, text
+from sqlalchemy import delete, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.bounding_box import BoundingBox
+from mileward.database import build_any_condition
+from mileward.importing.bulk_insert import copy_rows
 from mileward.importing.report import ImportInputError
-from mileward.importing.upsert import upsert_rows
 from mileward.road_conditions.models import Condition, Line, RoadCondition
 
 Outcome = Literal["added", "replaced", "outdated"]
@@ -41,7 +42,7 @@ async def load_segments(
     bounds_columns = [getattr(RoadCondition, name) for name in BoundingBox._fields]
     statement = select(
         col(RoadCondition.segment_id), col(RoadCondition.updated_at), *bounds_columns
-    ).where(col(RoadCondition.segment_id) == any_(literal(segment_ids, ARRAY(String))))
+    ).where(build_any_condition(col(RoadCondition.segment_id), segment_ids))
     return {
         segment_id: StoredSegment(updated_at, BoundingBox(*bounds))
         for segment_id, updated_at, *bounds in await connection.execute(statement)
@@ -61,7 +62,7 @@ async def store_reports(
 
     stored_by_id = await load_segments(connection, [report.segment_id for report in reports])
     outcome_counts: Counter[Outcome] = Counter()
-    rows = []
+    rows_by_id = {}
     for report in reports:
         stored = stored_by_id.get(report.segment_id)
         bounds = compute_bounds(report.geometry)
@@ -74,6 +75,10 @@ async def store_reports(
             outcome_counts["outdated"] += 1
             continue
         outcome_counts["replaced" if stored else "added"] += 1
-        rows.append(report._asdict() | bounds._asdict())
-    await upsert_rows(session, RoadCondition, rows)
+        rows_by_id[report.segment_id] = (*report, *bounds)
+
+    has_new_row = build_any_condition(col(RoadCondition.segment_id), list(rows_by_id))
+    await connection.execute(delete(RoadCondition).where(has_new_row))
+    column_names = SegmentReport._fields + BoundingBox._fields
+    await copy_rows(session, RoadCondition, column_names, rows_by_id.values())
     return outcome_counts

@@ -71,6 +71,12 @@ def test_option_names_a_property(import_feed, list_values, option, field, value)
     assert list_values(field) == [value]
 
 
+def test_copy_escape_sequence_in_a_road_name_stays_text(import_feed, list_values):
+    import_feed(build_feed(build_feature(roadName="\\N")))
+
+    assert list_values("roadName") == ["\\N"]
+
+
 def test_map_translates_the_feeds_wording(import_feed, list_values):
     import_feed(build_feed(build_feature(condition="PACKED SNOW")), "--map", "Packed snow=snow")
 
@@ -207,8 +213,13 @@ def test_replace_deletes_only_the_segments_of_its_source(import_feed, list_value
     assert list_values("segmentId") == ["ca:b", "co:a"]
 
 
-def test_dry_run_reports_without_storing(import_feed, list_values):
+def test_dry_run_reports_the_conditions(import_feed):
     result = import_feed(build_feed(build_feature()), "--dry-run")
 
     assert "Conditions: 1 dry, 0 wet, 0 snow, 0 ice" in result.stdout
+
+
+def test_dry_run_stores_nothing(import_feed, list_values):
+    import_feed(build_feed(build_feature()), "--dry-run")
+
     assert list_values("segmentId") == []
