@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from mileward.auth.dependencies import EldDriver, EldUploadingDriver
 from mileward.batches import BatchResponse, validate_batch
@@ -11,9 +11,10 @@ from mileward.duty.events import LOG_EVENT_ADAPTER, CertificationEvent, DutyReco
 from mileward.duty.models import StoredLogEvent
 from mileward.duty.proposals import store_proposal
 from mileward.duty.schemas import EditProposal, LogEventBatch, LogPage, LogPageQuery
-from mileward.duty.storage import find_last_status_change, read_log_page
+from mileward.duty.storage import find_last_status_change, read_log_page_json
 from mileward.duty.uploads import store_upload
 from mileward.errors import NotFoundError
+from mileward.feeds import RawJsonResponse
 from mileward.fleets.dependencies import CurrentFleet, FleetDriver
 
 # An audit can ask a phone for any range of the last 6 months (appendix A, 4.9.2).
@@ -32,25 +33,27 @@ async def upload_log_events(
     return BatchResponse(results=await store_upload(session, driver, events) + rejections)
 
 
-@router.get("/duty")
-async def download_log_events(query: PageQuery, session: SessionDep, driver: EldDriver) -> LogPage:
+@router.get("/duty", response_model=LogPage)
+async def download_log_events(query: PageQuery, session: SessionDep, driver: EldDriver) -> Response:
     """List the last 190 days, from the status change that was in effect at their start."""
     min_start_at = await find_last_status_change(
         session, driver.id, until=datetime.now(UTC) - RESTORED_HISTORY
     )
-    return await read_log_page(session, driver.fleet_id, driver.id, query, min_start_at)
+    return RawJsonResponse(
+        await read_log_page_json(session, driver.fleet_id, driver.id, query, min_start_at)
+    )
 
 
-@router.get("/fleet/drivers/{driver_external_id}/log")
-async def read_driver_log(query: PageQuery, session: SessionDep, driver: FleetDriver) -> LogPage:
-    return await read_log_page(session, driver.fleet_id, driver.id, query)
+@router.get("/fleet/drivers/{driver_external_id}/log", response_model=LogPage)
+async def read_driver_log(query: PageQuery, session: SessionDep, driver: FleetDriver) -> Response:
+    return RawJsonResponse(await read_log_page_json(session, driver.fleet_id, driver.id, query))
 
 
-@router.get("/fleet/unidentified-log")
+@router.get("/fleet/unidentified-log", response_model=LogPage)
 async def read_unidentified_log(
     query: PageQuery, session: SessionDep, fleet: CurrentFleet
-) -> LogPage:
-    return await read_log_page(session, fleet.id, None, query)
+) -> Response:
+    return RawJsonResponse(await read_log_page_json(session, fleet.id, None, query))
 
 
 @router.get("/fleet/drivers/{driver_external_id}/log/certifications/{event_id}")

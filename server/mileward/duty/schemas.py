@@ -5,6 +5,7 @@ from pydantic import Field, StringConstraints
 
 from mileward.batches import Batch
 from mileward.duty.events import CategorizedStatus, LogEvent, SpecialCategory
+from mileward.feeds import FeedPage
 from mileward.fleets.fields import SINGLE_LINE, EldUsername, PersonName, TrimmedText
 from mileward.schemas import MAX_SAFE_INTEGER, ApiModel, Instant
 
@@ -24,10 +25,8 @@ class LogPageQuery(ApiModel):
     limit: int = Field(MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
-class LogPage(ApiModel):
+class LogPage(FeedPage):
     events: list[LogEvent]
-    last_sequence: int = Field(description="The value of `after` for the next request.")
-    has_more: bool
 
 
 class Proposer(ApiModel, extra="forbid"):

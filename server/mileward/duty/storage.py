@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import String, literal_column
 from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -12,10 +13,23 @@ from mileward.batches import RecordResult, insert_records
 from mileward.database import lock_feed
 from mileward.duty.events import CertificationEvent, DutyRecord, LogEvent
 from mileward.duty.models import StoredLogEvent
-from mileward.duty.schemas import LogPage, LogPageQuery
+from mileward.duty.schemas import LogPageQuery
+from mileward.feeds import build_page_json
 from mileward.fleets.models import Driver
 from mileward.realtime.publisher import publish_update
 from mileward.realtime.schemas import LiveUpdate
+
+# The stored content, with the two keys that `build_row` leaves out.
+EVENT_JSON = literal_column(
+    """(
+        content || CASE type
+            WHEN 'certification'
+                THEN jsonb_build_object('serverSequence', server_sequence, 'signature', NULL)
+            ELSE jsonb_build_object('serverSequence', server_sequence)
+        END
+    )::text""",
+    String,
+)
 
 
 async def append_events(
@@ -46,14 +60,15 @@ def build_row(fleet_id: UUID, event: LogEvent) -> dict[str, Any]:
     }
 
 
-async def read_log_page(
+async def read_log_page_json(
     session: AsyncSession,
     fleet_id: UUID,
     driver_id: UUID | None,
     query: LogPageQuery,
     min_start_at: datetime | None = None,
-) -> LogPage:
-    statement = select(StoredLogEvent.server_sequence, StoredLogEvent.content).where(
+) -> str:
+    """Return a `LogPage` as JSON."""
+    statement = select(StoredLogEvent.server_sequence, EVENT_JSON).where(
         StoredLogEvent.fleet_id == fleet_id,
         StoredLogEvent.driver_id == driver_id,
         StoredLogEvent.server_sequence > query.after,
@@ -69,17 +84,7 @@ async def read_log_page(
         )
     statement = statement.order_by(col(StoredLogEvent.server_sequence)).limit(query.limit + 1)
     rows = (await session.exec(statement)).all()
-    events = [
-        {**content, "serverSequence": sequence, "signature": None}
-        for sequence, content in rows[: query.limit]
-    ]
-    return LogPage.model_validate(
-        {
-            "events": events,
-            "last_sequence": events[-1]["serverSequence"] if events else query.after,
-            "has_more": len(rows) > query.limit,
-        }
-    )
+    return build_page_json("events", rows, query.after, query.limit)
 
 
 async def find_duty_records(
