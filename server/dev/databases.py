@@ -13,8 +13,10 @@ from sqlalchemy import make_url
 
 from dev.settings import DATABASE_URL
 from mileward.config import DatabaseSettings
+from mileward.database import build_libpq_url
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+CONNECT_TIMEOUT_SEC = 15
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -23,10 +25,8 @@ def build_alembic_config(database_url: str) -> Config:
 
 
 def connect_to_cluster(database_url: str) -> psycopg.Connection:
-    url = make_url(database_url).set(drivername="postgresql", database="postgres")
-    return psycopg.connect(
-        url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
-    )
+    url = build_libpq_url(make_url(database_url).set(database="postgres"))
+    return psycopg.connect(url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SEC)
 
 
 def get_database_name(database_url: str) -> str:

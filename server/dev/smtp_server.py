@@ -8,6 +8,8 @@ from email.message import EmailMessage
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
+START_TIMEOUT_SEC = 60
+
 
 def read_plain_text(message: EmailMessage) -> str:
     body = message.get_body(preferencelist=["plain"])
@@ -29,7 +31,13 @@ class Mailbox:
 
 @contextmanager
 def run_smtp_server(mailbox: Mailbox, port: int) -> Iterator[None]:
-    controller = Controller(mailbox, hostname="127.0.0.1", port=port, server_hostname="localhost")
+    controller = Controller(
+        mailbox,
+        hostname="127.0.0.1",
+        port=port,
+        server_hostname="localhost",
+        ready_timeout=START_TIMEOUT_SEC,
+    )
     controller.start()
     try:
         yield

@@ -35,7 +35,7 @@ class RequestLogMiddleware:
         try:
             await self._app(scope, receive, record_status)
         finally:
-            # The route's template stands in for the path, which the client controls.
+            # The route's template is logged instead of the path, which the client controls.
             route = scope["route"].path if "route" in scope else "-"
             duration_ms = (time.perf_counter() - started_at_sec) * 1000
             logger.info("%s %s %d %.0f ms", scope["method"], route, status_code, duration_ms)

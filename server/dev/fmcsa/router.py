@@ -1,4 +1,4 @@
-"""A local stand-in for FMCSA's web service and mailbox."""
+"""A fake of FMCSA's web service and mailbox."""
 
 from typing import Annotated
 from uuid import uuid4
@@ -62,7 +62,8 @@ def create_fmcsa_router(mailbox: Mailbox) -> APIRouter:
 def read_fields(envelope: ElementTree.Element, operation: str, names: list[str]) -> dict[str, str]:
     namespaces = {"s": ENVELOPE_NAMESPACE, "eld": SERVICE_NAMESPACE}
     elements = envelope.findall(f"s:Body/eld:{operation}/eld:data/*", namespaces)
-    if [element.tag for element in elements] != [f"{{{SERVICE_NAMESPACE}}}{n}" for n in names]:
+    expected_tags = [f"{{{SERVICE_NAMESPACE}}}{name}" for name in names]
+    if [element.tag for element in elements] != expected_tags:
         raise HTTPException(400, f"{operation} data must have the elements {names}, in this order")
     return {name: element.text or "" for name, element in zip(names, elements, strict=True)}
 

@@ -56,8 +56,19 @@ def require_entitlement(driver: Driver, name: EntitlementName) -> Driver:
     return driver
 
 
+def require_granted_entitlement(driver: Driver, name: EntitlementName) -> Driver:
+    """Accept an expired entitlement too, so that a phone can upload its queued records."""
+    if not any(item.name == name for item in driver.entitlements):
+        raise NotEntitledError(f"the driver has never held the {name} entitlement")
+    return driver
+
+
 async def get_checkin_driver(driver: CurrentDriver) -> Driver:
     return require_entitlement(driver, "checkin")
+
+
+async def get_checkin_uploading_driver(driver: UploadingDriver) -> Driver:
+    return require_granted_entitlement(driver, "checkin")
 
 
 async def get_eld_driver(driver: CurrentDriver) -> Driver:
@@ -65,12 +76,10 @@ async def get_eld_driver(driver: CurrentDriver) -> Driver:
 
 
 async def get_eld_uploading_driver(driver: UploadingDriver) -> Driver:
-    """Accept an expired entitlement too."""
-    if not any(entitlement.name == "eld" for entitlement in driver.entitlements):
-        raise NotEntitledError("the driver has never held the eld entitlement")
-    return driver
+    return require_granted_entitlement(driver, "eld")
 
 
 CheckinDriver = Annotated[Driver, Depends(get_checkin_driver)]
+CheckinUploadingDriver = Annotated[Driver, Depends(get_checkin_uploading_driver)]
 EldDriver = Annotated[Driver, Depends(get_eld_driver)]
 EldUploadingDriver = Annotated[Driver, Depends(get_eld_uploading_driver)]

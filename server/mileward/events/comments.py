@@ -1,7 +1,8 @@
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records, reject_record
+from mileward.database import lock_feed
 from mileward.events.models import Event, EventComment
 from mileward.events.schemas import EventCommentRecord
 from mileward.fleets.models import Driver
@@ -28,7 +29,5 @@ async def store_comments(
         for record in records
         if record.event_id not in own_event_ids
     ]
-    # With the lock a fleet's comments commit in `sequence` order, so polling skips none.
-    lock_key = func.hashtextextended(f"event_comment:{driver.fleet_id}", 0)
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
+    await lock_feed(session, "event_comment", driver.fleet_id)
     return await insert_records(session, EventComment, rows) + rejections

@@ -28,7 +28,7 @@ from mileward.fleets.schemas import ExternalId
 
 EVENT_PATH = "/drivers/{driver_external_id}/events/{event_external_id}"
 
-router = APIRouter(prefix="/fleet")
+router = APIRouter(prefix="/fleet", tags=["events"])
 
 
 @router.post(f"{EVENT_PATH}/upload-urls")

@@ -6,14 +6,13 @@ from fastapi import APIRouter, Depends, Query
 from sqlmodel import col, desc, func, select, tuple_
 
 from mileward.adapters.storage import SIGNED_URL_LIFETIME, ObjectStorage
-from mileward.auth.dependencies import CheckinDriver, UploadingDriver
+from mileward.auth.dependencies import CheckinDriver, CheckinUploadingDriver
 from mileward.batches import BatchResponse, validate_batch
 from mileward.dependencies import AdaptersDep, SessionDep
-from mileward.errors import NotEntitledError, NotFoundError
+from mileward.errors import NotFoundError
 from mileward.events.comments import store_comments
 from mileward.events.cursors import decode_cursor, encode_cursor
 from mileward.events.days import DayFilterDep
-from mileward.events.fleet_router import router as fleet_router
 from mileward.events.models import Event
 from mileward.events.schemas import (
     Behaviour,
@@ -24,21 +23,12 @@ from mileward.events.schemas import (
     EventResponse,
 )
 from mileward.events.service import build_event_condition
-from mileward.fleets.models import Driver
 from mileward.realtime.publisher import publish_update
 from mileward.realtime.schemas import LiveUpdate
 
 MAX_NEW_EVENT_ID_COUNT = 100
 
 router = APIRouter(tags=["events"])
-router.include_router(fleet_router)
-
-
-async def get_checkin_uploading_driver(driver: UploadingDriver) -> Driver:
-    """Accept an expired entitlement too, so that no queued write is stranded on a phone."""
-    if not any(entitlement.name == "checkin" for entitlement in driver.entitlements):
-        raise NotEntitledError("the driver has never held the checkin entitlement")
-    return driver
 
 
 async def get_visible_event(event_id: UUID, session: SessionDep, driver: CheckinDriver) -> Event:
@@ -50,7 +40,6 @@ async def get_visible_event(event_id: UUID, session: SessionDep, driver: Checkin
     return event
 
 
-CheckinUploadingDriver = Annotated[Driver, Depends(get_checkin_uploading_driver)]
 VisibleEvent = Annotated[Event, Depends(get_visible_event)]
 
 

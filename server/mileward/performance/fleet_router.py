@@ -10,7 +10,7 @@ from mileward.performance.schemas import DailyScoresRequest
 from mileward.realtime.publisher import publish_update
 from mileward.realtime.schemas import LiveUpdate
 
-router = APIRouter(prefix="/fleet/drivers/{driver_external_id}")
+router = APIRouter(prefix="/fleet/drivers/{driver_external_id}", tags=["performance"])
 
 
 @router.put("/scores", status_code=204)

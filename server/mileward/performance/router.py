@@ -13,7 +13,6 @@ from mileward.events.days import DayFilter, DayFilterDep, get_today
 from mileward.events.models import Event
 from mileward.events.service import build_event_condition
 from mileward.fleets.models import Driver
-from mileward.performance.fleet_router import router as fleet_router
 from mileward.performance.models import DailyScore
 from mileward.performance.schemas import (
     MAX_DAY_COUNT,
@@ -25,7 +24,6 @@ from mileward.performance.schemas import (
 DEFAULT_DAY_COUNT = 90
 
 router = APIRouter(tags=["performance"])
-router.include_router(fleet_router)
 
 
 @dataclass(frozen=True)

@@ -8,8 +8,8 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import make_url
 
+from mileward.database import build_libpq_url
 from mileward.realtime.publisher import NOTIFY_CHANNEL
 from mileward.realtime.schemas import AddressedUpdate, SocketMessage
 
@@ -34,8 +34,7 @@ class Subscription:
 
 class UpdateHub:
     def __init__(self, database_url: str) -> None:
-        url = make_url(database_url).set(drivername="postgresql")
-        self._connection_url = url.render_as_string(hide_password=False)
+        self._connection_url = build_libpq_url(database_url)
         self._subscriptions: set[Subscription] = set()
         self._is_listening = False
 

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mileward.auth.dependencies import CurrentDriver, get_eld_uploading_driver
+from mileward.auth.dependencies import CurrentDriver, require_granted_entitlement
 from mileward.dependencies import AdaptersDep, SessionDep, SettingsDep
 from mileward.errors import ConflictError, NotFoundError, RateLimitedError
 from mileward.fleets.models import Driver
@@ -33,7 +33,7 @@ router = APIRouter(prefix="/roadside", tags=["roadside"])
 
 async def get_roadside_driver(driver: CurrentDriver) -> Driver:
     """Accept an expired entitlement, but not the upload-only token of a signed-out driver."""
-    return await get_eld_uploading_driver(driver)
+    return require_granted_entitlement(driver, "eld")
 
 
 RoadsideDriver = Annotated[Driver, Depends(get_roadside_driver)]

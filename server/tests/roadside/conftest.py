@@ -1,10 +1,9 @@
 """Points the transfer settings at the local receiver, and builds signed output files."""
 
-import hashlib
 import socket
 from contextlib import contextmanager
+from functools import partial
 from threading import Thread
-from uuid import uuid4
 
 import httpx2
 import pytest
@@ -13,7 +12,7 @@ from fastapi import FastAPI
 
 from dev.fmcsa.router import create_fmcsa_router
 from dev.fmcsa.settings import build_roadside_settings
-from dev.fmcsa.validation import SEGMENT_FIELD_COUNTS, calculate_file_check, calculate_line_check
+from dev.transfer_builder import build_signed_transfer
 
 
 @pytest.fixture(scope="session")
@@ -73,46 +72,13 @@ def list_submissions(run_server, receiver_app, settings):
         yield lambda: httpx2.get(url).json()
 
 
-def join_lines(lines):
-    return "".join(f"{line}\r" for line in lines)
-
-
-def append_line_check(line):
-    return f"{line},{calculate_line_check(line)}"
-
-
 @pytest.fixture
 def build_transfer(client, driver, driver_headers):
-    """Builds a request body as the app does, with a file that has a header and no events."""
+    def sign_digest(digest):
+        path = "/roadside/authentication-values"
+        return client.post(path, json={"digest": digest}, headers=driver_headers).json()
 
-    def build_transfer(method="web_services", routing_code="IL 4821", username=None):
-        header_title, *other_titles = SEGMENT_FIELD_COUNTS
-        header_fields = [
-            f"Driver,Demo,{username or driver.eld_username},CA,D1234567",
-            ",,",
-            "214,1M8GDM9AXKP042788,5310",
-            "1234567,Smith & Sons <Freight>,8,000000,08",
-            "BOL 77,0",
-            "010827,141200,37.34,-121.89,412078,9214.6",
-        ]
-        header = [append_line_check(fields) for fields in header_fields]
-        digest = hashlib.sha256(join_lines([header_title, *header, *other_titles]).encode())
-        authentication = client.post(
-            "/roadside/authentication-values",
-            json={"digest": digest.hexdigest()},
-            headers=driver_headers,
-        ).json()
-        header.append(append_line_check(",".join([*authentication.values(), routing_code])))
-        file_check = calculate_file_check([line[-2:] for line in header])
-        return {
-            "id": str(uuid4()),
-            "method": method,
-            "routingCode": routing_code,
-            "fileName": "Drive6728010827-000000000",
-            "fileContent": join_lines([header_title, *header, *other_titles, file_check]),
-        }
-
-    return build_transfer
+    return partial(build_signed_transfer, sign_digest=sign_digest, username=driver.eld_username)
 
 
 @pytest.fixture
