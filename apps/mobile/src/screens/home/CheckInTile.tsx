@@ -1,5 +1,5 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
+import { interpolate } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { Badge } from '../../components/Badge';
@@ -47,8 +47,8 @@ function Sparkline({ days }: Readonly<{ days: TrendDay[] }>): ReactNode {
     <Svg aria-hidden width={width} height={height}>
       <ScoreLine
         days={days}
-        getX={scaleLinear([0, days.length - 1], [margin, width - margin])}
-        getY={scaleLinear(scoreDomain, [height - margin, margin])}
+        getX={(dayIndex) => interpolate(dayIndex, [0, days.length - 1], [margin, width - margin])}
+        getY={(score) => interpolate(score, scoreDomain, [height - margin, margin])}
       />
     </Svg>
   );

@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import { Fragment, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
@@ -6,6 +5,7 @@ import {
   type AccessibilityActionEvent,
   type GestureResponderEvent,
 } from 'react-native';
+import { interpolate } from 'react-native-reanimated';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import {
@@ -37,8 +37,10 @@ export function ScoreChart({ days, selectedIndex, selectionText, onSelect }: Pro
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const minScore = getAxisMinimum(days);
-  const getX = scaleLinear([0, LAST_INDEX], [PLOT.left, width - PLOT.rightMargin]);
-  const getY = scaleLinear([minScore, MAX_SCORE], [PLOT.bottom, PLOT.top]);
+  const xRange = [PLOT.left, width - PLOT.rightMargin];
+  const getX = (dayIndex: number): number => interpolate(dayIndex, [0, LAST_INDEX], xRange);
+  const getY = (score: number): number =>
+    interpolate(score, [minScore, MAX_SCORE], [PLOT.bottom, PLOT.top]);
   const selectedDay = days[selectedIndex];
   const selectedX = getX(selectedIndex);
 
@@ -47,7 +49,7 @@ export function ScoreChart({ days, selectedIndex, selectionText, onSelect }: Pro
   }
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent): void {
-    selectDay(Math.round(getX.invert(nativeEvent.locationX)));
+    selectDay(Math.round(interpolate(nativeEvent.locationX, xRange, [0, LAST_INDEX])));
   }
 
   function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent): void {

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -24,7 +24,7 @@ export function SignDaySheet({ day, isVisible, onClose }: Props): ReactNode {
   const { roadside, services, reportError } = useRuntime();
   const [isDrawing, setIsDrawing] = useState(false);
   const { control, handleSubmit, reset } = useForm({
-    resolver: valibotResolver(certificationSchema),
+    resolver: standardSchemaResolver(certificationSchema),
     defaultValues: { signature: null },
   });
   const { field, fieldState } = useController({ control, name: 'signature' });
