@@ -9,7 +9,7 @@ import type { FakeVehicle } from './fakeVehicle';
 /** `localStorage` in the browser preview, so that fakes keep their state across a reload. */
 export type FakeStorage = Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>;
 
-/** The simulated surroundings of the phone, which the other fakes observe. */
+/** The simulated device environment, which the other fakes observe. */
 export interface FakeEnvironment {
   storage: FakeStorage;
   appLifecycle: FakeAppLifecycle;

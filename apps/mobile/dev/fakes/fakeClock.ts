@@ -38,7 +38,7 @@ export function createFakeClock(storage: FakeStorage, getBaseMs: () => number): 
     advance(durationMs) {
       const targetMs = getMonotonicMs() + durationMs;
       while (!areTimersSuspended()) {
-        const [timer] = [...timers].sort((a, b) => a.dueAtMs - b.dueAtMs);
+        const [timer] = [...timers].sort((first, second) => first.dueAtMs - second.dueAtMs);
         if (!timer || timer.dueAtMs > targetMs) break;
         timers.delete(timer);
         advanceTo(timer.dueAtMs);

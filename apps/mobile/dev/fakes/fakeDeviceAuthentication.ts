@@ -4,7 +4,7 @@ import type { DeviceAuthentication } from '../../src/platform/deviceAuthenticati
 import { createPersistentStore, type FakeEnvironment } from './environment';
 
 export interface FakeDeviceAuthentication extends DeviceAuthentication {
-  /** What the person who holds the phone enters. `none` is a phone without a screen lock. */
+  /** The outcome of the passcode prompt. `none` is a phone without a screen lock. */
   store: StoreApi<{ passcode: 'correct' | 'wrong' | 'none' }>;
 }
 

@@ -8,7 +8,7 @@ import {
 } from '../../src/sync/entitlements';
 
 export interface FakeEntitlements {
-  /** While `fixedSet` is null, the real implementation answers. */
+  /** While `fixedSet` is null, the real implementation applies. */
   store: StoreApi<{ fixedSet: EntitlementName[] | null }>;
   expireEntitlement(name: EntitlementName): void;
   createEntitlements(dependencies: EntitlementsDependencies): Entitlements;

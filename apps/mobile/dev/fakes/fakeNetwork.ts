@@ -4,7 +4,7 @@ import type { Network } from '../../src/platform/network';
 import { createPersistentStore, type FakeStorage } from './environment';
 
 export interface FakeNetwork extends Network {
-  /** `stalled` is a weak signal: the phone is connected, but no request is answered. */
+  /** `stalled` is a weak signal: the phone is connected, but no request gets a response. */
   store: StoreApi<{ mode: 'online' | 'offline' | 'stalled' }>;
 }
 

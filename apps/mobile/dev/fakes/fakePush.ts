@@ -24,8 +24,9 @@ export function createFakePush(): FakePush {
       const realPush = createSocketPush(dependencies);
       return {
         async register() {
-          if (store.getState().failsRegistration)
+          if (store.getState().failsRegistration) {
             throw new Error('The fake push registration failed');
+          }
           await realPush.register();
         },
         onMessage(callback) {

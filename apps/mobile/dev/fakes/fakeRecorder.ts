@@ -23,7 +23,7 @@ export interface FakeRecorderState {
   access: BluetoothAccess;
   /** False drops the connection, and keeps a new attempt pending. */
   isInRange: boolean;
-  /** `unresponsive` keeps the connection open, but sends and answers nothing. */
+  /** `unresponsive` keeps the connection open, but sends no frame and fails each read. */
   health: 'working' | 'noEngineData' | 'unresponsive';
   engineStartCount: number;
 }
@@ -63,8 +63,8 @@ export function createFakeRecorder({ storage, clock, vehicle }: FakeEnvironment)
     return new Uint8Array(view.buffer);
   }
 
-  async function answerRead(getValue: () => Uint8Array): Promise<Uint8Array> {
-    // A read that a timer starts inside `clock.advance` is answered after the whole advance.
+  async function simulateRead(getValue: () => Uint8Array): Promise<Uint8Array> {
+    // A read that a timer starts inside `clock.advance` resolves after the whole advance.
     await Promise.resolve();
     if (store.getState().health === 'unresponsive') throw new Error('The GATT read timed out');
     return getValue();
@@ -107,8 +107,8 @@ export function createFakeRecorder({ storage, clock, vehicle }: FakeEnvironment)
       client = options;
       const vin = VINS_BY_RECORDER_ID[options.recorderId];
       return {
-        readVin: () => answerRead(() => new TextEncoder().encode(vin)),
-        readFrame: () => answerRead(encodeFrame),
+        readVin: () => simulateRead(() => new TextEncoder().encode(vin)),
+        readFrame: () => simulateRead(encodeFrame),
       };
     },
   };

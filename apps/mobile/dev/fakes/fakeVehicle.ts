@@ -50,10 +50,8 @@ export function createFakeVehicle(storage: FakeStorage, clock: FakeClock): FakeV
     const { route } = store.getState();
     const ruler = new CheapRuler(route[0]?.[1] ?? 0, 'meters');
     const lengthM = ruler.lineDistance(route);
-    const [lon, lat] = ruler.along(
-      route,
-      lengthM - Math.abs((routeDistanceM % (2 * lengthM)) - lengthM),
-    );
+    const distanceToTurnM = Math.abs((routeDistanceM % (2 * lengthM)) - lengthM);
+    const [lon, lat] = ruler.along(route, lengthM - distanceToTurnM);
     return { lat, lon };
   }
 

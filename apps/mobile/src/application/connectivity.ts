@@ -3,13 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Network } from '../platform/network';
 
 export interface Connectivity {
-  /** `isOnline` is false from a lost connection or an unanswered request until the next answer. */
+  /** `isOnline` is false from a disconnect or a network error until the next response. */
   store: StoreApi<{ isOnline: boolean }>;
   /** `status` is the HTTP status of a response, or null when none arrived. */
   recordStatus(status: number | null): void;
 }
 
-// A proxy answers with these when the server behind it is down.
+// A proxy responds with these when the server behind it is down.
 const GATEWAY_STATUSES = [502, 503, 504];
 
 export function createConnectivity(network: Network): Connectivity {

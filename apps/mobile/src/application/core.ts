@@ -12,7 +12,7 @@ import type { Services } from './services';
 import { createVehicleMotion, type VehicleMotion } from './vehicleMotion';
 import { createVoiceQueue, type VoiceQueue } from './voiceQueue';
 
-/** What the features share. */
+/** The dependencies of every feature. */
 export interface Core {
   services: Services;
   connectivity: Connectivity;

@@ -1,4 +1,4 @@
-export interface AsyncListeners<Value> {
+interface AsyncListeners<Value> {
   /** Returns the unsubscriber. */
   add(listener: (value: Value) => Promise<void>): () => void;
   /** Runs every listener and waits for all of them. One failure does not affect the others. */

@@ -16,7 +16,7 @@ interface LocationState {
   access: LocationAccess;
   /** The newest fix from any request, unfiltered. It can be arbitrarily old. */
   lastFix: LocationFix | null;
-  /** Updates are needed but did not start. They are started again once the app is in front. */
+  /** Updates are needed but did not start. They are started again in the foreground. */
   needsForeground: boolean;
 }
 
@@ -103,8 +103,9 @@ export function createLocationFeed(
 
     async getCurrentFix() {
       const { lastFix } = store.getState();
-      if (lastFix && Math.abs(clock.getNowMs() - lastFix.timestampMs) <= MAX_CURRENT_FIX_AGE_MS)
+      if (lastFix && Math.abs(clock.getNowMs() - lastFix.timestampMs) <= MAX_CURRENT_FIX_AGE_MS) {
         return lastFix;
+      }
       if (!canTrackLocation(await location.getAccess())) return null;
       // The provider rejects when the receiver has no position, which is an ordinary outcome.
       const fix = await resolveWithin(
@@ -117,7 +118,9 @@ export function createLocationFeed(
     },
 
     async deliverFixes(fixes) {
-      const sortedFixes = [...fixes].sort((a, b) => a.timestampMs - b.timestampMs);
+      const sortedFixes = [...fixes].sort(
+        (first, second) => first.timestampMs - second.timestampMs,
+      );
       const lastFix = sortedFixes.at(-1);
       if (lastFix) store.setState({ lastFix });
       await fixListeners.notify(sortedFixes);

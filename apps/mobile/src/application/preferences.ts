@@ -15,7 +15,7 @@ export interface PreferencesManager {
 
 export function createPreferencesManager(database: Database, session: Session): PreferencesManager {
   const store = createStore(() => DEFAULT_PREFERENCES);
-  // Without it, a change made right after sign-in would be saved over the stored preferences.
+  // Without the mutex, a change made right after sign-in would overwrite the stored preferences.
   const mutex = new Mutex();
 
   function loadPreferences(): Promise<void> {

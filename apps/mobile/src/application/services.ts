@@ -18,7 +18,7 @@ import type { WakeLock } from '../platform/wakeLock';
 import type { Entitlements, EntitlementsDependencies } from '../sync/entitlements';
 import type { Push, PushDependencies } from '../sync/push';
 
-/** Everything outside the app's own code. An entry point passes real adapters or fakes. */
+/** The external dependencies. An entry point passes real adapters or fakes. */
 export interface Services {
   apiUrl: string;
   appVersion: string;

@@ -1,6 +1,6 @@
 import type { Core } from './core';
 
-// An endpoint that keeps failing while others answer must not start a catch-up loop.
+// An endpoint that keeps failing while others succeed must not start a catch-up loop.
 const MIN_RECOVERY_INTERVAL_MS = 30_000;
 
 /** Uploads and refetches now, and again whenever the server may have become reachable. */
@@ -31,8 +31,9 @@ export function startSyncTriggers(core: Core): void {
   });
   connectivity.store.subscribe((state, previousState) => {
     const hasRecovered = state.isOnline && !previousState.isOnline;
-    if (hasRecovered && clock.getMonotonicMs() - synchronizedAtMs > MIN_RECOVERY_INTERVAL_MS)
+    if (hasRecovered && clock.getMonotonicMs() - synchronizedAtMs > MIN_RECOVERY_INTERVAL_MS) {
       synchronizeData();
+    }
   });
   core.locationFeed.onFixes(outbox.flushIfRetryIsDue);
   synchronizeData();

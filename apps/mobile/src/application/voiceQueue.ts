@@ -12,7 +12,7 @@ export const VOICE_PRIORITIES = { notice: 0, hours: 1, low: 2, med: 3, high: 4 }
 interface Announcement {
   channel: VoiceChannel;
   priority: number;
-  /** Called when the announcement's turn comes. Null drops it as out of date. */
+  /** Called when the announcement is dequeued. Null drops it as stale. */
   getText(): string | null;
 }
 

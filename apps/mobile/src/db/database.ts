@@ -46,7 +46,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     run: (sql, parameters) => runExclusive((session) => session.run(sql, parameters)),
     getAll: (sql, parameters) => runExclusive((session) => session.getAll(sql, parameters)),
     async runTransaction(operation) {
-      const result = await runExclusive((session) => runAtomically(session, operation));
+      const result = await runExclusive((session) => runInTransaction(session, operation));
       commitListeners.forEach((listener) => listener());
       return result;
     },
@@ -65,10 +65,10 @@ async function prepareConnection(connection: SqlConnection): Promise<void> {
     PRAGMA synchronous = FULL;
     PRAGMA foreign_keys = ON;
   `);
-  await runAtomically(connection, migrateDatabase);
+  await runInTransaction(connection, migrateDatabase);
 }
 
-async function runAtomically<Result>(
+async function runInTransaction<Result>(
   connection: SqlConnection,
   operation: (transaction: SqlConnection) => Promise<Result>,
 ): Promise<Result> {

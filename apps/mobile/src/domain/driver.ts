@@ -29,7 +29,7 @@ export interface Driver {
   };
 }
 
-/** Applies the expiries to a cached Driver record, so that a tool locks without signal too. */
+/** Applies the expiries to a cached Driver record, so that a tool locks offline too. */
 export function getActiveEntitlements(driver: Driver, nowMs: number): EntitlementName[] {
   return driver.entitlements.filter((name) => {
     const expiry = driver.entitlementExpiries.find((candidate) => candidate.name === name);

@@ -23,7 +23,7 @@ function createQueryClient(reportError: (error: unknown) => void): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({ onError: reportError }),
     mutationCache: new MutationCache({ onError: reportError }),
-    // With `always`, a call without signal fails and is shown, where the default would pause it.
+    // With `always`, an offline call fails and is shown, where the default would pause it.
     defaultOptions: {
       queries: { networkMode: 'always', gcTime: Infinity, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },

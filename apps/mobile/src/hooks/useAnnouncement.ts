@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver read `text` when it appears or changes. Pair it with `aria-live` for Android. */
+/** Makes VoiceOver read `text` when it appears or changes. Pair it with `aria-live` for Android. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
     if (text && Platform.OS === 'ios') {

@@ -25,7 +25,7 @@ export function useReportSource(): ReportSourceResult {
   const driver = useDriver();
   const driverLog = useDutyLog().log;
   const nowMs = useLogNowMs(REFRESH_INTERVAL_MS);
-  const { fromDate } = getRoadsideRange(getIsoDate(nowMs, driver.timezone));
+  const fromDate = getRoadsideRange(getIsoDate(nowMs, driver.timezone)).from;
   const {
     data: deviceLog,
     error,

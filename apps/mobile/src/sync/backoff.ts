@@ -5,7 +5,7 @@ export const MAX_RETRY_DELAY_MS = 5 * millisecondsInMinute;
 
 /**
  * Exponential backoff after `failureCount` earlier failures. Jitter of up to half the delay keeps
- * phones from retrying in step after an outage.
+ * phones from retrying simultaneously after an outage.
  */
 export function getRetryDelayMs(failureCount: number, maxDelayMs = MAX_RETRY_DELAY_MS): number {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, maxDelayMs);

@@ -66,7 +66,7 @@ export function createLiveUpdates(dependencies: LiveConnectionDependencies): Liv
       if (output.type === 'ready') notifyAllTopics();
       else notifyTopic(output.update);
     },
-    // Refetching the driver tells the session why the token was refused.
+    // Refetching the driver sets the session's `tokenStatus`.
     onTokenRefused: () => notifyTopic({ topic: 'driver' }),
   });
 

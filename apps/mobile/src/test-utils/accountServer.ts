@@ -35,7 +35,7 @@ export interface AccountServer extends FakeServer {
   storeFeedback(request: FakeRequest<FeedbackBatch>): unknown;
 }
 
-export function readBearerToken({ headers }: FakeRequest): string {
+function readBearerToken({ headers }: FakeRequest): string {
   return headers.get('Authorization')?.replace('Bearer ', '') ?? '';
 }
 

@@ -14,7 +14,7 @@ interface DutyLogServer {
   addEvents(events: readonly LogEvent[]): void;
 }
 
-/** Answers `POST /duty` and `GET /duty`, for any number of phones that share `server`. */
+/** Handles `POST /duty` and `GET /duty`, for any number of phones that share `server`. */
 export function serveDutyLog(server: FakeServer, pageSize = 1000): DutyLogServer {
   const events: ApiLogEvent[] = [];
 

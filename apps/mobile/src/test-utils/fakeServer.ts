@@ -11,7 +11,7 @@ export interface FakeRequest<Body = unknown> {
 export interface FakeServer {
   sockets: FakeSocketServer;
   /**
-   * Answers a route such as `POST /events/:id/viewed`, replacing its earlier handler. `handler`
+   * Handles a route such as `POST /events/:id/viewed`, replacing its earlier handler. `handler`
    * returns a `Response` or a JSON body, and throws to lose the response.
    */
   route<Body>(route: string, handler: (request: FakeRequest<Body>) => unknown): void;
@@ -29,7 +29,7 @@ function matchesRoute(route: string, endpoint: string): boolean {
   return new RegExp(`^${route.replace(/:\w+/g, '[^/]+')}$`).test(endpoint);
 }
 
-/** A route without a handler answers 500, so its uploads stay pending. */
+/** A route without a handler returns 500, so its uploads stay pending. */
 export function createFakeServer(): FakeServer {
   const routes = new Map<string, { handle(request: FakeRequest): unknown }>();
   const requests: (FakeRequest & { endpoint: string })[] = [];
@@ -60,8 +60,8 @@ export function createFakeServer(): FakeServer {
       };
       requests.push(received);
 
-      const [, handler] =
-        [...routes].find(([route]) => matchesRoute(route, received.endpoint)) ?? [];
+      const route = [...routes.keys()].find((pattern) => matchesRoute(pattern, received.endpoint));
+      const handler = route && routes.get(route);
       const result = handler ? await handler.handle(received) : buildErrorResponse(500);
       return result instanceof Response ? result : Response.json(result ?? null);
     },

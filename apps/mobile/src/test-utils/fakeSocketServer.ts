@@ -7,7 +7,7 @@ interface Connection {
   listeners: SocketListeners;
 }
 
-/** The server's end of `/ws`. It sends nothing until a test tells it to. */
+/** The server's end of `/ws`. It sends nothing until a test calls `sendMessage`. */
 export interface FakeSocketServer extends SocketFactory {
   getConnections(): Connection[];
   sendMessage(message: object): void;

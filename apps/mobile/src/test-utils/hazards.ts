@@ -54,7 +54,7 @@ export function buildLocationFix({
   };
 }
 
-/** Answers `GET /hazards` by bounding box, with ETags. */
+/** Handles `GET /hazards` by bounding box, with ETags. */
 export function serveHazards(server: FakeServer, allHazards: Hazard[]): void {
   server.route('GET /hazards', ({ url, headers }) => {
     const [west = 0, south = 0, east = 0, north = 0] = String(url.searchParams.get('bbox'))

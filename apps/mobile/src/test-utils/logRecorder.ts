@@ -18,7 +18,7 @@ const RECENT_EVENT_COUNT = 60;
 export interface LogRecorder {
   events: LogEvent[];
   generateId(): string;
-  /** Lets time pass until `instantMs`, while the truck covers `miles`. */
+  /** Advances the clock to `instantMs`, while the truck covers `miles`. */
   advanceTo(instantMs: number, miles?: number): void;
   record(draft: EventDraft): void;
   recordUnidentified(draft: EventDraft): void;

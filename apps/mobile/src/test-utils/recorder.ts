@@ -25,7 +25,7 @@ export async function createConnectedApp(driver = buildDriver()): Promise<TestAp
   return app;
 }
 
-/** Changes to `speedMph` at once, and keeps it for `minutes` with a frame every 30 seconds. */
+/** Changes to `speedMph` immediately, and keeps it for `minutes` with a frame every 30 seconds. */
 export async function driveFor(app: TestApp, minutes: number, speedMph = 60): Promise<void> {
   const { vehicle } = app.fakes;
   vehicle.store.setState({ speedMph });
@@ -48,7 +48,7 @@ export async function setRecorderInRange({ fakes }: TestApp, isInRange: boolean)
   await flushAsyncWork();
 }
 
-/** Lets `minutes` pass at `speedMph` while the app is not running. Call `restart` after it. */
+/** Simulates `minutes` at `speedMph` while the app is not running. Call `restart` after it. */
 export function driveUnobserved({ fakes }: TestApp, minutes: number, speedMph: number): void {
   const { clock, vehicle } = fakes;
   clock.suspendTimersWhile(() => true);
@@ -57,7 +57,7 @@ export function driveUnobserved({ fakes }: TestApp, minutes: number, speedMph: n
   vehicle.move(minutes * 60_000);
 }
 
-/** Ends the process, lets `minutes` pass at `speedMph`, and launches the app again. */
+/** Kills the process, advances by `minutes` at `speedMph`, and launches the app again. */
 export function restartAfter(app: TestApp, minutes: number, speedMph: number): Promise<TestApp> {
   driveUnobserved(app, minutes, speedMph);
   return app.restart();

@@ -34,7 +34,7 @@ export async function runAndSettle(operation: () => unknown): Promise<void> {
   });
 }
 
-/** Waits for the button, presses it, and lets the work that it starts finish. */
+/** Waits for the button, presses it, and flushes the asynchronous work that it starts. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
   await act(flushAsyncWork);

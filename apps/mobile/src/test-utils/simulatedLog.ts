@@ -1,7 +1,7 @@
 import { listCertificationDays } from '../domain/eld/certification';
 import { draftClaim } from '../domain/eld/claims';
 import { filterEvents, type DutyStatus } from '../domain/eld/events';
-import { getCircumstances, type EventDraft } from '../domain/eld/newEvents';
+import { copyEventFields, type EventDraft } from '../domain/eld/newEvents';
 import { getDayIndex } from '../domain/hours/logDays';
 import { addDaysToIsoDate, getInstantMs, getIsoDate, type IsoDate } from '../domain/timeZone';
 import { buildDriver, TEST_START_MS } from './builders';
@@ -89,7 +89,7 @@ function editPreviousDay(recorder: LogRecorder, date: IsoDate): void {
   );
   if (!original) throw new Error(`No shift starts on ${previousDate}`);
   recorder.record({
-    ...getCircumstances(original),
+    ...copyEventFields(original),
     ...draftStatus('ON', 'Started the inspection earlier'),
     startAt: getHourMs(previousDate, 5.75),
     editedFrom: original.id,

@@ -24,7 +24,7 @@ export interface TestApp {
   restart(options?: { isHeadless: boolean }): Promise<TestApp>;
 }
 
-interface Phone {
+interface PersistentState {
   sqlite: Sqlite.Database;
   storage: FakeStorage;
   startMs: number;
@@ -32,7 +32,7 @@ interface Phone {
 
 const EVENT_LOOP_TURN_COUNT = 10;
 
-/** Lets work that nothing awaits, such as an upload after a commit, run to its end. */
+/** Drains the event loop of unawaited work, such as an upload after a commit. */
 export async function flushAsyncWork(): Promise<void> {
   for (let turn = 0; turn < EVENT_LOOP_TURN_COUNT; turn += 1) await setImmediate();
 }
@@ -49,15 +49,19 @@ export function createTestApp({
   );
 }
 
-async function launchApp(phone: Phone, server: FakeServer, isHeadless: boolean): Promise<TestApp> {
+async function launchApp(
+  state: PersistentState,
+  server: FakeServer,
+  isHeadless: boolean,
+): Promise<TestApp> {
   const fakes = createFakes({
-    storage: phone.storage,
-    getBaseMs: () => phone.startMs,
+    storage: state.storage,
+    getBaseMs: () => state.startMs,
     sendRequest: server.sendRequest,
     socketTransport: server.sockets,
   });
   fakes.appLifecycle.store.setState({ isInForeground: !isHeadless });
-  const database = createDatabase(async () => createMemoryConnection(phone.sqlite));
+  const database = createDatabase(async () => createMemoryConnection(state.sqlite));
   const loggedErrors: unknown[] = [];
   const runtime = createAppRuntime(
     createFakeServices(fakes, {
@@ -90,7 +94,7 @@ async function launchApp(phone: Phone, server: FakeServer, isHeadless: boolean):
     restart: (options) => {
       runtime.liveUpdates.disconnect();
       return launchApp(
-        { ...phone, sqlite: new Sqlite(phone.sqlite.serialize()) },
+        { ...state, sqlite: new Sqlite(state.sqlite.serialize()) },
         server,
         options?.isHeadless ?? false,
       );

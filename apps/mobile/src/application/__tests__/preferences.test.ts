@@ -14,7 +14,7 @@ async function signOutWithMetricUnits() {
   return app;
 }
 
-it('gives the next driver the defaults', async () => {
+it('loads the defaults for the next driver', async () => {
   const app = await signOutWithMetricUnits();
 
   await signInDriver(app, SECOND_DRIVER);

@@ -2,13 +2,13 @@ import type { Core } from '../core';
 
 /** Registers once per launch, when a driver can receive events. A failure affects nothing else. */
 export function startPushRegistration({ entitlements, push, reportError }: Core): void {
-  const unsubscribe = entitlements.subscribe(registerIfEntitled);
+  const unsubscribe = entitlements.subscribe(registerPushIfEntitled);
 
-  function registerIfEntitled(): void {
+  function registerPushIfEntitled(): void {
     if (!entitlements.get().includes('checkin')) return;
     unsubscribe();
     push.register().catch(reportError);
   }
 
-  registerIfEntitled();
+  registerPushIfEntitled();
 }

@@ -16,7 +16,7 @@ interface SessionState {
   driver: Driver | null;
   /** When the server last confirmed `driver`. */
   refreshedAtMs: number;
-  /** The server's last verdict on the token. Recording and alerts continue whatever it is. */
+  /** The result of the last token check. Recording and alerts continue in every status. */
   tokenStatus: 'valid' | 'refused' | 'deactivated';
 }
 
@@ -26,7 +26,7 @@ export interface Session {
   getDriver(): Driver | null;
   /** Returns the signed-in driver, or throws. */
   requireDriver(): Driver;
-  /** Returns a client that sends the token of `driverId`, whoever is signed in by then. */
+  /** Returns a client that sends the token of `driverId`, even after a change of driver. */
   getApiClient(driverId: string): ApiClient;
   /** Restores the last sign-in from the phone, without the server. */
   restore(): Promise<void>;
@@ -45,7 +45,7 @@ export interface Session {
   onBeforeSignOut(listener: (driver: Driver) => Promise<void>): () => void;
 }
 
-/** Returns the token status that a 401 stands for, and throws any other `error`. */
+/** Returns the token status that a 401 indicates, and throws any other `error`. */
 function classifyRefusal(error: unknown): SessionState['tokenStatus'] {
   if (!hasStatus(error, 401)) throw error;
   return isDeactivationError(error) ? 'deactivated' : 'refused';
@@ -104,7 +104,7 @@ export function createSession(
     const token = await tokens.read(driverId);
     const result = await readBody(createTokenClient(token).GET('/me')).catch(classifyRefusal);
     await stateMutex.runExclusive(async () => {
-      // The driver can sign out, or in again, while the request is under way.
+      // The driver can sign out, or in again, while the request is in flight.
       if (!isSignedIn(driverId)) return;
       if (typeof result !== 'string') await storeDriver(result);
       else if (token === (await tokens.read(driverId))) store.setState({ tokenStatus: result });

@@ -23,7 +23,7 @@ export interface Tokens {
   releaseSignedOut(): Promise<void>;
 }
 
-// A token is valid for 30 days, so a phone can stay without signal for 29.
+// A token is valid for 30 days, so a phone can stay offline for 29 days.
 const RENEWAL_AGE_MS = hoursToMilliseconds(24);
 
 function getTokenKey(driverId: string): string {
@@ -35,7 +35,7 @@ export function createTokens(
   createClient: (token: string | null) => ApiClient,
   reportError: (error: unknown) => void,
 ): Tokens {
-  // Without it, a slow sign-out could revoke the token of the same driver's next sign-in.
+  // Without the mutex, a slow sign-out could revoke the token of the same driver's next sign-in.
   const mutex = new Mutex();
 
   function readToken(driverId: string): Promise<string | null> {

@@ -34,8 +34,9 @@ export function createClockCorrector(core: Core, storage: LogStorage): () => Pro
   // The recorder publishes a frame before it appends Driving, so the correction is stored first.
   storage.vehicleStore.subscribe(({ isClockVerified }) => {
     const { log } = storage.store.getState();
-    if (!isClockVerified || log === correctedLog || !canCorrectClock(log, logClock.getNowMs()))
+    if (!isClockVerified || log === correctedLog || !canCorrectClock(log, logClock.getNowMs())) {
       return;
+    }
     correctedLog = log;
     correctFutureRecords().catch(reportError);
   });

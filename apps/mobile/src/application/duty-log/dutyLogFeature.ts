@@ -63,7 +63,7 @@ export interface DutyLogFeature extends Pick<Feature, 'start'>, LogRetention {
   readLog(driverId: string, fromMs: number): Promise<ResolvedLog>;
   /** Reads the unidentified profile's log, with this device's claims and malfunctions. */
   readDeviceLog(fleetId: string, fromMs?: number): Promise<ResolvedLog>;
-  /** Downloads the signed-in driver's new events. Rejects when the server does not answer. */
+  /** Downloads the signed-in driver's new events. Rejects when the server does not respond. */
   download(): Promise<void>;
 }
 

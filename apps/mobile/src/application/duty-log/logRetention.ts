@@ -30,7 +30,7 @@ export function createLogRetention(core: Core, storage: LogStorage): LogRetentio
     return mutex.runExclusive(async () => {
       if (storage.store.getState().keptFromMs === null) return;
       const { id, fleetId } = session.requireDriver();
-      // All pages are stored at once, because a status would extend over a missing page.
+      // All pages are stored immediately, because a status would extend over a missing page.
       const pages = await fetchAllPages((after) => fetchLogPage(session.getApiClient(id), after));
       await storage.runTransaction(async (transaction) => {
         for (const { events } of pages) await upsertLogEvents(transaction, fleetId, events);
@@ -54,7 +54,7 @@ export function createLogRetention(core: Core, storage: LogStorage): LogRetentio
 
     deleteLocalData() {
       const { id, timezone } = session.requireDriver();
-      const { fromDate } = getRoadsideRange(getIsoDate(logClock.getNowMs(), timezone));
+      const fromDate = getRoadsideRange(getIsoDate(logClock.getNowMs(), timezone)).from;
       const keptFromMs = getInstantMs(fromDate, timezone);
       return storage.runTransaction(async (transaction) => {
         const log = resolveLog(await listDriverEvents(transaction, id, 0));

@@ -29,13 +29,13 @@ import { createEventWriter, type AppendHook, type EventContext } from './eventWr
 const LOADED_HISTORY_MS = (CERTIFIABLE_DAY_COUNT + 8) * millisecondsInDay;
 
 export interface DutyLogState {
-  /** Whose log this is. Null while nobody is signed in, and until the log is read. */
+  /** The owner of `log`. Null while nobody is signed in, and until the log is read. */
   driverId: string | null;
   /** At least the last 38 days. It is a new object only after a change. */
   log: ResolvedLog;
   /** Until it is `restored`, `log` can lack records, so no timer may be derived from it. */
   history: 'restored' | 'downloading' | 'unknown';
-  /** The start of the first log day that Delete local data kept, until the rest is downloaded. */
+  /** The start of the first log day that `deleteLocalData` kept. Null if no day is missing. */
   keptFromMs: number | null;
 }
 
@@ -145,15 +145,17 @@ export function createLogStorage(core: Core): LogStorage {
 
   async function markDownloadIncomplete(driverId: string): Promise<void> {
     const download = await storedLogDownload.read(database, driverId);
-    if (download)
+    if (download) {
       await storedLogDownload.write(database, driverId, { ...download, isComplete: false });
+    }
   }
 
   session.onDriverChange((previousDriver) => {
     store.setState(store.getInitialState());
     // The driver can work on another phone before the next sign-in on this one.
-    if (previousDriver)
+    if (previousDriver) {
       mutex.runExclusive(() => markDownloadIncomplete(previousDriver.id)).catch(reportError);
+    }
   });
 
   return {

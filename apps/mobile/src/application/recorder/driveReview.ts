@@ -12,7 +12,7 @@ import type { DutyMonitor } from './dutyMonitor';
 interface DriveReviewState {
   /** The drives that the signed-in driver has yet to claim or decline, oldest first. */
   drives: UnidentifiedDrive[];
-  /** The driver has put off the review until the next launch or sign-in. */
+  /** The driver has postponed the review until the next launch or sign-in. */
   isPostponed: boolean;
 }
 

@@ -43,7 +43,7 @@ export interface DutyMonitor {
   getDriverRecord(): CurrentRecord | undefined;
   /** Records what `link` reports. A storage failure becomes a malfunction, not a rejection. */
   observeLink(profile: LogProfile, link: LinkState): Promise<void>;
-  /** Stores the events that a storage failure has held back. */
+  /** Stores the events that a storage failure has left in the buffer. */
   flushEvents(): Promise<void>;
   updateState(getChanges: (state: MonitorState) => Partial<MonitorState>): Promise<void>;
   /** Ends automatic driving or a special category, before `profile` loses the recorder. */

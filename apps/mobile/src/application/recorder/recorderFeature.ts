@@ -19,7 +19,7 @@ export interface RecorderFeature extends Feature {
   requestPermissions(): Promise<BluetoothAccess>;
   /** Stores the choice and starts to connect, without waiting for it. Rejects while moving. */
   selectVehicle(vehicle: Vehicle | null): Promise<void>;
-  /** Retries a lost connection at once. */
+  /** Retries a lost connection immediately. */
   reconnect(): void;
   /** Answers the stop prompt, which is then due again after another 5 minutes. */
   continueDriving(): Promise<void>;

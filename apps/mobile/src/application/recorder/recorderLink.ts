@@ -98,7 +98,7 @@ export function openRecorderLink(
       void reportDisconnect(cause);
     }
 
-    // Silence alone proves nothing, because the system can suspend the app. A failed read does.
+    // A frame timeout can also mean that the app was suspended, so only a failed read disconnects.
     function pollFrame(): void {
       connection?.readFrame().then(receiveFrame, () => failAttempt());
     }

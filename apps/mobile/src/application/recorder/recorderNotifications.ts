@@ -8,7 +8,7 @@ interface Notice {
   id: string;
   title: string;
   body: string;
-  /** When to show the notice, on the log's clock: 0 for at once, or null to withdraw it. */
+  /** When to show the notice, on the log's clock: 0 for immediately, or null to withdraw it. */
   getShowAtMs(state: RecorderState): number | null;
 }
 

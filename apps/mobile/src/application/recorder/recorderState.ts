@@ -64,7 +64,8 @@ export function buildRecorderState(
     isMoving: link.reading !== null && state.motion.isMoving,
     isDisconnectedInUse: state.isDisconnectedInUse,
     hasUnrecordedMotion:
-      state.observedAtMs - (state.unrecordedMotionAtMs ?? -Infinity) < UNRECORDED_MOTION_TIMEOUT_MS,
+      state.unrecordedMotionAtMs !== null &&
+      state.observedAtMs - state.unrecordedMotionAtMs < UNRECORDED_MOTION_TIMEOUT_MS,
     isUnidentifiedDriving: !driverId && deviceLog.timeline.at(-1)?.status === 'D',
     stopPromptAtMs,
     isStopPromptDue: stopPromptAtMs !== null && state.observedAtMs >= stopPromptAtMs,

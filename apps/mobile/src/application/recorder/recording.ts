@@ -63,7 +63,7 @@ export function createRecording(
   }
 
   // While connected, each frame checks the deadlines. Otherwise a timer and location callbacks do,
-  // but not during the first attempt: its odometer can show that a drive went on.
+  // but not during the first attempt: its odometer can show that a drive continued.
   async function observeDisconnect(): Promise<void> {
     const linkState = link?.getState();
     if (linkState?.connection === 'disconnected') await observeLink(linkState);

@@ -1,5 +1,6 @@
 import { readBody } from '../../api/client';
 import { isRequestError } from '../../api/errors';
+import type { DateRange } from '../../domain/dateRange';
 import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
 import {
   calculateDigest,
@@ -9,7 +10,6 @@ import {
   type OutputFile,
   type OutputFileDraft,
 } from '../../domain/eld/output-file/outputFile';
-import type { DateRange } from '../../domain/eld/report/dateRanges';
 import { IncompleteLogError } from '../../domain/eld/report/logReport';
 import { addDaysToIsoDate, getInstantMs } from '../../domain/timeZone';
 import type { Core } from '../core';
@@ -45,9 +45,9 @@ export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFi
 
   async function draftFile(range: DateRange): Promise<OutputFileDraft> {
     const driver = session.requireDriver();
-    await requireCompleteLog(getInstantMs(range.fromDate, driver.timezone));
+    await requireCompleteLog(getInstantMs(range.from, driver.timezone));
     // A recertification's event code counts the earlier certifications of its day.
-    const readFromDate = addDaysToIsoDate(range.fromDate, -CERTIFIABLE_DAY_COUNT);
+    const readFromDate = addDaysToIsoDate(range.from, -CERTIFIABLE_DAY_COUNT);
     const fromMs = getInstantMs(readFromDate, driver.timezone);
     const source = {
       driver,

@@ -13,7 +13,7 @@ import { createRoadsideLock, type RoadsideLock } from './roadsideLock';
 import { createTransferSender, type TransferSender } from './transferSender';
 
 interface RoadsideState {
-  /** Null when the provider is not registered, and before the server has first answered. */
+  /** Null when the provider is not registered, and before the server has first responded. */
   registration: EldRegistration | null;
   /** True from a sign-in until the driver answers the prompt about uncertified days. */
   isReminderDue: boolean;

@@ -33,7 +33,7 @@ interface DriveState {
 /** Starts, resumes and ends drives. */
 export interface DriveController {
   store: StoreApi<DriveState>;
-  /** Returns what keeps the drive from starting, or null once it runs. */
+  /** Returns what blocks the start of a drive, or null once it runs. */
   start(): Promise<DriveBlocker | null>;
   /** Continues the drive of an earlier process, if it is still allowed to run. */
   resume(): Promise<void>;

@@ -7,7 +7,7 @@ import { canTrackLocation } from '../../domain/location';
 import type { Core } from '../core';
 import type { Preview } from './preview';
 
-/** What keeps Driving Mode from starting. */
+/** The reason why Driving Mode cannot start. */
 export type DriveBlocker =
   | 'previewEnded'
   | 'disclaimer'
@@ -42,8 +42,9 @@ export function createDriveGate(
   return {
     async findBlocker(disclaimerVersion) {
       if (preview.store.getState().isWithdrawn) return 'previewEnded';
-      if (!(await hasAcceptance(database, session.requireDriver().id, disclaimerVersion)))
+      if (!(await hasAcceptance(database, session.requireDriver().id, disclaimerVersion))) {
         return 'disclaimer';
+      }
 
       const access = await locationFeed.refresh();
       if (access === 'undetermined') return 'permissionsNotRequested';

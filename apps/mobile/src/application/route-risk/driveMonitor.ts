@@ -20,7 +20,7 @@ import { createHazardAlerter, type FixObservation } from './hazardAlerter';
 import type { HazardCache } from './hazardCache';
 import { createWatchdog } from './watchdog';
 
-/** What Driving Mode shows. */
+/** The view state of Driving Mode. */
 export interface DriveView {
   status: AlertStatus;
   isMuted: boolean;

@@ -32,7 +32,7 @@ export interface FixObservation {
   alertedHazards: Hazard[];
 }
 
-export interface HazardAlerter {
+interface HazardAlerter {
   /** Detects the alerts of `fix`. Returns null if it is discarded. Calls may overlap. */
   observeFix(fix: LocationFix): Promise<FixObservation | null>;
   /** Returns the latest observation, or null when it is too old to rely on. */
@@ -56,7 +56,8 @@ export async function createHazardAlerter(
   let gapEndedAtMs = -Infinity;
 
   function getCurrentObservation(): FixObservation | null {
-    const ageMs = clock.getNowMs() - (latestObservation?.observedAtMs ?? -Infinity);
+    if (!latestObservation) return null;
+    const ageMs = clock.getNowMs() - latestObservation.observedAtMs;
     return Math.abs(ageMs) <= GPS_TIMEOUT_MS ? latestObservation : null;
   }
 
@@ -78,7 +79,7 @@ export async function createHazardAlerter(
     getCurrentObservation,
 
     async observeFix(locationFix) {
-      const { index, isCovered } = await hazardCache.getSurroundings(locationFix);
+      const { index, isCovered } = await hazardCache.loadIndexAround(locationFix);
       // Nothing is awaited between reading and replacing `state`, so one hazard cannot fire twice.
       const nowMs = clock.getNowMs();
       const detection = detectAlerts(state, locationFix, index, nowMs);

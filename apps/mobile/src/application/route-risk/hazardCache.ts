@@ -35,8 +35,8 @@ export interface HazardCache {
    * first failure, after the other cells are saved.
    */
   refreshAround(position: Position): Promise<void>;
-  /** Reads the phone only. `isCovered` is false where hazards were never downloaded. */
-  getSurroundings(position: Position): Promise<{ index: HazardIndex; isCovered: boolean }>;
+  /** Makes no request. `isCovered` is false where hazards were never downloaded. */
+  loadIndexAround(position: Position): Promise<{ index: HazardIndex; isCovered: boolean }>;
   clear(): Promise<void>;
 }
 
@@ -103,7 +103,7 @@ export function createHazardCache({ services, session }: Core, preview: Preview)
     refreshAround: (position) =>
       refreshMutex.runExclusive(() => refreshCells(listCellsAround(position, CACHE_RADIUS_M))),
 
-    async getSurroundings(position) {
+    async loadIndexAround(position) {
       const { index, savedKeys } = await loadArea(getBoundsAround(position, LOOKAHEAD_DISTANCE_M));
       const isCovered = listCellsAround(position, REQUIRED_COVERAGE_M).every(({ key }) =>
         savedKeys.includes(key),

@@ -7,7 +7,7 @@ import { BUNDLED_DISCLAIMER } from '../../domain/hazards/disclaimer';
 import type { Core } from '../core';
 import { createAsyncListeners } from '../listeners';
 
-/** The server's flags, remembered for use without signal. */
+/** The server's flags, cached for offline use. */
 export interface Preview {
   store: StoreApi<PreviewState>;
   restore(): Promise<void>;

@@ -15,7 +15,7 @@ const NOTIFICATION = {
  * A notification that is kept about a minute ahead. When fixes stop, Android runs no JavaScript in
  * the background, so only the system can then tell the driver.
  */
-export interface Watchdog {
+interface Watchdog {
   postpone(): Promise<void>;
   cancel(): Promise<void>;
   hasStarted(): boolean;

@@ -11,7 +11,7 @@ function openDatabase(sqlite = new Sqlite(':memory:')) {
   return createDatabase(async () => createMemoryConnection(sqlite));
 }
 
-function writeAndFail(database: ReturnType<typeof openDatabase>) {
+function runFailingTransaction(database: ReturnType<typeof openDatabase>) {
   return database.runTransaction(async (transaction) => {
     await storedText.write(transaction, 'failed', 'text');
     throw new Error('test failure');
@@ -21,7 +21,7 @@ function writeAndFail(database: ReturnType<typeof openDatabase>) {
 it('rolls a failed transaction back', async () => {
   const database = openDatabase();
 
-  await expect(writeAndFail(database)).rejects.toThrow('test failure');
+  await expect(runFailingTransaction(database)).rejects.toThrow('test failure');
 
   expect(await storedText.read(database, 'failed')).toBeNull();
 });
@@ -29,7 +29,10 @@ it('rolls a failed transaction back', async () => {
 it('keeps a write that overlaps a failed transaction', async () => {
   const database = openDatabase();
 
-  await Promise.allSettled([writeAndFail(database), storedText.write(database, 'other', 'kept')]);
+  await Promise.allSettled([
+    runFailingTransaction(database),
+    storedText.write(database, 'other', 'kept'),
+  ]);
 
   expect(await storedText.read(database, 'other')).toBe('kept');
 });

@@ -4,7 +4,7 @@ import { listJsonRows } from '../jsonRows';
 /** The `ownerId` of a value that belongs to the phone. Any other `ownerId` is a driver's ID. */
 export const DEVICE_OWNER_ID = 'device';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   read(session: SqlSession, ownerId: string): Promise<Value | null>;
   write(session: SqlSession, ownerId: string, value: Value): Promise<void>;
   delete(session: SqlSession, ownerId: string): Promise<void>;

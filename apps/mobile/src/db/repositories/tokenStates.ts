@@ -1,6 +1,6 @@
 import type { SqlSession } from '../database';
 
-/** Describes a token in secure storage. `signedOut` means that the server does not know it yet. */
+/** Describes a token in secure storage. `signedOut` means that the logout is not sent yet. */
 export interface TokenState {
   driverId: string;
   issuedAtMs: number;

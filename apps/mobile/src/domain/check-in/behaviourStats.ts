@@ -2,8 +2,8 @@ import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { DateRange } from '../dateRange';
 import type { IsoDate } from '../timeZone';
-import type { DayRange } from './scoreTrend';
 
 export interface BehaviourTotal {
   behaviour: string;
@@ -18,7 +18,7 @@ export interface WeeklyCount {
 }
 
 /** `stats` has no item for a week without events. */
-export interface BehaviourStats extends DayRange {
+export interface BehaviourStats extends DateRange {
   stats: (BehaviourTotal & WeeklyCount)[];
 }
 

@@ -1,5 +1,5 @@
+import { containsDate, type DateRange } from '../dateRange';
 import { getIsoDate, type IsoDate } from '../timeZone';
-import type { DayRange } from './scoreTrend';
 
 export interface EventComment {
   id: string;
@@ -26,7 +26,7 @@ export interface DrivingEvent {
 export interface EventFilter {
   onlyNew?: boolean;
   behaviour?: string;
-  range?: DayRange;
+  range?: DateRange;
 }
 
 export function getEventDate(event: DrivingEvent, timezone: string): IsoDate {
@@ -41,9 +41,7 @@ export function matchesFilter(
 ): boolean {
   if (onlyNew && event.viewedAt !== null) return false;
   if (behaviour && !event.behaviours.includes(behaviour)) return false;
-  if (!range) return true;
-  const date = getEventDate(event, timezone);
-  return range.from <= date && date <= range.to;
+  return !range || containsDate(range, getEventDate(event, timezone));
 }
 
 /** Returns the union of both lists, oldest first. */

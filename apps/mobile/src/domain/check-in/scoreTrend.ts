@@ -1,13 +1,8 @@
-import { addDaysToIsoDate, type IsoDate } from '../timeZone';
+import { getTrailingRange, listDates, type DateRange } from '../dateRange';
+import type { IsoDate } from '../timeZone';
 
 export const TREND_DAY_COUNT = 90;
 export const COMPARISON_DAY_COUNT = 30;
-
-/** Both ends are inclusive. */
-export interface DayRange {
-  from: IsoDate;
-  to: IsoDate;
-}
 
 export interface DailyScore {
   date: IsoDate;
@@ -22,18 +17,16 @@ export function hasScore(day: TrendDay): day is DailyScore {
   return day.score !== null;
 }
 
-export function getTrendRange(today: IsoDate): DayRange {
-  return { from: addDaysToIsoDate(today, 1 - TREND_DAY_COUNT), to: today };
+export function getTrendRange(today: IsoDate): DateRange {
+  return getTrailingRange(today, TREND_DAY_COUNT);
 }
 
 /** Returns one item for each day of the trend range, oldest first. */
 export function buildScoreTrend(scores: DailyScore[], today: IsoDate): TrendDay[] {
-  const { from } = getTrendRange(today);
   const scoresByDate = new Map(scores.map((score) => [score.date, score]));
-  return Array.from({ length: TREND_DAY_COUNT }, (_, index) => {
-    const date = addDaysToIsoDate(from, index);
-    return scoresByDate.get(date) ?? { date, score: null };
-  });
+  return listDates(getTrendRange(today)).map(
+    (date) => scoresByDate.get(date) ?? { date, score: null },
+  );
 }
 
 /** True when neither adjacent day has a score, so that no line segment reaches `index`. */

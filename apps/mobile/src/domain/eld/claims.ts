@@ -1,6 +1,6 @@
 import { filterEvents } from './events';
 import type { ResolvedLog } from './log';
-import { getCircumstances, type EventDraft } from './newEvents';
+import { copyEventFields, type EventDraft } from './newEvents';
 import { findEntryAt } from './timeline';
 
 export interface ClaimAnswer {
@@ -37,15 +37,15 @@ export function draftClaim(
   const claimed = { origin: 'unidentified', note } as const;
   const claimedStatus = { ...claimed, type: 'status', isBackdated: true } as const;
   return [
-    { ...getCircumstances(drive), ...claimedStatus, status: 'D', newId: newDrivingId },
+    { ...copyEventFields(drive), ...claimedStatus, status: 'D', newId: newDrivingId },
     ...intermediateLogs.map((log): EventDraft => ({
-      ...getCircumstances(log),
+      ...copyEventFields(log),
       ...claimed,
       type: 'intermediate',
       drivingId: newDrivingId,
     })),
     {
-      ...getCircumstances(stop),
+      ...copyEventFields(stop),
       ...claimedStatus,
       status: statusAtStop === 'D' ? 'ON' : statusAtStop,
       drivingId: newDrivingId,

@@ -4,7 +4,7 @@ import { filterEvents, type LogEvent } from './events';
 import { getCurrentRecord, type ResolvedLog } from './log';
 import type { EventDraft } from './newEvents';
 
-interface MotionEvidence {
+interface MotionContext {
   deviceId: string;
   nowMs: number;
   /** According to the vehicle unit or GPS. */
@@ -20,7 +20,7 @@ interface MotionEvidence {
 export function draftDriveContinuation(
   log: ResolvedLog,
   downloadedEvents: readonly LogEvent[],
-  { deviceId, nowMs, isMoving, lastMovedAtMs }: MotionEvidence,
+  { deviceId, nowMs, isMoving, lastMovedAtMs }: MotionContext,
 ): EventDraft[] {
   const drive = getCurrentRecord(log);
   if (!drive || !isAutomaticDriving(drive) || drive.deviceId !== deviceId) return [];

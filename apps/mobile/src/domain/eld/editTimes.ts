@@ -48,9 +48,10 @@ export function restoreSeconds(
   original: TimelineEntry | undefined,
 ): number {
   const exactInstantsMs = [original?.startAt, ...log.drivingIntervals.map(({ endAt }) => endAt)];
-  return (
-    exactInstantsMs.find((instantMs) => instantMs && isSameMinute(instantMs, pickedMs)) ?? pickedMs
+  const exactMs = exactInstantsMs.find(
+    (instantMs) => instantMs && isSameMinute(instantMs, pickedMs),
   );
+  return exactMs ?? pickedMs;
 }
 
 /** The log days, at most one away, to which `entry` can move without passing its neighbors. */

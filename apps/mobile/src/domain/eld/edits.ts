@@ -4,7 +4,7 @@ import { isAutomaticDriving } from './automaticDriving';
 import { EMPTY_LOCATION } from './eventLocation';
 import { filterEvents, type DutyRecord } from './events';
 import type { ResolvedLog } from './log';
-import { createEvents, getCircumstances, type EventDraft } from './newEvents';
+import { createEvents, copyEventFields, type EventDraft } from './newEvents';
 import { findEntryAt, type TimelineEntry } from './timeline';
 import { EMPTY_READING, EMPTY_VEHICLE_STATE } from './vehicleState';
 
@@ -65,12 +65,12 @@ export function draftEdit(log: ResolvedLog, edit: RecordEdit): EventDraft[] {
   const { editedFrom, status, specialCategory, startAt, endAt, locationText, note } = edit;
   const original = findRecordEntry(log, editedFrom)?.record;
   const interruptedEntry = findEntryAt(log.timeline, startAt);
-  const circumstances = original
-    ? getCircumstances(original)
+  const inheritedFields = original
+    ? copyEventFields(original)
     : { ...EMPTY_READING, ...(interruptedEntry && { vehicle: interruptedEntry.record.vehicle }) };
   const typedLocation = { ...EMPTY_LOCATION, locationText, locationSource: 'manual' } as const;
   const draft = {
-    ...circumstances,
+    ...inheritedFields,
     ...(locationText !== original?.locationText && typedLocation),
     type: 'status',
     origin: 'driver',

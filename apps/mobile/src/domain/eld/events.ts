@@ -34,7 +34,7 @@ export interface EventLocation {
 }
 
 /** Miles and hours. Null when unknown, and inside personal conveyance except on engine events. */
-export interface EngineReading {
+export interface LoggedReading {
   odometer: number | null;
   engineHours: number | null;
   milesSincePowerUp: number | null;
@@ -42,7 +42,7 @@ export interface EngineReading {
 }
 
 /** What every event stores. Instants are epoch milliseconds. */
-export interface EventBase extends EventLocation, EngineReading {
+export interface EventBase extends EventLocation, LoggedReading {
   id: string;
   /** Null for the unidentified driver profile, which also holds the device's own events. */
   driverId: string | null;

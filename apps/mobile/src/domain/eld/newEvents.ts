@@ -41,8 +41,8 @@ export interface RecordingContext extends PositionContext {
   generateId(): string;
 }
 
-/** Where and in which vehicle `event` took place, for a draft that restates it. */
-export function getCircumstances(event: LogEvent): Omit<EventBase, AssignedField> {
+/** The time, location, vehicle and reading of `event`, for a draft that restates it. */
+export function copyEventFields(event: LogEvent): Omit<EventBase, AssignedField> {
   return {
     startAt: event.startAt,
     origin: event.origin,
@@ -63,11 +63,12 @@ export function getCircumstances(event: LogEvent): Omit<EventBase, AssignedField
   };
 }
 
-function createEvent(
-  { newId, ...draft }: EventDraft,
+/** The fields that a draft can omit. */
+function buildDefaultFields(
+  draft: EventDraft,
   currentEntry: TimelineEntry | undefined,
   context: RecordingContext,
-): LogEvent {
+): EventBase {
   const { vehicleState, nowMs } = context;
   const wasPersonal = currentEntry?.specialCategory === 'PC';
   const isPersonal = draft.type === 'status' ? draft.specialCategory === 'PC' : wasPersonal;
@@ -75,9 +76,9 @@ function createEvent(
   // it on the records that start and end the period.
   const reading =
     wasPersonal && isPersonal && draft.type !== 'engine' ? null : vehicleState.reading;
-  const location = getEventLocation(context, isPersonal, draft.locationText);
-  const base: EventBase = {
-    id: newId ?? context.generateId(),
+
+  return {
+    id: draft.newId ?? context.generateId(),
     driverId: context.driverId,
     deviceId: context.deviceId,
     sequenceId: context.eventCount % SEQUENCE_ID_COUNT,
@@ -91,9 +92,21 @@ function createEvent(
     hasDiagnostic: vehicleState.diagnosticCodes.length > 0,
     note: '',
     ...(reading ?? EMPTY_READING),
-    ...location,
+    ...getEventLocation(context, isPersonal, draft.locationText),
   };
-  const event = { ...base, ...draft, ...(draft.locationSource ? {} : location) };
+}
+
+function createEvent(
+  draft: EventDraft,
+  currentEntry: TimelineEntry | undefined,
+  context: RecordingContext,
+): LogEvent {
+  const { newId: _newId, ...draftFields } = draft;
+  const defaults = buildDefaultFields(draft, currentEntry, context);
+  const event = { ...defaults, ...draftFields };
+  // A valid position overrides a typed `locationText`.
+  if (!draft.locationSource) event.locationText = defaults.locationText;
+
   const currentRecord = currentEntry?.record;
   const drivingId = currentRecord && isAutomaticDriving(currentRecord) ? currentRecord.id : null;
   if (event.type === 'intermediate') return { drivingId, ...event };
@@ -132,7 +145,7 @@ function draftCategoryChanges(previousLog: ResolvedLog, log: ResolvedLog): Event
   return findChanges(log)
     .filter(({ record }) => !knownRecordIds.has(record.id))
     .map(({ record, specialCategory }) => ({
-      ...getCircumstances(record),
+      ...copyEventFields(record),
       origin: record.origin === 'auto' ? 'auto' : 'driver',
       type: 'specialCategory',
       specialCategory,

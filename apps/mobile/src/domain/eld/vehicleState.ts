@@ -1,13 +1,13 @@
-import type { DiagnosticCode, EngineReading, LogVehicle, MalfunctionCode } from './events';
+import type { DiagnosticCode, LoggedReading, LogVehicle, MalfunctionCode } from './events';
 
 /** What the vehicle unit last reported. Each new event stores its part of it. */
 export interface VehicleState {
   vehicle: LogVehicle | null;
   /** Null while the vehicle unit is disconnected. */
-  reading: EngineReading | null;
+  reading: LoggedReading | null;
   /** Miles driven since the newest location fix. When null, the fix's age decides its validity. */
   milesSinceFix: number | null;
-  /** When the vehicle was last known to move, or 0. It outlasts a disconnect and a restart. */
+  /** When the vehicle was last known to move, or 0. Persists across disconnects and restarts. */
   lastMovedAtMs: number;
   /** The vehicle unit is connected and reports the time. */
   isClockVerified: boolean;
@@ -25,7 +25,7 @@ export const EMPTY_VEHICLE_STATE: VehicleState = {
   diagnosticCodes: [],
 };
 
-export const EMPTY_READING: EngineReading = {
+export const EMPTY_READING: LoggedReading = {
   odometer: null,
   engineHours: null,
   milesSincePowerUp: null,

@@ -19,7 +19,7 @@ interface Place extends Position {
   state: string;
 }
 
-export interface NearestPlace {
+interface NearestPlace {
   name: string;
   /** Two-letter postal abbreviation. */
   state: string;

@@ -11,7 +11,7 @@ export interface FiredAlert {
   firedAtMs: number;
 }
 
-export interface DetectionState {
+interface DetectionState {
   /** Recent accepted fixes, newest first. */
   track: VehicleFix[];
   lastMovingFix: MovingFix | null;
@@ -75,9 +75,9 @@ export function detectAlerts(
   };
 }
 
-function compareUrgency(a: HazardApproach, b: HazardApproach): number {
+function compareUrgency(first: HazardApproach, second: HazardApproach): number {
   return (
-    SEVERITY_RANKS[b.hazard.severity] - SEVERITY_RANKS[a.hazard.severity] ||
-    a.distanceM - b.distanceM
+    SEVERITY_RANKS[second.hazard.severity] - SEVERITY_RANKS[first.hazard.severity] ||
+    first.distanceM - second.distanceM
   );
 }

@@ -29,9 +29,9 @@ export function getAlertStatus(conditions: AlertConditions): AlertStatus {
 }
 
 export interface OutageDebounce {
-  /** What the driver was last told. */
+  /** Whether the last announcement reported an outage. */
   isOutageAnnounced: boolean;
-  /** Since when the facts have differed from that. */
+  /** Since when the outage state has differed from `isOutageAnnounced`. */
   differsSinceMs: number | null;
 }
 
@@ -49,12 +49,14 @@ export function debounceOutage(
   nowMs: number,
 ): { state: OutageDebounce; phrase: string | null } {
   const hasOutage = outage !== null;
-  if (hasOutage === state.isOutageAnnounced)
+  if (hasOutage === state.isOutageAnnounced) {
     return { state: { ...state, differsSinceMs: null }, phrase: null };
+  }
 
   const differsSinceMs = state.differsSinceMs ?? nowMs;
-  if (Math.abs(nowMs - differsSinceMs) < OUTAGE_DEBOUNCE_MS)
+  if (Math.abs(nowMs - differsSinceMs) < OUTAGE_DEBOUNCE_MS) {
     return { state: { ...state, differsSinceMs }, phrase: null };
+  }
   return {
     state: { isOutageAnnounced: hasOutage, differsSinceMs: null },
     phrase: outage ? OUTAGE_PHRASES[outage] : RECOVERY_PHRASE,

@@ -24,6 +24,6 @@ export function listCellsAround(position: Position, radiusM: number): GridCell[]
   const getCenterDistanceM = ({ south, west }: GridCell): number =>
     getDistanceM(position, { lat: south + 0.5, lon: west + 0.5 });
   return listCellsInBounds(getBoundsAround(position, radiusM)).sort(
-    (a, b) => getCenterDistanceM(a) - getCenterDistanceM(b),
+    (first, second) => getCenterDistanceM(first) - getCenterDistanceM(second),
   );
 }

@@ -21,7 +21,7 @@ export function selectNextHazard(
         ? isAhead(approach)
         : approach.offCourseDeg <= LOOKAHEAD_ANGLE_DEG || isTriggered(approach),
     )
-    .sort((a, b) => a.distanceM - b.distanceM);
+    .sort((first, second) => first.distanceM - second.distanceM);
   if (!nearest) return null;
 
   const wasImminent = nearest.hazard.id === current?.hazard.id && current.isImminent;

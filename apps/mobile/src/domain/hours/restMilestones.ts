@@ -6,7 +6,7 @@ import { formatDuration, roundUpToMinute } from './durationText';
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
 import { BREAK_MS, RESET_MS, RESTART_MS, SPLIT_MIN_REST_MS, SPLIT_MIN_SLEEPER_MS } from './limits';
-import { getSecondRestMs, type SplitRest } from './splitRests';
+import { getMinSecondRestMs, type SplitRest } from './splitRests';
 import type { DutySpan, Rest } from './workPeriods';
 
 type RestMilestoneKind =
@@ -116,7 +116,8 @@ function listSplitTimesMs(
   const splits = firstRests
     .map((firstRest) => ({
       firstRestEndMs: firstRest.endMs,
-      completesAtMs: (firstRest.isLong ? restStartMs : sleeperStartMs) + getSecondRestMs(firstRest),
+      completesAtMs:
+        (firstRest.isLong ? restStartMs : sleeperStartMs) + getMinSecondRestMs(firstRest),
     }))
     .sort((first, second) => first.completesAtMs - second.completesAtMs);
   const improvingSplits = splits.filter((split, index) =>

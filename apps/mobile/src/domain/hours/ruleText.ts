@@ -2,7 +2,7 @@ import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 
 import { formatSpokenDuration, roundUpToMinute } from './durationText';
 import type { HoursRule } from './limits';
-import { getSecondRestMs, type SplitRest } from './splitRests';
+import { getMinSecondRestMs, type SplitRest } from './splitRests';
 
 export const TIMER_LABELS: Record<HoursRule, string> = {
   DRIVE_11: 'Drive left',
@@ -29,6 +29,6 @@ export function getLimitName({ rule, limitMs }: { rule: HoursRule; limitMs: numb
 
 /** For example "2 hours of rest" or "8 hours in the sleeper". */
 export function describeSecondRest(firstRest: SplitRest): string {
-  const durationText = formatSpokenDuration(roundUpToMinute(getSecondRestMs(firstRest)));
+  const durationText = formatSpokenDuration(roundUpToMinute(getMinSecondRestMs(firstRest)));
   return `${durationText} ${firstRest.isLong ? 'of rest' : 'in the sleeper'}`;
 }

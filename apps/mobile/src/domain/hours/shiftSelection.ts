@@ -31,7 +31,7 @@ export function selectPendingShift(best: ShiftState, states: ShiftState[]): Shif
       (state) =>
         state.firstRest !== undefined &&
         state.windowUsedMs < best.windowUsedMs &&
-        isNoWorseShift(state, best),
+        isEqualOrBetterShift(state, best),
     )
     .sort(compareShifts)[0];
 }
@@ -54,10 +54,10 @@ export function markProvisionalViolations(best: ShiftState, pending?: ShiftState
 }
 
 function dominatesShift(first: ShiftState, second: ShiftState): boolean {
-  return first.firstRest === second.firstRest && isNoWorseShift(first, second);
+  return first.firstRest === second.firstRest && isEqualOrBetterShift(first, second);
 }
 
-function isNoWorseShift(first: ShiftState, second: ShiftState): boolean {
+function isEqualOrBetterShift(first: ShiftState, second: ShiftState): boolean {
   return (
     first.driveUsedMs <= second.driveUsedMs &&
     first.windowUsedMs <= second.windowUsedMs &&

@@ -25,7 +25,7 @@ export function listSplitRests({ startMs, durationMs, longSleeper }: Rest): Spli
 }
 
 /** Returns the minimum length of the second rest. It must be SB unless `firstRest` is long. */
-export function getSecondRestMs(firstRest: SplitRest): number {
+export function getMinSecondRestMs(firstRest: SplitRest): number {
   return Math.max(
     SPLIT_MIN_TOTAL_MS - firstRest.durationMs,
     firstRest.isLong ? SPLIT_MIN_REST_MS : SPLIT_MIN_SLEEPER_MS,
@@ -33,5 +33,5 @@ export function getSecondRestMs(firstRest: SplitRest): number {
 }
 
 export function canPairRests(first: SplitRest, second: SplitRest): boolean {
-  return (first.isLong || second.isLong) && second.durationMs >= getSecondRestMs(first);
+  return (first.isLong || second.isLong) && second.durationMs >= getMinSecondRestMs(first);
 }

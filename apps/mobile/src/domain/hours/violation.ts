@@ -6,7 +6,7 @@ export interface Violation {
   rule: HoursRule;
   startAt: number;
   endAt: number;
-  /** Completing a split that is under way would remove it. */
+  /** Completing a pending split would remove it. */
   isProvisional: boolean;
 }
 

@@ -76,7 +76,7 @@ export function needsConveyanceConfirmation(
   return record?.specialCategory === 'PC' && record.id === status.recordId && status.hasPowerCycled;
 }
 
-/** On Duty starts at the prompt's deadline, however late the app gets to check it. */
+/** On Duty starts at the prompt's deadline, however late the deadline is checked. */
 export function draftStopTimeout(
   status: StatusState,
   motion: Motion,
@@ -95,7 +95,7 @@ export function draftStopTimeout(
   return { ...draft, ...EMPTY_LOCATION, ...EMPTY_READING, note: 'Drive ended while not connected' };
 }
 
-/** Appendix A 4.4.1.1 and 4.3.2.2.2: a special category holds off Driving until a power cycle. */
+/** Appendix A 4.4.1.1 and 4.3.2.2.2: a special category suppresses Driving until a power cycle. */
 export function draftStatusChange(
   { hasPowerCycled }: StatusState,
   { stoppedAtMs, observedAtMs }: Motion,

@@ -1,4 +1,4 @@
-import type { EngineReading as LoggedReading } from '../eld/events';
+import type { LoggedReading } from '../eld/events';
 import type { EngineReading } from './vehicle';
 
 type PowerAction = 'powerUp' | 'shutDown';

@@ -19,7 +19,7 @@ export interface Faults {
   diagnostics: DiagnosticCode[];
 }
 
-interface Evidence {
+interface FaultInputs {
   outages: Outages;
   transferCheck: TransferCheck;
   hasStorageFailure: boolean;
@@ -33,7 +33,7 @@ function listActiveCodes<Code extends FaultCode>(conditions: [Code, boolean][]):
 
 export function detectFaults(
   { nowMs, clockOffsetMs, reading }: Observation,
-  { outages, transferCheck, ...evidence }: Evidence,
+  { outages, transferCheck, ...inputs }: FaultInputs,
 ): Faults {
   return {
     malfunctions: listActiveCodes<MalfunctionCode>([
@@ -41,15 +41,15 @@ export function detectFaults(
       ['E', sumLast24HoursMs(outages.disconnected, nowMs) > MAX_DISCONNECTED_MS],
       ['T', Math.abs(clockOffsetMs) > MAX_CLOCK_DEVIATION_MS],
       ['L', sumLast24HoursMs(outages.unpositioned, nowMs) > MAX_UNPOSITIONED_MS],
-      ['R', evidence.hasStorageFailure],
+      ['R', inputs.hasStorageFailure],
       ['S', hasTransferMalfunction(transferCheck)],
     ]),
     diagnostics: listActiveCodes<DiagnosticCode>([
       ['1', sumLast24HoursMs(outages.unpowered, nowMs) > 0],
       ['2', reading === null],
-      ['3', evidence.hasMovedWithoutLocation],
+      ['3', inputs.hasMovedWithoutLocation],
       ['4', transferCheck.failures !== null],
-      ['5', evidence.hasUnidentifiedDriving],
+      ['5', inputs.hasUnidentifiedDriving],
       ['6', sumLast24HoursMs(outages.unloggedMotion, nowMs) > 0],
     ]),
   };

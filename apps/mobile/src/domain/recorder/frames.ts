@@ -19,7 +19,7 @@ export const FRAME_FLAGS = { hasEngineData: 0b01, isEngineOn: 0b10 };
 
 const VIN_PATTERN = /^[A-HJ-NPR-Z0-9]{17}$/;
 
-export interface Telemetry {
+interface Telemetry {
   /** Null while the recorder cannot read the engine computer. */
   reading: EngineReading | null;
   /** The recorder's own UTC clock, which no driver can set. Null until it is synchronized. */

@@ -17,7 +17,7 @@ import { trackOutages } from './outages';
 import { hasExcessUnidentifiedDriving } from './unidentifiedDriving';
 
 /** A new state, and the events to store with it. */
-export interface MonitorStep {
+interface MonitorStep {
   state: MonitorState;
   drafts: EventDraft[];
 }
@@ -47,9 +47,10 @@ function recordReading(state: MonitorState, observation: Observation): MonitorSt
 function recordMotion(previous: MonitorState, observation: Observation): MonitorStep {
   const { reading, fix, record, nowMs } = observation;
   const { status, lastReading } = previous;
-  // GPS may not start Driving, but during a disconnect it shows whether a drive goes on. A phone
+  // GPS may not start Driving, but during a disconnect it shows whether a drive continues. A phone
   // that moves away from a vehicle with its engine off says nothing about that vehicle.
-  const speedMph = reading?.speedMph ?? (lastReading?.isEngineOn ? getGpsSpeedMph(fix) : null);
+  const gpsSpeedMph = lastReading?.isEngineOn ? getGpsSpeedMph(fix) : null;
+  const speedMph = reading?.speedMph ?? gpsSpeedMph;
   const earlierMotion = inferMotion(previous.motion, observation);
   const motion = advanceMotion(earlierMotion, speedMph, nowMs);
   const state = { ...previous, motion };

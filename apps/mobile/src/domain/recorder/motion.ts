@@ -7,7 +7,7 @@ import { MAX_READING_INTERVAL_MS, type Observation, type ReadingGap } from './ob
 // Appendix A 4.3.1.2.
 const MOTION_THRESHOLD_MPH = 5;
 const STOP_CONFIRMATION_MS = 3000;
-// Nobody can shorten automatic driving, so it takes in at most this much time without evidence of
+// Nobody can shorten automatic driving, so it includes at most this much time without evidence of
 // motion. A longer outage is a malfunction, after which the driver completes the log.
 const MAX_ASSUMED_DRIVING_MS = 30 * millisecondsInMinute;
 const CRUISING_SPEED_MPH = 55;
@@ -46,8 +46,11 @@ export function inferMotion(motion: Motion, { nowMs, gap }: Observation): Motion
   const unobservedMs = nowMs - motion.observedAtMs;
   const hasExpired = motion.isMoving && unobservedMs > MAX_ASSUMED_DRIVING_MS;
   if (!gap && !hasExpired) return motion;
-  const hasDrivenOn = gap && unobservedMs > MAX_READING_INTERVAL_MS && isContinuousDrive(gap);
-  const stoppedAtMs = hasDrivenOn ? gap.startMs + gap.engineTimeMs : getLastMovedAtMs(motion);
+  const hasContinuedDriving =
+    gap && unobservedMs > MAX_READING_INTERVAL_MS && isContinuousDrive(gap);
+  const stoppedAtMs = hasContinuedDriving
+    ? gap.startMs + gap.engineTimeMs
+    : getLastMovedAtMs(motion);
   return { ...motion, isMoving: false, stoppedAtMs };
 }
 

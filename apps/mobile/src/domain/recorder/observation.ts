@@ -10,7 +10,7 @@ export const MAX_READING_INTERVAL_MS = 65_000;
 const MIN_GAP_DISTANCE_MI = 0.1;
 
 /**
- * What the monitor knows at one instant. Instants in this directory are on the recorder's clock,
+ * The monitor's input at one instant. Instants in this directory are on the recorder's clock,
  * like those of the log, so a change of the phone's clock moves no deadline.
  */
 export interface Observation {
@@ -32,7 +32,7 @@ export interface TimedReading extends EngineReading {
   readAtMs: number;
 }
 
-/** What the vehicle did between two readings. */
+/** The change in the vehicle's totals between two readings. */
 export interface ReadingGap extends Period {
   engineTimeMs: number;
   /** 0 for less than a tenth of a mile. */

@@ -29,8 +29,8 @@ export const NO_OUTAGES: Outages = {
   unpositioned: [],
 };
 
-/** What held since the previous observation. */
-interface Interval {
+/** The conditions since the previous observation. */
+interface PrecedingInterval {
   startMs: number;
   isDisconnectedInUse: boolean;
   isMovingWithoutPosition: boolean;
@@ -67,7 +67,7 @@ function reconcileGap(outages: Outages, gap: ReadingGap, isMotionLogged: boolean
 export function trackOutages(
   previous: Outages,
   { nowMs, gap }: Observation,
-  interval: Interval,
+  interval: PrecedingInterval,
 ): Outages {
   const period = { startMs: interval.startMs, endMs: nowMs };
   const outages = interval.isDisconnectedInUse

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-// Appendix A 4.6.1.7 asks for a check every 7 days. A daily one keeps a dead zone from failing it.
+// Appendix A 4.6.1.7 asks for a check every 7 days. A daily one tolerates periods offline.
 const CHECK_INTERVAL_MS = millisecondsInDay;
 const MAX_UNCONFIRMED_MS = 7 * millisecondsInDay;
 // The failure that sets the diagnostic, and the next three.

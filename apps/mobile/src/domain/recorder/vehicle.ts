@@ -30,7 +30,9 @@ export function searchVehicles(vehicles: readonly Vehicle[], query: string): Veh
   const hasUnitMatch = ({ unitNumber }: Vehicle): boolean =>
     unitNumber.toUpperCase().includes(text);
   return [
-    ...vehicles.filter(hasUnitMatch).sort((a, b) => a.unitNumber.length - b.unitNumber.length),
+    ...vehicles
+      .filter(hasUnitMatch)
+      .sort((first, second) => first.unitNumber.length - second.unitNumber.length),
     ...vehicles.filter((vehicle) => !hasUnitMatch(vehicle) && vehicle.vin.includes(text)),
   ];
 }

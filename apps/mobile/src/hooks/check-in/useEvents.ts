@@ -60,7 +60,7 @@ export function useNewEvents(): { count: number; ids: string[] } {
   return { count: firstPage.newCount - locallyViewedCount, ids };
 }
 
-/** Starts from the saved lists, so a listed event opens at once and without signal. */
+/** Starts from the saved lists, so a listed event opens immediately, also offline. */
 export function useDrivingEvent(eventId: string): UseQueryResult<DrivingEvent> {
   const queryClient = useQueryClient();
   return useServerQuery<DrivingEvent>(

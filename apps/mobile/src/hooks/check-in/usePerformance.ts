@@ -3,12 +3,8 @@ import { useMemo } from 'react';
 
 import { readBody } from '../../api/client';
 import type { BehaviourStats } from '../../domain/check-in/behaviourStats';
-import {
-  buildScoreTrend,
-  getTrendRange,
-  type DayRange,
-  type TrendDay,
-} from '../../domain/check-in/scoreTrend';
+import { buildScoreTrend, getTrendRange, type TrendDay } from '../../domain/check-in/scoreTrend';
+import type { DateRange } from '../../domain/dateRange';
 import { getIsoDate } from '../../domain/timeZone';
 import { useDriver } from '../useDriver';
 import { useRuntime } from '../useRuntime';
@@ -16,7 +12,7 @@ import { useServerQuery } from '../useServerQuery';
 import { useToday } from './useToday';
 
 /** The range is in no query key, so that saved data is still found offline on a later day. */
-function useTrendRangeGetter(): () => DayRange {
+function useTrendRangeGetter(): () => DateRange {
   const { clock } = useRuntime().services;
   const { timezone } = useDriver();
   return () => getTrendRange(getIsoDate(clock.getNowMs(), timezone));

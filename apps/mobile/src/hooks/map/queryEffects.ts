@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { isPreviewWithdrawnError } from '../../api/hazards';
 import { useRuntime } from '../useRuntime';
 
-/** Reloads the flags when `error` says that the preview is withdrawn, which closes its screens. */
+/** Reloads the flags when `error` indicates a withdrawn preview, which closes its screens. */
 export function useWithdrawalCheck(error: unknown): void {
   const { reportError, routeRisk } = useRuntime();
   useEffect(() => {
@@ -12,7 +12,7 @@ export function useWithdrawalCheck(error: unknown): void {
   }, [error, reportError, routeRisk]);
 }
 
-/** Calls `refetch` when the flags change, the signal returns or the app enters the foreground. */
+/** Calls `refetch` on a change of the flags, a network reconnect or a return to the foreground. */
 export function useRefetchOnCatchUp({
   refetch,
   isEnabled,

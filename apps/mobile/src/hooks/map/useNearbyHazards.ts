@@ -15,7 +15,7 @@ export interface NearbyHazards {
   hasDownloadFailed: boolean;
 }
 
-/** Saves the cells around `position` for use without signal, and returns the hazards near it. */
+/** Saves the cells around `position` for offline use, and returns the hazards near it. */
 export function useNearbyHazards(position: Position | null): NearbyHazards {
   const { hazardCache } = useRuntime().routeRisk;
   const gridBounds = position && snapToGrid(getBoundsAround(position, NEARBY_RADIUS_M));

@@ -57,7 +57,7 @@ it('doubles the reconnect delay up to a minute', async () => {
   expect(delaysSec).toEqual([2, 4, 8, 16, 32, 60, 60]);
 });
 
-it('closes a socket that is silent for 75 seconds', async () => {
+it('closes a socket that is idle for 75 seconds', async () => {
   const { fakes, sockets } = await createConnectedApp();
 
   fakes.clock.advance(75_000);
@@ -76,7 +76,7 @@ it('keeps a socket that receives heartbeats', async () => {
   expect(sockets.getConnections()[0]).toBe(connection);
 });
 
-it('reconnects without a delay when the signal returns', async () => {
+it('reconnects without a delay when the network reconnects', async () => {
   const { fakes, sockets } = await createConnectedApp();
   fakes.network.store.setState({ mode: 'offline' });
   const offlineConnectionCount = sockets.getConnections().length;

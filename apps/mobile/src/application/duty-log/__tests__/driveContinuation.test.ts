@@ -23,7 +23,7 @@ async function parkAfter50Minutes() {
   return app;
 }
 
-it('keeps a drive whole when a record inside it arrives after the vehicle unit disconnects', async () => {
+it('does not shorten a drive when a record inside it arrives after the vehicle unit disconnects', async () => {
   const app = await parkAfter50Minutes();
   await setRecorderInRange(app, false);
 

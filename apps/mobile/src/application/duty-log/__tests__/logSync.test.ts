@@ -77,7 +77,7 @@ describe('a restored log', () => {
     return signInOnNewPhone(server);
   }
 
-  it('is available after a restart without signal', async () => {
+  it('is available after an offline restart', async () => {
     const app = await restoreLog();
     await setNetworkMode(app, 'offline');
 
@@ -186,18 +186,27 @@ describe('a lost entitlement', () => {
     expect(events).toContainEqual(expect.objectContaining({ status: 'OFF' }));
   });
 
-  it('locks the tool on a 403 and keeps the record pending', async () => {
+  async function changeStatusWith403() {
     const app = await createTestApp();
     serveDutyLog(app.server);
     await app.signIn();
     app.server.route('POST /duty', () => buildErrorResponse(403));
     app.server.route('GET /me', () => buildDriver({ entitlements: [] }));
-
     await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
     await flushAsyncWork();
+    return app;
+  }
+
+  it('locks the tool on a 403', async () => {
+    const app = await changeStatusWith403();
+
+    expect(app.runtime.entitlements.get()).toEqual([]);
+  });
+
+  it('keeps the record pending on a 403', async () => {
+    const app = await changeStatusWith403();
 
     const unsentStates = await getUnsentStates(app.database);
-    expect(app.runtime.entitlements.get()).toEqual([]);
     expect(getLogState(app).log.timeline.map(({ record }) => unsentStates.get(record.id))).toEqual([
       'pending',
     ]);

@@ -33,7 +33,7 @@ async function createAppInDrivingMode() {
 }
 
 describe('spoken warnings', () => {
-  it('are given once at each threshold', async () => {
+  it('are spoken once at each threshold', async () => {
     const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
 
     await advanceMinutes(app, 50);
@@ -58,7 +58,7 @@ describe('spoken warnings', () => {
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(expected);
   });
 
-  it('are given at once when a drive starts with little time left', async () => {
+  it('are spoken immediately when a drive starts with little time left', async () => {
     const app = await createAppWithSchedule('D 6, OFF 1, D 4:38, ON 0:10');
 
     await app.runtime.dutyLog.changeStatus({ status: 'D', locationText: 'Joliet, IL' });
@@ -106,7 +106,7 @@ describe('spoken warnings', () => {
     { status: 'D', hours: 7.25, expectedCount: 1 },
     { status: 'ON', hours: 13.25, expectedCount: 0 },
   ] as const)(
-    'number $expectedCount in $status after the entitlement expires',
+    'are spoken $expectedCount times in $status after the entitlement expires',
     async ({ status, hours, expectedCount }) => {
       const app = await createTestApp();
       const expiresAt = new Date(TEST_START_MS + 60_000).toISOString();
@@ -160,7 +160,7 @@ it.each([
   { schedule: 'D 5, SB 1', isMoving: true, expected: 'spoken' },
   { schedule: 'D 5, OFF 1', isMoving: false, expected: 'spoken' },
 ])(
-  'has an alert $expected after $schedule when isMoving is $isMoving',
+  'resolves an alert as $expected after $schedule when isMoving is $isMoving',
   async ({ schedule, isMoving, expected }) => {
     const app = await createAppWithSchedule(schedule);
     app.runtime.vehicleMotion.reportMotion('gps', isMoving);

@@ -14,7 +14,7 @@ describe('motion', () => {
   it.each([
     { speedMph: 5, expectedStatus: ['ON', 0] },
     { speedMph: 5.1, expectedStatus: ['D', 1] },
-  ])('gives $expectedStatus at $speedMph mph', async ({ speedMph, expectedStatus }) => {
+  ])('records $expectedStatus at $speedMph mph', async ({ speedMph, expectedStatus }) => {
     const app = await createConnectedApp();
     await parkFor(app, 1);
 
@@ -113,17 +113,25 @@ describe('stop prompt', () => {
     expect(listStatuses(app).at(-1)).toEqual(['ON', 16]);
   });
 
-  it('is withdrawn when the vehicle moves again', async () => {
+  it('does not time out when the vehicle moves again', async () => {
     const app = await createStoppedApp();
     await parkFor(app, 4.5);
 
     await driveFor(app, 5);
 
     expect(listStatuses(app)).toEqual([['D', 0]]);
+  });
+
+  it('cancels its notification when the vehicle moves again', async () => {
+    const app = await createStoppedApp();
+    await parkFor(app, 4.5);
+
+    await driveFor(app, 5);
+
     expect(app.fakes.notifications.getShownNotifications()).toEqual([]);
   });
 
-  it('starts over when the driver continues driving', async () => {
+  it('restarts when the driver continues driving', async () => {
     const app = await createStoppedApp();
     await parkFor(app, 4);
 

@@ -27,7 +27,7 @@ function answerFirstDrive(app: TestApp, isAccepted: boolean) {
   return app.runtime.recorder.driveReview.answerDrive(listDrives(app)[0]!, isAccepted);
 }
 
-it('warns when the vehicle moves with nobody signed in, also after a restart', async () => {
+it('warns when the vehicle moves with nobody signed in after a restart', async () => {
   const app = await (await createSignedOutApp()).restart({ isHeadless: true });
 
   await driveFor(app, 1);
@@ -49,12 +49,19 @@ it('adds a claimed drive to the driver’s log', async () => {
   ]);
 });
 
-it('leaves a declined drive out of the driver’s log and review', async () => {
+it('does not add a declined drive to the driver’s log', async () => {
   const app = await signInAfterDrive(10);
 
   await answerFirstDrive(app, false);
 
   expect(listStatuses(app)).toEqual([['ON', 0]]);
+});
+
+it('removes a declined drive from the review', async () => {
+  const app = await signInAfterDrive(10);
+
+  await answerFirstDrive(app, false);
+
   expect(listDrives(app)).toEqual([]);
 });
 

@@ -72,7 +72,7 @@ describe('engine synchronization', () => {
     expect(getMalfunctions(app)).toEqual([]);
   });
 
-  it('withdraws the malfunction when the engine turns out to have been off', async () => {
+  it('withdraws the malfunction when the engine totals show that it was off', async () => {
     const app = await createConnectedApp();
     await setRecorderInRange(app, false);
     await parkFor(app, 5);

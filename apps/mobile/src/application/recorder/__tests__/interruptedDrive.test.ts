@@ -24,7 +24,7 @@ async function createDrivingApp() {
   return app;
 }
 
-describe('a phone that dies in Driving', () => {
+describe('a process that is killed in Driving', () => {
   async function launchNextDayOutOfRange() {
     const app = await createDrivingApp();
     driveUnobserved(app, NIGHT_MINUTES, 0);
@@ -92,7 +92,7 @@ describe('a phone that dies in Driving', () => {
     expect(listStatuses(app)).toEqual([['D', 0]]);
   });
 
-  it('ends a drive of which it saw only the first frame', async () => {
+  it('ends a drive of which it received only the first frame', async () => {
     const firstApp = await createConnectedApp();
     await driveFor(firstApp, 0);
     driveUnobserved(firstApp, NIGHT_MINUTES, 0);
@@ -138,7 +138,7 @@ describe('a connection that is lost in Driving', () => {
   it.each([
     { minutes: 30, expectedStatuses: [['D', 0]] },
     { minutes: 31, expectedStatuses: ENDED_DRIVE },
-  ])('gives $expectedStatuses after $minutes minutes without GPS', async (testCase) => {
+  ])('records $expectedStatuses after $minutes minutes without GPS', async (testCase) => {
     const app = await createDisconnectedApp({ hasSignal: false });
 
     app.fakes.clock.advance(testCase.minutes * 60_000);

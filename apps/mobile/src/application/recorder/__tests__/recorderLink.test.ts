@@ -26,7 +26,7 @@ describe.each([
     });
   });
 
-  it('reconnects in the background once the cause is gone', async () => {
+  it('reconnects in the background once the failure ends', async () => {
     const app = await createConnectedApp();
     const workingState = app.fakes.recorder.store.getState();
     app.fakes.appLifecycle.store.setState({ isInForeground: false });

@@ -25,12 +25,19 @@ describe('entitlement expiry', () => {
     expect(listStatuses(app).at(-1)).toEqual(['ON', 76]);
   });
 
-  it('releases the recorder and location updates after that drive', async () => {
+  it('disconnects the recorder when the drive ends', async () => {
     const app = await createAppExpiredInMotion();
 
     await parkFor(app, 10);
 
     expect(app.runtime.recorder.store.getState().connection).toBe('idle');
+  });
+
+  it('stops location updates when the drive ends', async () => {
+    const app = await createAppExpiredInMotion();
+
+    await parkFor(app, 10);
+
     expect(app.fakes.location.store.getState().isSubscribed).toBe(false);
   });
 });

@@ -21,18 +21,27 @@ it('shows the malfunction while nothing can be stored', async () => {
   expect(app.runtime.recorder.store.getState().malfunctions).toEqual(['R']);
 });
 
-it('stores a whole drive with its own times and odometer once storage works again', async () => {
+async function restoreStorageAfterDrive() {
   const app = await driveWithReadOnlyStorage();
   await driveFor(app, 9.5);
   await parkFor(app, 10);
-
   await app.database.run('PRAGMA query_only = OFF');
   await parkFor(app, 1);
+  return app;
+}
+
+it('stores a buffered drive with its original times', async () => {
+  const app = await restoreStorageAfterDrive();
 
   expect(listStatuses(app)).toEqual([
     ['D', 0],
     ['ON', 16],
   ]);
+});
+
+it('stores a buffered drive with its original odometer readings', async () => {
+  const app = await restoreStorageAfterDrive();
+
   expect(listEvents(app, 'status').slice(1)).toMatchObject([
     { odometer: 412_078 },
     { odometer: 412_088 },

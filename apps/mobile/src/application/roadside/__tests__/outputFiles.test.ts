@@ -39,7 +39,7 @@ describe('after deleteLocalData', () => {
     expect(await shareContent(app)).toBe(expected);
   });
 
-  it('builds the same 8-day file without signal', async () => {
+  it('builds the same 8-day file offline', async () => {
     const app = await createSyncedApp();
     app.fakes.network.store.setState({ mode: 'offline' });
     const expected = await shareContent(app, getRoadsideRange(TODAY));
@@ -49,7 +49,7 @@ describe('after deleteLocalData', () => {
     expect(await shareContent(app, getRoadsideRange(TODAY))).toBe(expected);
   });
 
-  it('refuses a longer range without signal', async () => {
+  it('refuses a longer range offline', async () => {
     const app = await createSyncedApp();
     app.fakes.network.store.setState({ mode: 'offline' });
 

@@ -36,7 +36,7 @@ describe('in the foreground', () => {
     expect(getDriveStatus(app)).toBe('waitingForGps');
   });
 
-  it('says nothing about a loss that is shorter than the debounce time', async () => {
+  it('does not announce a loss that is shorter than the debounce time', async () => {
     const app = await createDrivingApp();
 
     await interruptGps(app, 29);
@@ -85,17 +85,25 @@ describe('in the background', () => {
     ]);
   });
 
-  it('replaces that notification by a spoken recovery when fixes return', async () => {
+  it('dismisses the watchdog notification when fixes resume', async () => {
     const app = await createBackgroundApp();
     app.fakes.clock.advance(120_000);
 
     await parkVehicle(app, 35);
 
     expect(getNotificationTitles(app)).toEqual([]);
+  });
+
+  it('announces the recovery when fixes resume', async () => {
+    const app = await createBackgroundApp();
+    app.fakes.clock.advance(120_000);
+
+    await parkVehicle(app, 35);
+
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([RECOVERY_PHRASE]);
   });
 
-  it('announces a loss when fixes arrive too rarely to catch a hazard', async () => {
+  it('announces a loss when fixes arrive too rarely to detect a hazard', async () => {
     const app = await createBackgroundApp([]);
 
     await app.fakes.vehicle.drive({ speedMph: 65, durationSec: 300, stepSec: 30 });
@@ -156,14 +164,19 @@ describe('without a speech engine', () => {
     expect(app.fakes.textToSpeech.store.getState().chimeCount).toBe(1);
   });
 
-  it('reports that the voice is unavailable', async () => {
+  it('has the status voiceUnavailable', async () => {
     const app = await createAppAfterFailedAlert();
 
     expect(getDriveStatus(app)).toBe('voiceUnavailable');
+  });
+
+  it('shows a failure notification', async () => {
+    const app = await createAppAfterFailedAlert();
+
     expect(getNotificationTitles(app)).toEqual(['Voice alerts are not working']);
   });
 
-  it('dismisses that notification once the voice works again', async () => {
+  it('dismisses the failure notification once the voice works again', async () => {
     const app = await createAppAfterFailedAlert();
     app.fakes.textToSpeech.store.setState({ isEngineAvailable: true });
 
@@ -172,7 +185,7 @@ describe('without a speech engine', () => {
     expect(getNotificationTitles(app)).toEqual([]);
   });
 
-  it('detects it when the driver returns to the app, before any alert', async () => {
+  it('detects the failure when the driver returns to the app, before any alert', async () => {
     const app = await createBackgroundApp();
     app.fakes.textToSpeech.store.setState({ isEngineAvailable: false });
 
@@ -195,8 +208,8 @@ describe('without a speech engine', () => {
   });
 });
 
-describe('when location is switched in quick settings, with the app in front', () => {
-  it('detects that it is off', async () => {
+describe('when location is switched in quick settings, in the foreground', () => {
+  it('detects that location services are off', async () => {
     const app = await createDrivingApp();
 
     app.fakes.location.store.setState({ access: 'servicesOff' });
@@ -205,7 +218,7 @@ describe('when location is switched in quick settings, with the app in front', (
     expect(app.runtime.locationFeed.store.getState().access).toBe('servicesOff');
   });
 
-  it('recovers once it is on again', async () => {
+  it('recovers once location services are on again', async () => {
     const app = await createDrivingApp();
     app.fakes.location.store.setState({ access: 'servicesOff' });
     await app.runtime.locationFeed.refresh();

@@ -28,7 +28,7 @@ describe('disclaimer', () => {
     expect(app.fakes.location.store.getState().isSubscribed).toBe(false);
   });
 
-  it('can be accepted without signal', async () => {
+  it('can be accepted offline', async () => {
     const app = await createRouteRiskApp();
     app.fakes.network.store.setState({ mode: 'offline' });
 
@@ -37,7 +37,7 @@ describe('disclaimer', () => {
     expect(await app.runtime.routeRisk.drive.start()).toBeNull();
   });
 
-  it('uploads an offline acceptance once the signal returns', async () => {
+  it('uploads an offline acceptance once the network reconnects', async () => {
     const app = await createRouteRiskApp();
     const acceptances = app.server.acceptBatches('POST /disclaimer-acceptances');
     app.fakes.network.store.setState({ mode: 'offline' });
@@ -50,7 +50,7 @@ describe('disclaimer', () => {
     expect(acceptances).toMatchObject([{ version: '1', acceptedAt: '2027-01-08T20:12:00.000Z' }]);
   });
 
-  it('is asked for again when its version changes', async () => {
+  it('is required again when its version changes', async () => {
     const app = await createAppWithAcceptance();
 
     await publishSecondVersion(app);
@@ -58,7 +58,7 @@ describe('disclaimer', () => {
     expect(await app.runtime.routeRisk.drive.start()).toBe('disclaimer');
   });
 
-  it('is asked of the next driver on a shared phone', async () => {
+  it('is required of the next driver on a shared phone', async () => {
     const app = await createAppWithAcceptance();
 
     await app.runtime.session.signOut();

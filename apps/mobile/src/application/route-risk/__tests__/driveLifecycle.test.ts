@@ -15,7 +15,7 @@ const HAZARD = buildHazard({ northM: 1000 });
 const HOUR_SEC = 3600;
 
 describe('after process death', () => {
-  it('resumes headless and alerts at the saved volume', async () => {
+  it('alerts at the saved volume in a headless runtime', async () => {
     const app = await createDrivingApp([HAZARD]);
     await app.runtime.preferences.update({ voiceVolume: 0.5 });
 
@@ -54,6 +54,14 @@ describe('after process death', () => {
     await flushAsyncWork();
 
     expect(startUpdates).toHaveBeenCalled();
+  });
+
+  it('dismisses the restart request when the driver opens the app', async () => {
+    const restartedApp = await (await createDrivingApp()).restart({ isHeadless: true });
+
+    restartedApp.fakes.appLifecycle.store.setState({ isInForeground: true });
+    await flushAsyncWork();
+
     expect(getNotificationTitles(restartedApp)).toEqual([]);
   });
 
@@ -69,16 +77,25 @@ describe('after process death', () => {
     expect(restartedApp.fakes.textToSpeech.getSpokenTexts()).toEqual([]);
   });
 
-  it('shows the drive and asks for the app when location updates fail to restart', async () => {
+  async function resumeWithLocationFailure() {
     const app = await createDrivingApp();
     const drive = await storedDrive.read(app.database, DEVICE_OWNER_ID);
     await app.runtime.routeRisk.drive.stop();
     await storedDrive.write(app.database, DEVICE_OWNER_ID, drive!);
     jest.spyOn(app.fakes.location, 'startUpdates').mockRejectedValue(new Error('service refused'));
-
     await app.runtime.routeRisk.drive.resume();
+    return app;
+  }
+
+  it('resumes the drive when location updates fail to restart', async () => {
+    const app = await resumeWithLocationFailure();
 
     expect(getDriveStatus(app)).toBe('waitingForGps');
+  });
+
+  it('notifies the driver when location updates fail to restart', async () => {
+    const app = await resumeWithLocationFailure();
+
     expect(getNotificationTitles(app)).toEqual(['Open Mileward to keep hazard alerts on']);
   });
 
@@ -146,15 +163,24 @@ describe('ending a drive', () => {
 });
 
 describe('a withdrawn preview', () => {
-  it('is announced and stops a drive in the background', async () => {
+  async function withdrawPreviewInBackground() {
     const app = await createDrivingApp();
     app.fakes.appLifecycle.store.setState({ isInForeground: false });
     serveFlags(app.server, { previewWithdrawn: true });
     app.server.route('GET /hazards', () => buildErrorResponse(410));
-
     await parkVehicle(app, 16 * 60);
+    return app;
+  }
+
+  it('stops a drive in the background', async () => {
+    const app = await withdrawPreviewInBackground();
 
     expect(getDriveStatus(app)).toBe('stopped');
+  });
+
+  it('is announced in the background', async () => {
+    const app = await withdrawPreviewInBackground();
+
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
       'Attention. Hazard alerts are off. The Route Risk preview has ended.',
     ]);
@@ -172,7 +198,7 @@ describe('a withdrawn preview', () => {
     expect(getNotificationTitles(app)).toEqual(['Driving Mode has ended']);
   });
 
-  it('is remembered offline', async () => {
+  it('persists across an offline restart', async () => {
     const app = await createDrivingApp();
     serveFlags(app.server, { previewWithdrawn: true });
     await app.runtime.routeRisk.preview.refresh();

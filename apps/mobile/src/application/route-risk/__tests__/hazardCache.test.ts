@@ -1,6 +1,4 @@
 import { NetworkError } from '../../../api/errors';
-import { evictCells, listCellVersions, saveCell } from '../../../db/repositories/hazards';
-import { getCellAt } from '../../../domain/hazards/grid';
 import {
   createDrivingApp,
   createRouteRiskApp,
@@ -36,7 +34,7 @@ it.each([{ northM: 80_000 }, { northM: -80_000 }, { eastM: 80_000 }, { eastM: -8
   async (offset) => {
     const { hazardCache } = (await createDrivingApp()).runtime.routeRisk;
 
-    const { isCovered } = await hazardCache.getSurroundings(getTestPosition(offset));
+    const { isCovered } = await hazardCache.loadIndexAround(getTestPosition(offset));
 
     expect(isCovered).toBe(true);
   },
@@ -81,7 +79,7 @@ it.each([
   { change: 'became inactive', hazards: [{ ...HAZARD, active: false }], expectedCount: 0 },
   { change: 'was removed', hazards: [], expectedCount: 0 },
 ])(
-  'gives $expectedCount alerts after a refresh when the hazard $change',
+  'triggers $expectedCount alerts after a refresh when the hazard $change',
   async ({ hazards, expectedCount }) => {
     const app = await createDrivingApp([HAZARD]);
     serveHazards(app.server, hazards);
@@ -113,20 +111,6 @@ it('saves every page of a cell', async () => {
 
   await hazardCache.refreshAround(TEST_ORIGIN);
 
-  const { index } = await hazardCache.getSurroundings(TEST_ORIGIN);
+  const { index } = await hazardCache.loadIndexAround(TEST_ORIGIN);
   expect(index.findNearby(TEST_ORIGIN, 5000)).toHaveLength(2);
-});
-
-it('evicts the least recently checked cells beyond the size bound, except those in use', async () => {
-  const { database } = await createRouteRiskApp();
-  const cells = [30, 31, 32, 33].map((lat) => getCellAt({ lat, lon: -98 }));
-  for (const [checkedAtMs, { key }] of cells.entries()) {
-    await saveCell(database, { key, etag: null, checkedAtMs }, []);
-  }
-  const twoCellsBytes = 9000;
-
-  await evictCells(database, twoCellsBytes, cells.slice(0, 1));
-
-  const keys = (await listCellVersions(database, cells)).map(({ key }) => key);
-  expect(keys).toEqual(['30,-98', '32,-98', '33,-98']);
 });

@@ -56,7 +56,7 @@ describe('findEditRefusal', () => {
   it.each([
     [1, 'automaticDriving'],
     [2, null],
-  ])('%d h into a drive whose phone stopped recording gives %s', (startHour, expectedRefusal) => {
+  ])('%d h into a drive whose phone stopped recording returns %s', (startHour, expectedRefusal) => {
     const interruptedLog = resolveLog([
       buildDutyRecord({ status: 'D', startAt: 0 }),
       buildDutyRecord({ startAt: 14 * HOUR_MS, deviceId: 'other' }),

@@ -73,7 +73,7 @@ it('never shrinks automatic driving', () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-it('gives the same log in any merge order, also with repeated events', () => {
+it('resolves the same log in any merge order, also with repeated events', () => {
   const orderingsArbitrary = scenarioArbitrary.chain(({ events }) =>
     fc.tuple(
       fc.constant(events),

@@ -2,7 +2,7 @@
 import { transliterate } from 'transliteration';
 
 import type { IsoDate } from '../../timeZone';
-import type { EngineReading, EventLocation, LogUser, LogVehicle, TripDetails } from '../events';
+import type { LoggedReading, EventLocation, LogUser, LogVehicle, TripDetails } from '../events';
 import { getUtcOffsetMs } from '../report/terminalTime';
 
 /** The fields of one data line, without its line check value. */
@@ -65,12 +65,12 @@ export function formatPosition(location: EventLocation): Row {
 }
 
 /** Total vehicle miles and total engine hours. */
-export function formatTotals({ odometer, engineHours }: EngineReading): Row {
+export function formatTotals({ odometer, engineHours }: LoggedReading): Row {
   return [odometer === null ? '' : Math.floor(odometer), engineHours?.toFixed(1) ?? ''];
 }
 
 /** Accumulated vehicle miles and elapsed engine hours. */
-export function formatSincePowerUp(reading: EngineReading): Row {
+export function formatSincePowerUp(reading: LoggedReading): Row {
   const { milesSincePowerUp: miles, engineHoursSincePowerUp: hours } = reading;
   return [
     miles === null ? '' : Math.min(Math.floor(miles), MAX_MILES_SINCE_POWER_UP),

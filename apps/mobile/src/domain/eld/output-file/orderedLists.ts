@@ -53,7 +53,7 @@ export function buildUserList({ driver, driverLog }: ReportSource, report: LogRe
 }
 
 /** A renumbered vehicle is listed twice, because each event check value holds the unit number. */
-function isSameListing(first: LogVehicle, second: LogVehicle | null): boolean {
+function isSameListEntry(first: LogVehicle, second: LogVehicle | null): boolean {
   return first.id === second?.id && first.unitNumber === second.unitNumber;
 }
 
@@ -83,8 +83,9 @@ export function buildVehicleList(source: ReportSource, report: LogReport): Vehic
 
   const vehicles: LogVehicle[] = [];
   for (const vehicle of [...vehiclesByEventId.values(), currentVehicle].reverse()) {
-    if (vehicle && !vehicles.some((listed) => isSameListing(listed, vehicle)))
+    if (vehicle && !vehicles.some((listed) => isSameListEntry(listed, vehicle))) {
       vehicles.push(vehicle);
+    }
   }
 
   const getVehicle = ({ id }: LogEvent): LogVehicle | null => vehiclesByEventId.get(id) ?? null;
@@ -92,7 +93,7 @@ export function buildVehicleList(source: ReportSource, report: LogReport): Vehic
     rows: vehicles.map((vehicle, index) => [index + 1, ...formatVehicle(vehicle)]),
     getVehicle,
     getOrderNumber(event) {
-      const index = vehicles.findIndex((listed) => isSameListing(listed, getVehicle(event)));
+      const index = vehicles.findIndex((listed) => isSameListEntry(listed, getVehicle(event)));
       return index === -1 ? '' : index + 1;
     },
   };

@@ -2,7 +2,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { DateRange } from '../report/dateRanges';
+import type { DateRange } from '../../dateRange';
 import { buildLogReport, type EldRegistration, type ReportSource } from '../report/logReport';
 import { calculateFileCheck, calculateLineCheck } from './checkValues';
 import { formatText, type Row } from './fields';

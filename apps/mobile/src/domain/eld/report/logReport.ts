@@ -1,3 +1,4 @@
+import { containsDate, type DateRange } from '../../dateRange';
 import type { Driver } from '../../driver';
 import { containsInstant, type Period } from '../../period';
 import { getDayBounds } from '../../timeZone';
@@ -5,7 +6,7 @@ import { getEventLocation, type PositionContext } from '../eventLocation';
 import {
   compareEvents,
   filterEvents,
-  type EngineReading,
+  type LoggedReading,
   type EventLocation,
   type LogVehicle,
   type ResolvedEvent,
@@ -13,7 +14,6 @@ import {
 import type { ResolvedLog } from '../log';
 import { findEntryAt } from '../timeline';
 import { EMPTY_READING } from '../vehicleState';
-import type { DateRange } from './dateRanges';
 import { isDutyEvent, listFederalEvents, type FederalEvent } from './federalCodes';
 
 /** What the roadside display and the output file are both made from. */
@@ -41,13 +41,13 @@ export interface LogReport extends Period {
   exceptionNotes: ReadonlyMap<string, string>;
 }
 
-export interface CurrentState {
+interface CurrentState {
   vehicle: LogVehicle | null;
-  reading: EngineReading;
+  reading: LoggedReading;
   location: EventLocation;
 }
 
-/** The phone lacks part of the log, and cannot download it without the `eld` entitlement. */
+/** Part of the log is not stored locally, and its download requires the `eld` entitlement. */
 export class IncompleteLogError extends Error {}
 
 /** The device's own events, such as an engine start before login, also belong in a driver's report. */
@@ -68,10 +68,10 @@ function collectExceptionNotes({ events, timeline }: ResolvedLog): Map<string, s
   return notes;
 }
 
-export function buildLogReport(source: ReportSource, { fromDate, toDate }: DateRange): LogReport {
+export function buildLogReport(source: ReportSource, range: DateRange): LogReport {
   const { driver, driverLog, deviceLog } = source;
-  const { startMs } = getDayBounds(fromDate, driver.timezone);
-  const { endMs } = getDayBounds(toDate, driver.timezone);
+  const { startMs } = getDayBounds(range.from, driver.timezone);
+  const { endMs } = getDayBounds(range.to, driver.timezone);
   const carriedId = findEntryAt(driverLog.timeline, startMs)?.record.id;
 
   const isInRange = ({ startAt }: FederalEvent): boolean =>
@@ -79,7 +79,7 @@ export function buildLogReport(source: ReportSource, { fromDate, toDate }: DateR
   const isCarried = (event: FederalEvent): boolean =>
     (event.type === 'specialCategory' ? event.statusRecordId : event.id) === carriedId;
   const isCertifyingRange = (event: FederalEvent): boolean =>
-    event.type === 'certification' && fromDate <= event.date && event.date <= toDate;
+    event.type === 'certification' && containsDate(range, event.date);
 
   const events = listFederalEvents(mergeDeviceEvents(source)).filter(
     (event) => isInRange(event) || isCarried(event) || isCertifyingRange(event),

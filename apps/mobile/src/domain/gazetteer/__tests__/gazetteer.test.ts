@@ -29,7 +29,7 @@ it('returns the parts of the nearest place', () => {
   });
 });
 
-it('gives coordinates where no place is within 99 miles', () => {
+it('returns coordinates where no place is within 99 miles', () => {
   expect(describePosition({ lat: 53.546, lon: -113.494 })).toBe('53.55N 113.49W');
 });
 

@@ -70,7 +70,7 @@ describe('trigger', () => {
     expect(alertedHazards).toEqual([eastHazard]);
   });
 
-  it('does not take the position drift of a parked vehicle for motion', () => {
+  it('does not treat the position drift of a parked vehicle as motion', () => {
     const fixes = [0, 4, -3, 6, 2].map((northM, elapsedSec) =>
       buildLocationFix({ northM, elapsedSec, speedMps: 0, courseDeg: 0 }),
     );
@@ -95,7 +95,7 @@ describe('repeat rule', () => {
     { elapsedSec: 599, expectedCount: 1 },
     { elapsedSec: 600, expectedCount: 2 },
   ])(
-    'gives $expectedCount alerts for approaches $elapsedSec s apart',
+    'triggers $expectedCount alerts for approaches $elapsedSec s apart',
     ({ elapsedSec, expectedCount }) => {
       const fixes = [buildLocationFix(), buildLocationFix({ elapsedSec })];
 

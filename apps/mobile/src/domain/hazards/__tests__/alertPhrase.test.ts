@@ -5,23 +5,19 @@ it.each([
   { distanceM: 245, units: 'imperial', expected: '800 feet' },
   { distanceM: 5, units: 'imperial', expected: '100 feet' },
   { distanceM: 490, units: 'metric', expected: '500 meters' },
-] as const)('says $distanceM m as "$expected"', ({ distanceM, units, expected }) => {
+] as const)('formats $distanceM m as "$expected"', ({ distanceM, units, expected }) => {
   const phrase = buildAlertPhrase({ type: 'ramp', severity: 'med' }, distanceM, units);
 
   expect(phrase).toBe(`Caution. Ramp crash area in ${expected}.`);
 });
 
 it('starts with "Warning" for a high severity', () => {
-  expect(buildAlertPhrase({ type: 'ramp', severity: 'high' }, 200, 'metric')).toMatch(/^Warning\./);
-});
-
-it('is a whole alert when Bluetooth clips its first word', () => {
   const phrase = buildAlertPhrase({ type: 'head_on', severity: 'high' }, 200, 'metric');
 
-  expect(phrase.replace(/^\S+ /, '')).toBe('Head-on crash area in 200 meters.');
+  expect(phrase).toBe('Warning. Head-on crash area in 200 meters.');
 });
 
-it('calls an unknown type a crash area', () => {
+it('uses the general title for an unknown type', () => {
   const phrase = buildAlertPhrase({ type: 'work_zone', severity: 'low' }, 200, 'metric');
 
   expect(phrase).toBe('Caution. Crash area in 200 meters.');

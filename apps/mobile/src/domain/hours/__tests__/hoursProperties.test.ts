@@ -75,7 +75,7 @@ it('keeps the length of a day when it rounds the totals', () => {
   );
 });
 
-it('gives a timer tick the result of a full calculation', () => {
+it('returns the same result for a timer tick as for a full calculation', () => {
   fc.assert(
     fc.property(historyArbitrary, (history) => {
       expect(createHoursCalculator(history)(history.nowMs)).toEqual(

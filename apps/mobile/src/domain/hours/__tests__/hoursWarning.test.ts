@@ -10,7 +10,7 @@ it.each([
   ['D 5, SB 8, D 5:30', '30 minutes left on your 11-hour limit.'],
   ['ON 10, SB 8, D 3:45', '15 minutes left on your 14-hour window.'],
   ['D 1, SB 8, D 8, ON 0:05', 'Your 14-hour window is used up.'],
-])('says that driving past the window depends on a split after %s', (schedule, expected) => {
+])('warns that driving past the window depends on a split after %s', (schedule, expected) => {
   expect(getWarningText(schedule)).toBe(`${expected} Drive only if you will finish a split.`);
 });
 

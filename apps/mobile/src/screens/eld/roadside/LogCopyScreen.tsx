@@ -25,9 +25,9 @@ export function LogCopyScreen(): ReactNode {
   const [range, setRange] = useState(() => getRoadsideRange(today));
   const share = useMutation({ mutationFn: useRuntime().roadside.shareCopy });
 
-  const earliestDate = getRetentionRange(today).fromDate;
+  const earliestDate = getRetentionRange(today).from;
   const presets = [
-    { label: '8 days', value: getRoadsideRange(today).fromDate },
+    { label: '8 days', value: getRoadsideRange(today).from },
     { label: '30 days', value: addDaysToIsoDate(today, -29) },
     { label: '6 months', value: earliestDate },
   ];
@@ -52,8 +52,8 @@ export function LogCopyScreen(): ReactNode {
       <ChipGroup
         label="Most recent days"
         options={presets}
-        value={range.toDate === today ? range.fromDate : null}
-        onChange={(fromDate) => setRange({ fromDate, toDate: today })}
+        value={range.to === today ? range.from : null}
+        onChange={(from) => setRange({ from, to: today })}
       />
       <ListCard>
         <ListRow
@@ -61,10 +61,10 @@ export function LogCopyScreen(): ReactNode {
           trailing={
             <DatePicker
               label="From"
-              value={range.fromDate}
+              value={range.from}
               minDate={earliestDate}
-              maxDate={range.toDate}
-              onChange={(fromDate) => setRange({ ...range, fromDate })}
+              maxDate={range.to}
+              onChange={(from) => setRange({ ...range, from })}
             />
           }
         />
@@ -73,10 +73,10 @@ export function LogCopyScreen(): ReactNode {
           trailing={
             <DatePicker
               label="To"
-              value={range.toDate}
-              minDate={range.fromDate}
+              value={range.to}
+              minDate={range.from}
               maxDate={today}
-              onChange={(toDate) => setRange({ ...range, toDate })}
+              onChange={(to) => setRange({ ...range, to })}
             />
           }
         />

@@ -39,7 +39,7 @@ export function RoadsideReport({ source }: Readonly<{ source: ReportSource }>): 
   const today = getIsoDate(source.nowMs, timezone);
   const dates = listRoadsideDates(today);
   const date = dates.find((candidate) => candidate === selectedDate) ?? today;
-  const report = buildLogReport(source, { fromDate: date, toDate: date });
+  const report = buildLogReport(source, { from: date, to: date });
   const unidentifiedDates = buildLogReport(source, getRoadsideRange(today)).unidentifiedEvents.map(
     ({ startAt }) => getIsoDate(startAt, timezone),
   );

@@ -138,7 +138,7 @@ describe('the event list', () => {
   });
 
   it('omits events after the end of the range', () => {
-    const range = { fromDate: '2027-01-01', toDate: '2027-01-07' };
+    const range = { from: '2027-01-01', to: '2027-01-07' };
 
     expect(readSegment([buildDutyRecord()], EVENT_LIST, range)).toEqual([]);
   });
@@ -224,7 +224,7 @@ describe('the other segments', () => {
   });
 
   it('includes a later certification of a day in the range', () => {
-    const range = { fromDate: '2027-01-01', toDate: '2027-01-02' };
+    const range = { from: '2027-01-01', to: '2027-01-02' };
     const events = [buildCertification('2027-01-02'), buildCertification('2027-01-03')];
 
     expect(readSegment(events, CERTIFICATIONS, range).map((row) => row[4])).toEqual(['010227']);
