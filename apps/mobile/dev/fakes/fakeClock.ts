@@ -2,7 +2,7 @@ import type { Clock } from '../../src/platform/clock';
 import { createPersistentStore, type FakeStorage } from './environment';
 
 export interface FakeClock extends Clock {
-  /** Lets `durationMs` pass, and runs the timers that fall due in it at their times. */
+  /** Advances the clock by `durationMs`, and runs each timer at its due time. */
   advance(durationMs: number): void;
   /** Lets `durationMs` pass as on a suspended phone: overdue timers run once, at its end. */
   sleepFor(durationMs: number): void;

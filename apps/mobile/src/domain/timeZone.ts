@@ -3,6 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { Period } from './period';
+
 /** A calendar day, as `yyyy-MM-dd`. */
 export type IsoDate = string;
 
@@ -44,8 +46,8 @@ export function getInstantMs(date: IsoDate, timezone: string, hour = 0, minute =
   return requireValidDate(zonedDate).getTime();
 }
 
-/** `endMs` is exclusive. A daylight-saving change makes the day 23 or 25 hours long. */
-export function getDayBounds(date: IsoDate, timezone: string): { startMs: number; endMs: number } {
+/** A daylight-saving change makes the day 23 or 25 hours long. */
+export function getDayBounds(date: IsoDate, timezone: string): Period {
   return {
     startMs: getInstantMs(date, timezone),
     endMs: getInstantMs(addDaysToIsoDate(date, 1), timezone),

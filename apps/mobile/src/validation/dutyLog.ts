@@ -1,28 +1,29 @@
 import * as v from 'valibot';
 
 import { DUTY_STATUSES } from '../domain/eld/events';
+import { limitFieldLength } from './fieldLength';
 
 // The lengths are those of 49 CFR 395 subpart B, appendix A, 7.6 and 7.12.
 const MIN_ANNOTATION_LENGTH = 4;
 const MIN_LOCATION_LENGTH = 5;
-const MAX_TEXT_LENGTH = 60;
 
 const LOCATION_MESSAGE = 'Type the nearest town and state, like Joliet, IL';
 
-const logTextSchema = v.pipe(
+const singleLineSchema = v.pipe(
   v.string(),
   v.transform((text) => text.replace(/[\s\0]+/g, ' ').trim()),
-  v.maxLength(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`),
 );
+const noteSchema = v.pipe(singleLineSchema, limitFieldLength('comment'));
+const locationSchema = v.pipe(singleLineSchema, limitFieldLength('location'));
 
 const recordEntries = {
   status: v.picklist(DUTY_STATUSES),
   specialCategory: v.nullable(v.picklist(['PC', 'YM'])),
-  locationText: logTextSchema,
+  locationText: locationSchema,
 };
 
 export const statusChangeSchema = v.pipe(
-  v.object({ ...recordEntries, hasPosition: v.boolean(), note: logTextSchema }),
+  v.object({ ...recordEntries, hasPosition: v.boolean(), note: noteSchema }),
   v.forward(
     v.check(
       ({ hasPosition, locationText }) => hasPosition || locationText.length >= MIN_LOCATION_LENGTH,
@@ -44,9 +45,9 @@ export const recordEditSchema = v.object({
   editedFrom: v.nullable(v.string()),
   startAt: v.number(),
   endAt: v.nullable(v.number()),
-  locationText: v.pipe(logTextSchema, v.minLength(MIN_LOCATION_LENGTH, LOCATION_MESSAGE)),
+  locationText: v.pipe(locationSchema, v.minLength(MIN_LOCATION_LENGTH, LOCATION_MESSAGE)),
   note: v.pipe(
-    logTextSchema,
+    noteSchema,
     v.minLength(
       MIN_ANNOTATION_LENGTH,
       `Give a reason of at least ${MIN_ANNOTATION_LENGTH} characters`,

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 
 import type { TripDetails } from '../domain/eld/events';
+import { MAX_FIELD_LENGTHS, MAX_TRAILER_COUNT } from '../domain/eld/fieldLimits';
+import { limitFieldLength } from './fieldLength';
 
 // The limits are those of 49 CFR 395 subpart B, appendix A, section 7.
 const nameSchema = v.pipe(
   v.string(),
   v.trim(),
   v.minLength(2, 'Enter the name as it is on the license'),
-  v.maxLength(30, 'Use at most 30 characters'),
+  limitFieldLength('personName'),
 );
 
 const coDriverSchema = v.variant('isPresent', [
@@ -34,13 +36,13 @@ export const tripDetailsSchema = v.pipe(
         'Put a comma between trailers, and no space inside a number',
       ),
       v.transform((text) => text.replace(/\s/g, '').split(/[,;]/).filter(Boolean)),
-      v.maxLength(3, 'Enter at most 3 trailers'),
+      v.maxLength(MAX_TRAILER_COUNT, `Enter at most ${MAX_TRAILER_COUNT} trailers`),
       v.everyItem(
-        (trailerNumber) => trailerNumber.length <= 10,
-        'A trailer number has at most 10 characters',
+        (trailerNumber) => trailerNumber.length <= MAX_FIELD_LENGTHS.trailerNumber,
+        `A trailer number has at most ${MAX_FIELD_LENGTHS.trailerNumber} characters`,
       ),
     ),
-    shippingDocument: v.pipe(v.string(), v.trim(), v.maxLength(40, 'Use at most 40 characters')),
+    shippingDocument: v.pipe(v.string(), v.trim(), limitFieldLength('shippingDocument')),
     coDriver: coDriverSchema,
   }),
   v.transform(({ coDriver, ...load }): TripDetails => {

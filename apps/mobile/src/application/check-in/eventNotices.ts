@@ -89,9 +89,7 @@ export function createEventNotices(core: Core): EventNotices {
   }
 
   push.onMessage((message) => void receiveMessage(message).catch(reportError));
-  session.store.subscribe((state, previousState) => {
-    if (state.driver?.id !== previousState.driver?.id) dismissBanner();
-  });
+  session.onDriverChange(dismissBanner);
 
   return {
     store,

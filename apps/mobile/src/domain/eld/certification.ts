@@ -1,8 +1,10 @@
 import { countRecordsUntil } from '../hours/dayLog';
 import { getDateOfDay, getDayIndex, getDayStartMs, type DayIndex } from '../hours/logDays';
+import { containsInstant, type Period } from '../period';
 import type { IsoDate } from '../timeZone';
 import { filterEvents, type LogEvent, type LogUser } from './events';
 import { getTripDetails, type ResolvedLog } from './log';
+import { listEntriesInPeriod } from './timeline';
 
 // 49 CFR 395 subpart B, appendix A, 4.3.2.3.
 export const CERTIFICATION_STATEMENT =
@@ -14,10 +16,8 @@ export const CERTIFIABLE_DAY_COUNT = 30;
 /** `changed` is a day whose records differ from those that the driver certified. */
 export type CertificationStatus = 'uncertified' | 'certified' | 'changed';
 
-export interface DayCertification {
+export interface DayCertification extends Period {
   date: IsoDate;
-  startMs: number;
-  endMs: number;
   isToday: boolean;
   status: CertificationStatus;
   /** The instant of the latest signature, also if the day has changed since. */
@@ -66,7 +66,7 @@ export function listCertificationDays(
     const endMs = getDayStartMs(dayIndex + 1, timezone);
     const carriedId = log.timeline[countRecordsUntil(log.timeline, startMs) - 1]?.record.id;
     const recordIds = records
-      .filter(({ id, startAt }) => id === carriedId || (startMs <= startAt && startAt < endMs))
+      .filter(({ id, startAt }) => id === carriedId || containsInstant({ startMs, endMs }, startAt))
       .map(({ id }) => id);
     const dayCertifications = certifications.filter((certification) => certification.date === date);
     days.push({
@@ -85,7 +85,7 @@ export function listCertificationDays(
 /** The trip details in effect at any time of the day, as one entry per field. */
 export function collectTripDetails(
   log: ResolvedLog,
-  { startMs, endMs }: { startMs: number; endMs: number },
+  { startMs, endMs }: Period,
 ): { trailerNumbers: string[]; shippingDocuments: string[]; coDrivers: LogUser[] } {
   const trips = [
     getTripDetails(log, startMs),
@@ -105,10 +105,7 @@ export function collectTripDetails(
 
 /** 49 CFR 395.8(d) asks for these fields. A day without driving needs neither. */
 export function findMissingTripFields(log: ResolvedLog, day: DayCertification): TripField[] {
-  const hasDriving = log.timeline.some(
-    ({ status, startAt, endAt }) =>
-      status === 'D' && startAt < day.endMs && (endAt ?? Infinity) > day.startMs,
-  );
+  const hasDriving = listEntriesInPeriod(log.timeline, day).some(({ status }) => status === 'D');
   if (!hasDriving) return [];
   const { trailerNumbers, shippingDocuments } = collectTripDetails(log, day);
   const missingFields: TripField[] = [];

@@ -3,26 +3,12 @@ import { transliterate } from 'transliteration';
 
 import type { IsoDate } from '../../timeZone';
 import type { LoggedReading, EventLocation, LogUser, LogVehicle, TripDetails } from '../events';
+import { MAX_FIELD_LENGTHS, type TextField } from '../fieldLimits';
 import { getUtcOffsetMs } from '../report/terminalTime';
 
 /** The fields of one data line, without its line check value. */
 export type Row = (string | number)[];
 
-export const MAX_COMMENT_LENGTH = 60;
-
-const MAX_LENGTHS = {
-  personName: 30,
-  username: 60,
-  unitNumber: 10,
-  vin: 17,
-  trailerNumber: 10,
-  carrierName: 120,
-  shippingDocument: 40,
-  comment: MAX_COMMENT_LENGTH,
-  routingCode: MAX_COMMENT_LENGTH,
-  location: 60,
-};
-type TextField = keyof typeof MAX_LENGTHS;
 // Readers compare these with their own copies.
 const VERBATIM_FIELDS: TextField[] = ['username', 'routingCode'];
 const MAX_MILES_SINCE_POWER_UP = 9999;
@@ -40,7 +26,7 @@ export function sanitizeText(text: string): string {
 export function formatText(text: string, field: TextField): string {
   const value = sanitizeText(text);
   const prefix = /^[=+\-@"]/.test(value) && !VERBATIM_FIELDS.includes(field) ? "'" : '';
-  return (prefix + value).slice(0, MAX_LENGTHS[field]);
+  return (prefix + value).slice(0, MAX_FIELD_LENGTHS[field]);
 }
 
 /** MMDDYY. */

@@ -12,7 +12,7 @@ import { buildListSegments } from './listSegments';
 
 const LINE_TERMINATOR = '\r';
 
-export interface Authentication extends EldRegistration {
+interface Authentication extends EldRegistration {
   authenticationValue: string;
 }
 

@@ -24,7 +24,7 @@ it.each([
   ['D 8', 'Your 30-minute break is due. Stop when safe and take 30 minutes.'],
   ['D 5, SB 8, D 3', '2 h over the 14-hour window. You can drive 3 h if you then finish a split.'],
   ['ON 15', 'Your 14-hour window is used up. To drive, rest 10 hours.'],
-])('says what to do after %s', (schedule, expected) => {
+])('describes the required rest after %s', (schedule, expected) => {
   expect(getSummaryText(schedule)).toBe(expected);
 });
 
@@ -33,7 +33,7 @@ it.each([
   { cause: 'a split', schedule: 'D 7, SB 8, D 4, OFF 1', expected: '3:12 PM' },
   { cause: 'the reset', schedule: 'D 6, ON 1, D 5, OFF 4', expected: '8:12 PM' },
   { cause: 'the recap', schedule: `${FULL_WEEK}ON 7, OFF 1`, expected: 'Sat 12:00 AM' },
-])('says when $cause restores driving time', ({ schedule, expected }) => {
+])('states when $cause restores driving time', ({ schedule, expected }) => {
   expect(getSummaryText(schedule)).toContain(`You can drive again at ${expected} CST.`);
 });
 
@@ -43,7 +43,7 @@ it('counts the hours that return at midnight during the drive', () => {
   expect(text).toBe('You can drive 7 h 30 min. The 70-hour cycle comes first.');
 });
 
-it('does not count the hours that return after the cycle has run out', () => {
+it('does not count the hours that return after the cycle has expired', () => {
   const text = getSummaryText(`${FULL_WEEK}ON 6:45`, { nowMs: LATE_EVENING_MS });
 
   expect(text).toContain('You can drive 15 min.');
