@@ -15,6 +15,8 @@ MAX_CLOCK_SKEW = timedelta(minutes=10)
 
 def normalize_behaviour(name: str) -> str:
     """Return `name` in snake_case, so that "Hard Braking" and "hardBraking" count as one."""
+    if re.search("[,;]", name):
+        raise ValueError("must be one behaviour, without a comma or semicolon")
     behaviour = "_".join(re.findall(r"[^\W_]+", to_snake(name)))
     if not 1 <= len(behaviour) <= MAX_BEHAVIOUR_LENGTH:
         raise ValueError(

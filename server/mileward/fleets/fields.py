@@ -35,7 +35,7 @@ def normalize_license_number(value: str) -> str:
 
 
 def normalize_vin(value: str) -> str:
-    vin = value.upper()
+    vin = re.sub(r"[\s-]", "", value).upper()
     if len(vin) != len(VIN_WEIGHTS) or not set(vin) <= VIN_VALUES.keys():
         raise ValueError("must have 17 letters and digits, without I, O or Q")
     weighted_sum = sum(
@@ -48,7 +48,8 @@ def normalize_vin(value: str) -> str:
 
 
 def validate_timezone(name: str) -> str:
-    if name not in available_timezones():
+    # EST and MST are IANA names too, but of zones without daylight saving time.
+    if "/" not in name or name not in available_timezones():
         raise ValueError(f"must be an IANA time zone such as America/Chicago, got {name!r}")
     year = datetime.now(UTC).year
     winter_and_summer = [datetime(year, month, 1, tzinfo=ZoneInfo(name)) for month in (1, 7)]

@@ -33,6 +33,19 @@ def test_upsert_keeps_an_event_viewed(put_event, event_id, mark_viewed):
     assert put_event(speedMph=70).json()["viewedAt"] is not None
 
 
+@pytest.mark.parametrize(
+    ("occurred_at", "expected"),
+    [
+        ("2025-06-10 09:14:00-0700", "2025-06-10T16:14:00Z"),
+        (1749572040, "2025-06-10T16:14:00Z"),
+        (1749572040000, "2025-06-10T16:14:00Z"),
+        ("1970-01-01T00:05:00Z", "1970-01-01T00:05:00Z"),
+    ],
+)
+def test_unambiguous_time_is_stored(put_event, occurred_at, expected):
+    assert put_event(occurredAt=occurred_at).json()["occurredAt"] == expected
+
+
 def test_spellings_of_one_behaviour_are_merged(put_event):
     response = put_event(
         behaviours=[" Hard Braking", "hardBraking", "HARD_BRAKING", "hard-braking"]
@@ -46,7 +59,11 @@ def test_spellings_of_one_behaviour_are_merged(put_event):
     [
         ("occurredAt", "2025-06-10T09:14:00"),
         ("occurredAt", "2199-01-01T00:00:00Z"),
+        ("occurredAt", "20250610"),
+        ("occurredAt", 202506100914),
+        ("occurredAt", 0),
         ("durationSec", -1),
+        ("behaviours", ["speeding, hard braking"]),
         ("behaviours", []),
         ("behaviours", ["\x00"]),
         ("behaviours", ["x" * 65]),

@@ -40,15 +40,17 @@ def test_range_includes_both_ends(put_scores, get_json):
     assert list(get_values(scores)) == ["2025-06-02", "2025-06-03"]
 
 
-def test_default_range_is_90_days_through_the_local_today(get_json, fleet):
+def test_default_range_ends_on_the_local_today(get_json, fleet):
     timezone = ZoneInfo(fleet.timezone)
     today_before_request = datetime.now(timezone).date()
 
-    body = get_json("/stats")
+    last_day = date.fromisoformat(get_json("/stats")["to"])
 
-    first_day, last_day = date.fromisoformat(body["from"]), date.fromisoformat(body["to"])
     assert today_before_request <= last_day <= datetime.now(timezone).date()
-    assert (last_day - first_day).days == 89
+
+
+def test_default_range_has_90_days(get_json):
+    assert get_json("/stats?to=2025-03-31")["from"] == "2025-01-01"
 
 
 def test_event_count_covers_all_25_hours_of_a_fall_back_day(put_scores, put_event, get_json):

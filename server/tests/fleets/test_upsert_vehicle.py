@@ -40,8 +40,11 @@ def test_vehicle_of_another_fleet_is_not_listed(
     assert list_unit_numbers() == []
 
 
-def test_upsert_normalizes_the_vin(put_vehicle):
-    assert put_vehicle(vin=" 1m8gdm9axkp042788 ").json()["vin"] == "1M8GDM9AXKP042788"
+@pytest.mark.parametrize(
+    "vin", [" 1m8gdm9axkp042788 ", "1M8 GDM9A X KP042788", "1M8-GDM9AX-KP042788"]
+)
+def test_upsert_normalizes_the_vin(put_vehicle, vin):
+    assert put_vehicle(vin=vin).json()["vin"] == "1M8GDM9AXKP042788"
 
 
 @pytest.mark.parametrize(
