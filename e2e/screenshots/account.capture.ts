@@ -72,6 +72,9 @@ test('Settings with unsent records', async ({ page, createAccount }) => {
   await pressButton(page, 'Sign out');
   await page.getByText('3 records not sent yet').waitFor();
   await captureScreen(page, 'settings-sign-out-unsent');
+  await controlApp(page, ({ runtime }) => runtime.session.signOut());
+  await page.getByText('This phone has unsent records').waitFor();
+  await captureScreen(page, 'sign-in-unsent');
 });
 
 test('refused token and deactivated account', async ({ page, request, createAccount }) => {

@@ -7,6 +7,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from mileward.roadside.config import RoadsideSettings
 
+DEFAULT_POOL_SIZE = 10
+
 
 class DatabaseSettings(BaseSettings):
     """The only settings that migrations and operator commands need."""
@@ -14,7 +16,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=1)
 
 
 class Settings(DatabaseSettings, RoadsideSettings):

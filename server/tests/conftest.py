@@ -1,10 +1,11 @@
 """Shared fixtures: real PostgreSQL built by the migrations, and loopback S3 and SMTP servers."""
 
 import asyncio
-import socket
 from datetime import UTC, datetime
+from itertools import takewhile
 
 import httpx2
+import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from moto.server import ThreadedMotoServer
@@ -14,6 +15,7 @@ from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
 from dev.factories import build_driver, build_fleet, build_vehicle
+from dev.processes import find_free_port
 from dev.settings import build_settings
 from dev.smtp_server import Mailbox, run_smtp_server
 from mileward.adapters import create_adapters
@@ -23,6 +25,8 @@ from mileward.auth.tokens import TOKEN_LIFETIME, encode_token
 from mileward.cli import cli
 from mileward.database import build_engine_url, create_unpooled_engine
 from mileward.jobs import JobContext
+from mileward.realtime.publisher import NOTIFY_CHANNEL
+from mileward.realtime.schemas import AddressedUpdate
 
 
 @pytest.fixture(scope="session")
@@ -60,8 +64,7 @@ def s3_endpoint_url():
 
 @pytest.fixture(scope="session")
 def smtp_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    return find_free_port()
 
 
 @pytest.fixture
@@ -164,3 +167,20 @@ def other_driver(fleet, save_row):
 @pytest.fixture
 def other_driver_headers(other_driver, create_driver_headers):
     return create_driver_headers(other_driver)
+
+
+@pytest.fixture
+def read_updates(engine):
+    """Return the live updates published since the test began, or since the last call."""
+    url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+    with psycopg.connect(url, autocommit=True) as connection:
+        connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
+        connection.execute("LISTEN sentinel")
+
+        def read_updates():
+            # Messages arrive in commit order, so the empty sentinel follows every earlier one.
+            connection.execute("NOTIFY sentinel")
+            messages = takewhile(lambda message: message.payload, connection.notifies(timeout=30))
+            return [AddressedUpdate.model_validate_json(message.payload) for message in messages]
+
+        yield read_updates

@@ -1,10 +1,12 @@
 """Session tokens: signed JWTs that name an `AuthSession` row."""
 
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
-from sqlmodel import col, delete, update
+from pydantic import SecretStr
+from sqlmodel import bindparam, col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.auth.models import AuthSession
@@ -13,10 +15,13 @@ from mileward.errors import UnauthorizedError
 
 TOKEN_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
+# Every request runs it. `session.get` would build the statement and its cache key each time.
+SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), TOKEN_ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def issue_token(session: AsyncSession, settings: Settings, driver_id: UUID) -> str:
@@ -27,14 +32,14 @@ def issue_token(session: AsyncSession, settings: Settings, driver_id: UUID) -> s
 
 def encode_token(settings: Settings, auth_session: AuthSession) -> str:
     claims = {"sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings.jwt_secret), TOKEN_ALGORITHM)
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            load_signing_key(settings.jwt_secret),
             algorithms=[TOKEN_ALGORITHM],
             options={"require": ["sid", "exp"]},
         )
@@ -44,7 +49,9 @@ def decode_session_id(settings: Settings, token: str) -> UUID:
 
 
 async def load_auth_session(session: AsyncSession, settings: Settings, token: str) -> AuthSession:
-    auth_session = await session.get(AuthSession, decode_session_id(settings, token))
+    session_id = decode_session_id(settings, token)
+    result = await session.exec(SELECT_AUTH_SESSION, params={"session_id": session_id})
+    auth_session = result.unique().one_or_none()
     if auth_session is None:
         raise UnauthorizedError("the bearer token is revoked")
     return auth_session

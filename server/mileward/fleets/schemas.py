@@ -13,7 +13,7 @@ ExternalId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9][A-Za-z0-9._
 SOCIAL_SECURITY_NUMBER_PATTERN = r"\d{3}-\d{2}-\d{4}"
 
 
-class NewFleet(ApiModel, loc_by_alias=False):
+class FleetDetails(ApiModel, loc_by_alias=False):
     carrier_name: fields.CarrierName
     usdot_number: fields.UsdotNumber
     main_office_address: fields.Address

@@ -7,6 +7,7 @@ import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from mileward.auth.dependencies import get_current_driver
 from mileward.auth.tokens import load_auth_session
@@ -54,7 +55,7 @@ async def serve_socket(websocket: WebSocket, token: str) -> None:
             await forward_messages(websocket, token)
         except UnauthorizedError:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
-        except OperationalError:
+        except (OperationalError, PoolTimeoutError):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 

@@ -67,3 +67,12 @@ def expire_entitlements(driver, save_row):
             save_row(entitlement)
 
     return expire_entitlements
+
+
+@pytest.fixture
+def read_notified_ids(read_updates):
+    return lambda: [
+        str(item.update.notification.event_id)
+        for item in read_updates()
+        if item.update.notification
+    ]

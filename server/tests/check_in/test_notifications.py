@@ -1,38 +1,6 @@
 import asyncio
-from itertools import takewhile
-
-import psycopg
-import pytest
 
 from mileward.events.tasks import send_event_notifications
-from mileward.realtime.publisher import NOTIFY_CHANNEL
-from mileward.realtime.schemas import AddressedUpdate
-
-
-@pytest.fixture
-def read_updates(engine):
-    """Return the live updates published since the test began, or since the last call."""
-    url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-    with psycopg.connect(url, autocommit=True) as connection:
-        connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
-        connection.execute("LISTEN sentinel")
-
-        def read_updates():
-            # Messages arrive in commit order, so the empty sentinel follows every earlier one.
-            connection.execute("NOTIFY sentinel")
-            messages = takewhile(lambda message: message.payload, connection.notifies(timeout=30))
-            return [AddressedUpdate.model_validate_json(message.payload) for message in messages]
-
-        yield read_updates
-
-
-@pytest.fixture
-def read_notified_ids(read_updates):
-    return lambda: [
-        str(item.update.notification.event_id)
-        for item in read_updates()
-        if item.update.notification
-    ]
 
 
 def test_upsert_publishes_updates_to_the_driver_only(read_updates, put_event, driver):

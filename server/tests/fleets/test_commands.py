@@ -69,11 +69,46 @@ def test_create_fleet_refuses_a_repeated_usdot_number(create_fleet):
 def test_replace_api_key_leaves_only_the_new_key_valid(create_fleet, run_command, client):
     old_key = create_fleet().stdout.strip()
 
-    new_key = run_command("replace-api-key", "--usdot-number", "7654321").stdout.strip()
+    new_key = run_command("replace-api-key", "7654321").stdout.strip()
 
     assert is_accepted(client, new_key)
     assert not is_accepted(client, old_key)
 
 
-def test_replace_api_key_names_an_unknown_fleet(run_command):
-    assert "fleet 1 does not exist" in run_command("replace-api-key", "--usdot-number", "1").stderr
+@pytest.mark.parametrize("command", ["replace-api-key", "update-fleet"])
+def test_command_names_an_unknown_fleet(run_command, command):
+    assert "fleet 1 does not exist" in run_command(command, "1").stderr
+
+
+@pytest.mark.parametrize(("option", "value"), OPTIONS.items())
+def test_update_fleet_changes_only_the_given_detail(run_command, fleet, session, option, value):
+    expected_values = fleet.model_dump() | {option.removeprefix("--").replace("-", "_"): value}
+
+    run_command("update-fleet", fleet.usdot_number, option, value)
+
+    session.refresh(fleet)
+    assert fleet.model_dump() == expected_values
+
+
+def test_update_fleet_prints_the_details(run_command, fleet):
+    assert fleet.main_office_address in run_command("update-fleet", fleet.usdot_number).stdout
+
+
+def test_update_fleet_notifies_the_apps_of_the_fleet(run_command, fleet, read_updates):
+    run_command("update-fleet", fleet.usdot_number, "--carrier-name", "Prairie Freight")
+
+    assert [(item.fleet_id, item.update.topic) for item in read_updates()] == [(fleet.id, "driver")]
+
+
+def test_update_fleet_names_an_empty_option(run_command, fleet):
+    result = run_command("update-fleet", fleet.usdot_number, "--main-office-address", "")
+
+    assert "--main-office-address" in result.stderr
+
+
+def test_update_fleet_refuses_the_usdot_number_of_another_fleet(create_fleet, run_command, fleet):
+    create_fleet()
+
+    result = run_command("update-fleet", fleet.usdot_number, "--usdot-number", "7654321")
+
+    assert "fleet 7654321 exists" in result.stderr

@@ -51,6 +51,13 @@ export function createFakeNotifications({ storage, clock }: FakeEnvironment): Fa
       store.setState({ notifications: listOtherNotifications(id) });
     },
 
+    async dismissAll() {
+      const nowMs = clock.getMonotonicMs();
+      store.setState(({ notifications }) => ({
+        notifications: notifications.filter(({ showAtMs }) => showAtMs > nowMs),
+      }));
+    },
+
     onPress(listener) {
       pressListeners.add(listener);
       if (pendingPressId) listener(pendingPressId);

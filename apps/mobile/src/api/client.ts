@@ -66,7 +66,7 @@ async function readApiError(response: Response): Promise<ApiError> {
   const body: Partial<ApiSchemas['ErrorResponse']> | null = await response.json().catch(() => null);
   return new ApiError(
     response.status,
-    body?.code ?? 'unknown',
-    body?.detail ?? response.statusText,
+    body?.code ?? null,
+    body?.detail ?? `HTTP ${response.status}`,
   );
 }

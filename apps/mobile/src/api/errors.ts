@@ -2,7 +2,8 @@
 export class ApiError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    /** Null when the response is not from the API, such as a proxy's error page. */
+    readonly code: string | null,
     readonly detail: string,
   ) {
     super(`HTTP ${status} (${code}): ${detail}`);

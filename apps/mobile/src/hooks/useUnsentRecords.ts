@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listUnsentGroups, type UnsentGroup } from '../db/repositories/outbox';
+import { hasPostponedEntries, listUnsentGroups, type UnsentGroup } from '../db/repositories/outbox';
 import { useDriver } from './useDriver';
 import { useLocalQuery } from './useLocalQuery';
 import { useRuntime } from './useRuntime';
@@ -23,4 +23,9 @@ export function useUnsentRecords(): UseQueryResult<UnsentRecords> {
       hasRejections: groups.some((group) => group.state === 'rejected'),
     };
   });
+}
+
+/** Covers every driver who has used this phone, and identifies none. */
+export function useHasPostponedRecords(): boolean {
+  return useLocalQuery(['hasPostponedRecords'], hasPostponedEntries).data ?? false;
 }

@@ -15,6 +15,8 @@ export interface Notifications {
   schedule(notification: LocalNotification): Promise<void>;
   /** Cancels the pending notification and dismisses the shown one. */
   cancel(id: string): Promise<void>;
+  /** Dismisses every shown notification. Pending ones stay scheduled. */
+  dismissAll(): Promise<void>;
   /**
    * Calls `listener` with the `id` of a tapped notification. A tap that no listener has received,
    * such as the one that launched the app, is delivered at once. Returns the unsubscriber.

@@ -1,22 +1,11 @@
-import { Mutex } from 'async-mutex';
-
-import type { ApiClient } from '../api/client';
-import type { Database, SqlSession } from '../db/database';
+import type { SqlSession } from '../db/database';
 import {
   clearRetryDelays,
-  deleteOutboxEntry,
-  getNextAttemptAtMs,
   insertOutboxEntry,
-  listDueEntries,
-  postponeOutboxEntry,
-  rejectOutboxEntry,
   type NewOutboxEntry,
-  type OutboxEntry,
 } from '../db/repositories/outbox';
-import type { Driver } from '../domain/driver';
-import type { Clock } from '../platform/clock';
-import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from './backoff';
-import { uploadBatch, type RecordResult, type Uploader } from './uploadBatch';
+import type { Uploader } from './uploadBatch';
+import { createUploadQueue, type UploadDependencies, type UploadQueue } from './uploadQueue';
 
 export interface OutboxQueue<Payload> {
   /** Call it in the transaction that stores the record. The upload starts after the commit. */
@@ -26,9 +15,7 @@ export interface OutboxQueue<Payload> {
 export interface Outbox {
   /** Each queue uploads independently, so a slow photo never delays a duty record. */
   createQueue<Payload>(uploader: Uploader<Payload>): OutboxQueue<Payload>;
-  /** Uploads every entry whose retry delay has passed. */
-  flush(): Promise<void>;
-  /** Like `flush`, but reads nothing unless a retry is due. For location callbacks. */
+  /** For location callbacks, between which Android suspends the retry timers. */
   flushIfRetryIsDue(): Promise<void>;
   /** Uploads every pending entry, whatever its retry delay. */
   retryNow(): Promise<void>;
@@ -38,126 +25,42 @@ export interface Outbox {
   getLabel(kind: string): string;
 }
 
-interface Dependencies {
-  database: Database;
-  clock: Clock;
-  getSignedInDriver(): Driver | null;
-  getApiClient(driverId: string): ApiClient;
-  reportError(error: unknown): void;
-}
-
-interface QueueState {
-  uploader: Uploader<unknown>;
-  mutex: Mutex;
-  nextAttemptAtMs: number | null;
-  cancelRetryTimer?: () => void;
-}
-
-export function createOutbox(dependencies: Dependencies): Outbox {
-  const { database, clock, getSignedInDriver, getApiClient, reportError } = dependencies;
-  const queues: QueueState[] = [];
+export function createOutbox(dependencies: UploadDependencies): Outbox {
+  const { database, clock, reportError } = dependencies;
+  const queues: UploadQueue[] = [];
   const flushListeners: (() => void)[] = [];
 
-  async function storeOutcome(
-    transaction: SqlSession,
-    entry: OutboxEntry,
-    result: RecordResult | undefined,
-    retryAtMs: number,
-  ): Promise<void> {
-    if (!result) {
-      await postponeOutboxEntry(transaction, entry.id, retryAtMs);
-    } else if (result.status === 'rejected') {
-      await rejectOutboxEntry(transaction, entry.id, result.detail ?? 'rejected');
-    } else {
-      await deleteOutboxEntry(transaction, entry.id);
-    }
-  }
-
-  /** Returns false when the queue has no due entry. */
-  async function sendNextBatch(uploader: Uploader<unknown>): Promise<boolean> {
-    const signedInDriver = getSignedInDriver();
-    const dueEntries = await listDueEntries(database, {
-      kind: uploader.kind,
-      fleetId: signedInDriver?.fleetId ?? null,
-      nowMs: clock.getNowMs(),
-      maxDelayMs: MAX_RETRY_DELAY_MS,
-      limit: uploader.batchSize,
-    });
-    const [firstEntry] = dueEntries;
-    const senderId = firstEntry?.driverId ?? signedInDriver?.id;
-    if (!firstEntry || !senderId) return false;
-
-    // A request has one token, so it carries only the entries of that token's driver.
-    const entries = dueEntries.filter(
-      (entry) => (entry.driverId ?? signedInDriver?.id) === senderId,
-    );
-    const results = await uploadBatch(uploader, getApiClient(senderId), entries).catch(
-      (error: unknown) => {
-        reportError(error);
-        return [];
-      },
-    );
-    const retryAtMs = clock.getNowMs() + getRetryDelayMs(firstEntry.attemptCount);
-    await database.runTransaction(async (transaction) => {
-      for (const entry of entries) {
-        const result = results.find(({ id }) => id === entry.id);
-        await storeOutcome(transaction, entry, result, retryAtMs);
-      }
-    });
-    return true;
-  }
-
-  async function scheduleRetry(queue: QueueState): Promise<void> {
-    const fleetId = getSignedInDriver()?.fleetId ?? null;
-    queue.nextAttemptAtMs = await getNextAttemptAtMs(database, queue.uploader.kind, fleetId);
-    queue.cancelRetryTimer?.();
-    if (queue.nextAttemptAtMs !== null) {
-      const delayMs = Math.min(queue.nextAttemptAtMs - clock.getNowMs(), MAX_RETRY_DELAY_MS);
-      queue.cancelRetryTimer = clock.startTimer(() => void flush().catch(reportError), delayMs);
-    }
-  }
-
-  /** Returns the number of batches sent. */
-  async function drainQueue(queue: QueueState): Promise<number> {
-    queue.nextAttemptAtMs = null;
-    let batchCount = 0;
-    while (await sendNextBatch(queue.uploader)) batchCount += 1;
-    await scheduleRetry(queue);
-    return batchCount;
-  }
-
-  async function flush(): Promise<void> {
-    const batchCounts = await Promise.all(
-      queues.map((queue) => queue.mutex.runExclusive(() => drainQueue(queue))),
-    );
+  async function flushQueues(): Promise<void> {
+    const batchCounts = await Promise.all(queues.map((queue) => queue.drain()));
     // An uploaded parent can release an entry of a queue that had already finished.
-    if (batchCounts.some((batchCount) => batchCount > 0)) return flush();
+    if (batchCounts.some((batchCount) => batchCount > 0)) return flushQueues();
     flushListeners.forEach((listener) => listener());
+  }
+
+  function startFlush(): void {
+    flushQueues().catch(reportError);
   }
 
   return {
     createQueue(uploader) {
-      queues.push({ uploader, mutex: new Mutex(), nextAttemptAtMs: null });
+      queues.push(createUploadQueue(dependencies, uploader, startFlush));
       return {
         async enqueue(transaction, entry) {
           await insertOutboxEntry(transaction, uploader.kind, entry, clock.getNowMs());
-          // Not awaited: its first read waits for the open transaction to end.
-          flush().catch(reportError);
+          // Its first read waits for the open transaction to end.
+          startFlush();
         },
       };
     },
-    flush,
     onFlushed: (listener) => flushListeners.push(listener),
     getLabel: (kind) =>
       queues.find(({ uploader }) => uploader.kind === kind)?.uploader.label ?? 'Record',
     async flushIfRetryIsDue() {
-      const nowMs = clock.getNowMs();
-      if (queues.some(({ nextAttemptAtMs }) => (nextAttemptAtMs ?? Infinity) <= nowMs))
-        await flush();
+      if (queues.some((queue) => queue.isRetryDue())) await flushQueues();
     },
     async retryNow() {
       await clearRetryDelays(database);
-      await flush();
+      await flushQueues();
     },
   };
 }

@@ -16,14 +16,24 @@ export interface Uploader<Payload> {
 }
 
 const RETRYABLE_CLIENT_STATUSES = [401, 403, 408, 429];
+const CONTENT_TOO_LARGE_STATUS = 413;
+// At 40 kbit/s, a batch of this many characters still arrives within the 15 s timeout.
+const MAX_BATCH_LENGTH = 64_000;
 
 function isRejection(error: unknown): error is ApiError {
-  return (
-    error instanceof ApiError &&
-    error.status >= 400 &&
-    error.status < 500 &&
-    !RETRYABLE_CLIENT_STATUSES.includes(error.status)
-  );
+  if (!(error instanceof ApiError)) return false;
+  // A proxy can answer 404 during a deployment. Only its 413 concerns the records.
+  if (error.code === null) return error.status === CONTENT_TOO_LARGE_STATUS;
+  return error.status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(error.status);
+}
+
+/** Returns the leading `entries` that fit in one request, and always the first. */
+export function limitBatchLength(entries: OutboxEntry[]): OutboxEntry[] {
+  let totalLength = 0;
+  return entries.filter(({ payloadJson }, index) => {
+    totalLength += payloadJson.length;
+    return index === 0 || totalLength <= MAX_BATCH_LENGTH;
+  });
 }
 
 /** Uploads `entries`. Rejects when the failure is temporary and all of them must be sent again. */

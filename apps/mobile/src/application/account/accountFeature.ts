@@ -23,7 +23,7 @@ const TEST_ALERT_DISTANCE_M = 400;
 
 export function createAccountFeature(core: Core, tools: Feature[]): AccountFeature {
   const { liveUpdates, outbox, preferences, reportError, session, voiceQueue } = core;
-  const { clock, database } = core.services;
+  const { clock, database, network, notifications } = core.services;
 
   async function runRenewalCheck(): Promise<void> {
     await session.tokens.renewIfDue().catch(reportError);
@@ -43,6 +43,11 @@ export function createAccountFeature(core: Core, tools: Feature[]): AccountFeatu
   session.store.subscribe(({ driver }) => {
     if (!driver) releaseTokens();
   });
+  // A long upload must not delay restricting the token of a driver who signed out offline.
+  network.onChange((isConnected) => {
+    if (isConnected) releaseTokens();
+  });
+  session.onBeforeSignOut(() => notifications.dismissAll());
 
   return {
     uploadPendingRecords,

@@ -75,6 +75,8 @@ export interface UnsentGroup {
   state: Exclude<SyncState, 'synced'>;
   recordCount: number;
   oldestCreatedAtMs: number;
+  /** The server's reason for rejecting the oldest record. */
+  rejectionDetail: string | null;
 }
 
 /** Counts the entries of `driver`, and those of the device for their fleet. Rejected come first. */
@@ -82,8 +84,10 @@ export function listUnsentGroups(
   session: SqlSession,
   driver: Pick<Driver, 'id' | 'fleetId'>,
 ): Promise<UnsentGroup[]> {
+  // SQLite takes `rejection_detail` from the row that `MIN` selects.
   return session.getAll(
-    `SELECT kind, ${STATE_COLUMN}, COUNT(*) AS recordCount, MIN(created_at_ms) AS oldestCreatedAtMs
+    `SELECT kind, ${STATE_COLUMN}, COUNT(*) AS recordCount,
+       MIN(created_at_ms) AS oldestCreatedAtMs, rejection_detail AS rejectionDetail
      FROM outbox WHERE driver_id = ? OR fleet_id = ?
      GROUP BY kind, state ORDER BY state DESC, oldestCreatedAtMs`,
     [driver.id, driver.fleetId],
@@ -94,6 +98,14 @@ export async function hasPendingEntries(session: SqlSession, driverId: string): 
   const rows = await session.getAll(
     'SELECT 1 FROM outbox WHERE driver_id = ? AND rejection_detail IS NULL LIMIT 1',
     [driverId],
+  );
+  return rows.length > 0;
+}
+
+/** Whether an entry of any driver is pending after a failed upload. */
+export async function hasPostponedEntries(session: SqlSession): Promise<boolean> {
+  const rows = await session.getAll(
+    'SELECT 1 FROM outbox WHERE attempt_count > 0 AND rejection_detail IS NULL LIMIT 1',
   );
   return rows.length > 0;
 }

@@ -54,6 +54,8 @@ export function createExpoNotifications(): Notifications {
       await ExpoNotifications.dismissNotificationAsync(id);
     },
 
+    dismissAll: ExpoNotifications.dismissAllNotificationsAsync,
+
     onPress(listener) {
       function deliverResponse({ notification }: ExpoNotifications.NotificationResponse): void {
         ExpoNotifications.clearLastNotificationResponse();

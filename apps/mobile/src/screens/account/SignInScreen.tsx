@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -14,13 +14,14 @@ import { UnidentifiedDrivingBanner } from '../eld/recorder/UnidentifiedDrivingBa
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 import { SignInFailure } from './SignInFailure';
+import { UnsentRecordsBanner } from './UnsentRecordsBanner';
 
 export function SignInScreen(): ReactNode {
   const navigation = useNavigation();
   const { session } = useRuntime();
   const signIn = useMutation({ mutationFn: session.signIn });
   const { control, getValues, handleSubmit, setFocus } = useForm({
-    resolver: valibotResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const submitForm = handleSubmit((credentials) => {
@@ -38,6 +39,7 @@ export function SignInScreen(): ReactNode {
           <AppText color="textMuted">Your hours and the road ahead.</AppText>
         </View>
         <UnidentifiedDrivingBanner />
+        <UnsentRecordsBanner />
         <EmailField
           control={control}
           name="email"

@@ -1,3 +1,4 @@
+import type { ApiSchemas } from '../../api/client';
 import { getUnsentStates } from '../../db/repositories/outbox';
 import {
   createSignedInApp,
@@ -26,6 +27,53 @@ it('keeps a record pending after a captive portal’s 200', async () => {
   const id = await submitRecord(app);
 
   expect([...(await getUnsentStates(app.database))]).toEqual([[id, 'pending']]);
+});
+
+it.each([400, 404, 405])('keeps a record pending after a proxy’s %i page', async (status) => {
+  const app = await createSignedInApp();
+  app.server.route('POST /feedback', () => new Response('<html>No backend</html>', { status }));
+
+  const id = await submitRecord(app);
+
+  expect([...(await getUnsentStates(app.database))]).toEqual([[id, 'pending']]);
+});
+
+it('uploads a backlog over a connection that carries 64 KiB before the timeout', async () => {
+  const app = await createSignedInApp();
+  app.server.route<ApiSchemas['FeedbackBatch']>('POST /feedback', (request) => {
+    if (JSON.stringify(request.body).length > 64 * 1024) throw new Error('The request timed out');
+    return app.server.storeFeedback(request);
+  });
+  await setNetworkMode(app, 'offline');
+  for (const letter of 'abc') await submitRecord(app, letter.repeat(30_000));
+
+  await setNetworkMode(app, 'online');
+
+  expect(app.server.driverIdsByRecordId.size).toBe(3);
+});
+
+it('uploads a record that is larger than a batch', async () => {
+  const app = await createSignedInApp();
+
+  const id = await submitRecord(app, 'a'.repeat(200_000));
+
+  expect(app.server.driverIdsByRecordId.has(id)).toBe(true);
+});
+
+it('retries a record while another queue waits for a response', async () => {
+  const app = await createSignedInApp();
+  const upload = () => new Promise<never>(() => {});
+  const queue = app.runtime.outbox.createQueue({ kind: 'slow', label: '', batchSize: 1, upload });
+  const entry = { id: 'slow', owner: { driverId: FIRST_DRIVER.id }, payload: {} };
+  await app.database.runTransaction((transaction) => queue.enqueue(transaction, entry));
+  app.server.route('POST /feedback', () => buildErrorResponse(500));
+  const id = await submitRecord(app);
+  app.server.route('POST /feedback', app.server.storeFeedback);
+
+  app.fakes.clock.advance(2000);
+  await flushAsyncWork();
+
+  expect(app.server.driverIdsByRecordId.has(id)).toBe(true);
 });
 
 it.each([INVALID_TEXT, MALFORMED_TEXT])('rejects only the %s record of a batch', async (text) => {

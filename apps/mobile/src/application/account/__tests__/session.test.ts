@@ -81,3 +81,12 @@ it('does not ask for the password while secure storage is locked', async () => {
 
   expect(app.runtime.session.store.getState().tokenStatus).toBe('valid');
 });
+
+it('removes the driver’s shown notifications on sign-out', async () => {
+  const app = await createSignedInApp();
+  await app.fakes.notifications.schedule({ id: 'event', title: '', body: '', channel: 'updates' });
+
+  await signOutDriver(app);
+
+  expect(app.fakes.notifications.getShownNotifications()).toEqual([]);
+});

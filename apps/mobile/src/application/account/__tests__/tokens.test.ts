@@ -89,3 +89,15 @@ it('revokes an upload-only token when its driver signs in again', async () => {
 
   expect([...app.server.sessionsByToken.keys()]).toEqual(['token-2']);
 });
+
+it('restricts the token of an offline sign-out while an upload gets no response', async () => {
+  const app = await createSignedInApp();
+  await setNetworkMode(app, 'offline');
+  await submitRecord(app);
+  await signOutDriver(app);
+  app.server.route('POST /feedback', () => new Promise(() => {}));
+
+  await setNetworkMode(app, 'online');
+
+  expect([...app.server.sessionsByToken.values()]).toMatchObject([{ isUploadOnly: true }]);
+});

@@ -89,6 +89,28 @@ describe('unsent records', () => {
     expect(await screen.findByText('All synced')).toBeOnTheScreen();
   });
 
+  it('gives the server’s reason for a rejection', async () => {
+    const app = await createSignedInApp();
+    app.server.route('POST /feedback', () => buildErrorResponse(422, 'rating is invalid'));
+    await submitRecord(app);
+
+    await openSettings(app);
+
+    expect(await screen.findByText('Feedback: “rating is invalid”')).toBeOnTheScreen();
+  });
+
+  it('says before sign-out that a refused token sends nothing', async () => {
+    const app = await createSignedInApp();
+    await openSettings(app);
+    app.server.sessionsByToken.clear();
+    await runAndSettle(() => submitRecord(app));
+    await pressButton('Later');
+
+    await pressButton(/Sign out/);
+
+    expect(await screen.findByText(/nothing is sent until you enter/)).toBeOnTheScreen();
+  });
+
   it('shows the next driver none of the previous driver’s records', async () => {
     const app = await createSignedInApp();
     await submitRecord(app, INVALID_TEXT);

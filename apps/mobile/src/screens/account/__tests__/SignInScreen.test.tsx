@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { createSignedInApp, signOutDriver, submitRecord } from '../../../test-utils/accountServer';
 import { buildDriver } from '../../../test-utils/builders';
 import { buildErrorResponse } from '../../../test-utils/fakeServer';
 import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
@@ -54,4 +55,15 @@ it('offers a retry when the call times out after 15 seconds', async () => {
   expect(createTimeoutSignal).toHaveBeenCalledWith(15_000);
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('warns of a signed-out driver’s records that a revoked token cannot send', async () => {
+  const app = await createSignedInApp();
+  app.server.sessionsByToken.clear();
+  await submitRecord(app);
+  await signOutDriver(app);
+
+  await renderApp(app);
+
+  expect(await screen.findByText('This phone has unsent records')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ import { useUnsentRecords } from '../../../hooks/useUnsentRecords';
 
 const PENDING_HINT = 'Your records are safe on this phone and will be sent automatically.';
 const REJECTED_HINT =
-  'Your records are safe on this phone. If one still isn’t accepted after Retry, tell your fleet.';
+  'Your records are safe on this phone. If Retry doesn’t help, show your fleet this:';
 
 export function UnsentRecordsSection(): ReactNode {
   const { data: unsent, error } = useUnsentRecords();
@@ -41,6 +41,14 @@ export function UnsentRecordsSection(): ReactNode {
           <AppText variant="secondary" color="textMuted">
             {unsent.hasRejections ? REJECTED_HINT : PENDING_HINT}
           </AppText>
+          {unsent.groups.map(
+            ({ kind, label, rejectionDetail }) =>
+              rejectionDetail !== null && (
+                <AppText key={kind} variant="secondary" selectable>
+                  {label}: “{rejectionDetail}”
+                </AppText>
+              ),
+          )}
           <RetryControl />
         </View>
       </ListCard>

@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { formatCount } from '../../../domain/text';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { useUnsentRecords } from '../../../hooks/useUnsentRecords';
+
+const PENDING_MESSAGE =
+  'Your records stay on this phone until they’re sent. Don’t uninstall the app.';
+const REFUSED_TOKEN_MESSAGE =
+  'Your sign-in expired, so nothing is sent until you enter your password on this phone.';
 
 export function UploadStatusBanner({ isUploading }: Readonly<{ isUploading: boolean }>): ReactNode {
   const { data: unsent } = useUnsentRecords();
+  const tokenStatus = useStore(useRuntime().session.store, (state) => state.tokenStatus);
   if (!unsent) return null;
   if (unsent.recordCount === 0) {
     return <Banner tone="accent" icon="cloud-check-outline" title="All your records are sent" />;
@@ -17,7 +25,7 @@ export function UploadStatusBanner({ isUploading }: Readonly<{ isUploading: bool
       tone="warning"
       icon="cloud-upload-outline"
       title={`${countText} not sent yet`}
-      message="Your records stay on this phone until they’re sent. Don’t uninstall the app."
+      message={tokenStatus === 'refused' ? REFUSED_TOKEN_MESSAGE : PENDING_MESSAGE}
     />
   );
 }
