@@ -1,19 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { signInAsDemoDriver } from '../support/demoDriver';
 import { createDutyHistory, proposeOffDuty } from '../support/dutyHistory';
-import {
-  controlApp,
-  DEMO_CREDENTIALS,
-  pressButton,
-  setNetworkMode,
-  signIn,
-  test,
-} from '../support/fixtures';
+import { controlApp, pressButton, setNetworkMode, signIn, test } from '../support/fixtures';
 
 /** Goes offline once the log is restored, so that no change reaches the shared demo driver. */
 async function openDemoLog(page: Page) {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await pressButton(page, /^ELD/);
   await expect(page.getByRole('heading', { name: 'On Duty' })).toBeVisible();
   await setNetworkMode(page, 'offline');

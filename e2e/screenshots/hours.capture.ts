@@ -1,19 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { signInAsDemoDriver } from '../support/demoDriver';
 import { createDutyHistory } from '../support/dutyHistory';
-import { DEMO_CREDENTIALS, driveVehicle, pressButton, signIn, test } from '../support/fixtures';
+import { driveVehicle, pressButton, signIn, test } from '../support/fixtures';
 import { connectVehicle } from '../support/recorder';
 
-async function openHours(page: Page, credentials: typeof DEMO_CREDENTIALS) {
-  await signIn(page, credentials);
+async function openHours(page: Page) {
   await connectVehicle(page);
   await pressButton(page, /^ELD/);
   await expect(page.getByRole('timer', { name: /^Drive left/ })).toBeVisible();
 }
 
 test('Hours of Service on a workday', async ({ page }) => {
-  await openHours(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
+  await openHours(page);
   await captureScreen(page, 'hours', { isMainScreen: true });
   await pressButton(page, 'Previous day');
   await captureScreen(page, 'hours-previous-day');
@@ -36,7 +37,8 @@ test('Hours of Service up to and past the limit', async ({ page, createAccount }
     ['D', 4.6],
     ['ON', 0.25],
   ]);
-  await openHours(page, account);
+  await signIn(page, account);
+  await openHours(page);
   await captureScreen(page, 'hours-warning');
   await driveVehicle(page, { speedMph: 60, durationSec: 5 });
   await captureScreen(page, 'hours-moving', { isMainScreen: true });
@@ -56,7 +58,8 @@ test('Hours of Service during a rest', async ({ page, createAccount }) => {
     ['D', 4],
     ['OFF', 1.6],
   ]);
-  await openHours(page, account);
+  await signIn(page, account);
+  await openHours(page);
   await captureScreen(page, 'hours-resting');
   await pressButton(page, /You can drive again/);
   await captureScreen(page, 'hours-rest-plan');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
+import { signInAsDemoDriver } from '../support/demoDriver';
 import { createDutyHistory } from '../support/dutyHistory';
 import {
   controlApp,
@@ -25,13 +26,13 @@ function scrollToText(page: Page, text: string) {
 }
 
 async function openRoadside(page: Page) {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await openEldTab(page, 'Roadside');
   await page.getByText('Miles driven').waitFor();
 }
 
 test('Certify Logs', async ({ page }) => {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await page.getByText(/^You have .* to certify$/).waitFor();
   await captureScreen(page, 'certify-reminder');
   await pressButton(page, 'Review unsigned logs');

@@ -5,11 +5,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { MAX_CONTENT_WIDTH, RADIUS } from '../theme/metrics';
 import { useColors } from '../theme/ThemeContext';
 
 export function TabBar({ state, descriptors, navigation }: Readonly<BottomTabBarProps>): ReactNode {
   const colors = useColors();
+  const isWide = useIsWideLayout();
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={{ backgroundColor: colors.surface }}>
       <View role="tablist" style={styles.tabs}>
@@ -23,7 +25,7 @@ export function TabBar({ state, descriptors, navigation }: Readonly<BottomTabBar
               role="tab"
               aria-selected={isFocused}
               onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
+              style={[styles.tab, isWide && styles.wideTab]}
             >
               <View
                 style={[
@@ -53,6 +55,8 @@ export function TabBar({ state, descriptors, navigation }: Readonly<BottomTabBar
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 10 },
+  // A phone in landscape has little height, so the label moves beside the icon.
+  wideTab: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: 8 },
   indicator: {
     width: 60,
     height: 32,

@@ -1,23 +1,20 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { LogDownloadButton } from '../log/LogDownloadButton';
 import { CurrentStatus } from './CurrentStatus';
 
 /** Replaces the timers until this phone has the driver's whole log. */
 export function LogRestoreCard(): ReactNode {
-  const { dutyLog } = useRuntime();
+  
   const { history } = useDutyLog();
   const isMoving = useIsMoving();
-  const download = useMutation({ mutationFn: () => dutyLog.download() });
+  
 
   return (
     <Card>
@@ -29,17 +26,7 @@ export function LogRestoreCard(): ReactNode {
           title="Your hours are unknown"
           message="This phone needs signal to download your earlier log. What you record now is saved."
         >
-          <ErrorBanner error={download.error} />
-          {!isMoving && (
-            <Button
-              label="Retry"
-              icon="refresh"
-              variant="outlined"
-              onPress={download.mutate}
-              isBusy={download.isPending}
-            />
-          )}
-        </StateView>
+          {!isMoving && <LogDownloadButton />}</StateView>
       ) : (
         <>
           <Skeleton heights={[128, 22, 64]} />

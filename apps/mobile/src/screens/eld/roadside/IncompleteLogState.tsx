@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { useDutyLog } from '../../../hooks/useDutyLog';
-import { useRuntime } from '../../../hooks/useRuntime';
+import { LogDownloadButton } from '../log/LogDownloadButton';
 
 /** Replaces a log that is not fully downloaded, whose grid would draw the missing part as off duty. */
 export function IncompleteLogState(): ReactNode {
-  const { dutyLog, reportError } = useRuntime();
+  
   const { history } = useDutyLog();
   if (history === 'downloading') return <Skeleton heights={[64, 180, 220]} />;
   return (
@@ -18,7 +17,7 @@ export function IncompleteLogState(): ReactNode {
       title="Your full log isn’t on this phone yet"
       message="It needs signal once to download. After that, it works without signal."
     >
-      <Button label="Retry" icon="refresh" onPress={() => dutyLog.download().catch(reportError)} />
+      <LogDownloadButton />
     </StateView>
   );
 }

@@ -93,7 +93,7 @@ function CopyReceipt({ fileName, isSigned }: Readonly<SharedCopy>): ReactNode {
     <Banner
       tone="warning"
       title="Unsigned copy made"
-      message={`${fileName} has all your records, but no digital signature from Mileward. That needs signal, and transfer must be set up.`}
+      message={`${fileName} has all your records. Mileward signs a copy only with signal, and once transfer is set up.`}
     />
   );
 }
