@@ -1,19 +1,18 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { AppText } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
 import { SignatureField } from '../../../components/SignatureField';
 import { CERTIFICATION_STATEMENT, type DayCertification } from '../../../domain/eld/certification';
 import { formatIsoDate } from '../../../domain/timeZone';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useSubmission } from '../../../hooks/useSubmission';
 import { signatureSchema } from '../../../validation/signature';
 
 const certificationSchema = v.object({ signature: signatureSchema });
@@ -21,20 +20,17 @@ const certificationSchema = v.object({ signature: signatureSchema });
 type Props = Readonly<{ day: DayCertification; isVisible: boolean; onClose: () => void }>;
 
 export function SignDaySheet({ day, isVisible, onClose }: Props): ReactNode {
-  const { roadside, services, reportError } = useRuntime();
+  const { roadside } = useRuntime();
   const [isDrawing, setIsDrawing] = useState(false);
   const { control, handleSubmit, reset } = useForm({
     resolver: standardSchemaResolver(certificationSchema),
     defaultValues: { signature: null },
   });
   const { field, fieldState } = useController({ control, name: 'signature' });
-  const certification = useMutation({
-    mutationFn: (signature: string) => roadside.certifyDay(day, signature),
-    onSuccess() {
-      services.haptics.playSuccess().catch(reportError);
-      closeSheet();
-    },
-  });
+  const certification = useSubmission(
+    (signature: string) => roadside.certifyDay(day, signature),
+    closeSheet,
+  );
 
   function closeSheet(): void {
     reset();
@@ -65,13 +61,7 @@ export function SignDaySheet({ day, isVisible, onClose }: Props): ReactNode {
         onDrawingChange={setIsDrawing}
         error={fieldState.error?.message}
       />
-      {certification.isError && (
-        <Banner
-          tone="danger"
-          title="Your signature wasn’t saved"
-          message={getErrorMessage(certification.error)}
-        />
-      )}
+      <ErrorBanner title="Your signature wasn’t saved" error={certification.error} />
     </Sheet>
   );
 }

@@ -11,10 +11,8 @@ import { CurrentStatus } from './CurrentStatus';
 
 /** Replaces the timers until this phone has the driver's whole log. */
 export function LogRestoreCard(): ReactNode {
-  
   const { history } = useDutyLog();
   const isMoving = useIsMoving();
-  
 
   return (
     <Card>
@@ -26,7 +24,8 @@ export function LogRestoreCard(): ReactNode {
           title="Your hours are unknown"
           message="This phone needs signal to download your earlier log. What you record now is saved."
         >
-          {!isMoving && <LogDownloadButton />}</StateView>
+          {!isMoving && <LogDownloadButton />}
+        </StateView>
       ) : (
         <>
           <Skeleton heights={[128, 22, 64]} />

@@ -7,7 +7,6 @@ import { LogDownloadButton } from '../log/LogDownloadButton';
 
 /** Replaces a log that is not fully downloaded, whose grid would draw the missing part as off duty. */
 export function IncompleteLogState(): ReactNode {
-  
   const { history } = useDutyLog();
   if (history === 'downloading') return <Skeleton heights={[64, 180, 220]} />;
   return (
