@@ -42,7 +42,11 @@ test('Inspection List and a pre-trip with an earlier defect', async ({ page }) =
   await pressButton(page, 'New inspection');
   await selectRadio(page, 'Pre-trip');
   await captureScreen(page, 'inspection-form-review');
-  await pressButton(page, 'Mark all 11 OK');
+  await pressButton(page, 'Mark the other 10 OK');
+  await page.getByLabel('Odometer (miles)').fill('1,663,175');
+  await page.getByLabel('Odometer (miles)').blur();
+  await page.getByText('Truck', { exact: true }).evaluate((heading) => heading.scrollIntoView());
+  await captureScreen(page, 'inspection-form-odometer', { isMainScreen: true });
   await page.getByRole('group', { name: /^Landing gear/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'inspection-form-trailer');
   await selectRadio(page, 'Post-trip');
@@ -77,6 +81,13 @@ test('Inspection Form', async ({ page, createAccount }) => {
   );
   await pressButton(page, 'Tires: take a photo');
   await captureScreen(page, 'inspection-camera-denied');
+  await pressButton(page, 'Not now');
+  await selectRadio(page, 'Tires: OK');
+  await captureScreen(page, 'inspection-remove-defect');
+  await pressButton(page, 'Keep defect');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'inspection-list-draft');
+  await pressButton(page, /1 defect not submitted/);
   await pressButton(page, 'Not now');
   await pressButton(page, /^Mark the other/);
   await selectRadio(page, 'Unsafe to operate');

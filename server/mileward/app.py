@@ -4,8 +4,10 @@ from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from mileward.adapters import Adapters
+from mileward.body_limit import BodyLimitErrorMiddleware
 from mileward.cache_control import NoStoreMiddleware
 from mileward.config import Settings
 from mileward.database import create_pooled_engine
@@ -26,7 +28,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             yield {"settings": settings, "adapters": adapters, "engine": engine, "update_hub": hub}
         await engine.dispose()
 
-    app = FastAPI(title=API_TITLE, lifespan=lifespan, max_body_size=MAX_BODY_BYTES)
+    app = FastAPI(title=API_TITLE, lifespan=lifespan)
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=4)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)

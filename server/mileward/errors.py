@@ -59,11 +59,6 @@ class ConflictError(ApiError):
     code = "conflict"
 
 
-class ContentTooLargeError(ApiError):
-    status_code = 413
-    code = "content_too_large"
-
-
 class InvalidInputError(ApiError):
     status_code = 422
     code = "invalid_input"

@@ -35,11 +35,12 @@ def upgrade() -> None:
         sa.Column("review_inspection_id", sa.Uuid(), sa.ForeignKey("inspection.id")),
     )
     op.create_index("ix_defect_inspection_id", "defect", ["inspection_id"])
+    op.create_index("ix_defect_fleet", "defect", ["fleet_id", "server_sequence"])
     op.create_index("ix_defect_status", "defect", ["fleet_id", "status", "server_sequence"])
     op.create_index(
         "ix_defect_unreviewed",
         "defect",
-        ["fleet_id"],
+        ["fleet_id", "server_sequence"],
         postgresql_where=sa.text("review_inspection_id IS NULL"),
     )
 

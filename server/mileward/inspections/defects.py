@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, select
-from sqlmodel import col
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.errors import ConflictError, NotFoundError
@@ -15,6 +15,7 @@ from mileward.inspections.models import Defect, Inspection
 from mileward.inspections.schemas import (
     DefectCertification,
     DefectCertificationRequest,
+    DefectChangePage,
     DefectPage,
     DefectResponse,
     PageQuery,
@@ -55,6 +56,29 @@ async def read_defect_page(
     )
 
 
+async def read_defect_changes(
+    session: AsyncSession, fleet_id: UUID, query: PageQuery
+) -> DefectChangePage:
+    """A defect is unreviewed until a driver signs a pre-trip that showed its certification."""
+    sequence = col(Defect.server_sequence)
+    is_in_fleet = col(Defect.fleet_id) == fleet_id
+    is_unreviewed = col(Defect.review_inspection_id).is_(None)
+    # Read before the page, so that the cursor passes no change that commits in between.
+    newest_sequence = await session.scalar(select(func.max(sequence)).where(is_in_fleet))
+    page = await read_defect_page(session, fleet_id, query, is_unreviewed)
+    if not page.has_more:
+        page.last_sequence = max(page.last_sequence, newest_sequence or 0)
+    if query.after == 0:
+        return DefectChangePage(**dict(page), reviewed_ids=[])
+
+    is_in_page = sequence.between(query.after + 1, page.last_sequence)
+    connection = await session.connection()
+    reviewed_ids = await connection.scalars(
+        select(col(Defect.id)).where(is_in_fleet, is_in_page, ~is_unreviewed)
+    )
+    return DefectChangePage(**dict(page), reviewed_ids=list(reviewed_ids))
+
+
 async def get_fleet_defect(session: AsyncSession, fleet_id: UUID, defect_id: UUID) -> Defect:
     defect = await session.get(Defect, defect_id)
     if defect is None or defect.fleet_id != fleet_id:
@@ -84,6 +108,7 @@ async def store_certification(
     )
     defect.status = request.status
     defect.certification = certification.model_dump(mode="json", by_alias=True)
-    await renew_sequence(session, defect.inspection_id)
+    await renew_sequence(session, Defect, defect.id)
+    await renew_sequence(session, Inspection, defect.inspection_id)
     await publish_fleet_update(session, fleet_id, INSPECTIONS_UPDATE)
     return certification

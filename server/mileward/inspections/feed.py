@@ -1,6 +1,5 @@
 """Reads inspections in the order of their last change."""
 
-from collections import defaultdict
 from collections.abc import Collection
 from typing import Any
 from uuid import UUID
@@ -44,13 +43,12 @@ async def lock_inspections(session: AsyncSession, fleet_id: UUID) -> None:
     await lock_feed(session, "inspections", fleet_id)
 
 
-async def renew_sequence(session: AsyncSession, inspection_id: UUID) -> None:
-    """Move an inspection to the end of the feed. The caller holds `lock_inspections`."""
-    await session.exec(
-        update(Inspection)
-        .where(col(Inspection.id) == inspection_id)
-        .values(server_sequence=literal_column("DEFAULT"))
-    )
+async def renew_sequence(
+    session: AsyncSession, table: type[Inspection | Defect], row_id: UUID
+) -> None:
+    """Move a row to the end of its feed. The caller holds `lock_inspections`."""
+    statement = update(table).where(col(table.id) == row_id)
+    await session.exec(statement.values(server_sequence=literal_column("DEFAULT")))
 
 
 async def read_inspection_page(
@@ -61,12 +59,12 @@ async def read_inspection_page(
     rows = (await connection.execute(statement.limit(query.limit + 1))).mappings().all()
     page_rows = rows[: query.limit]
     inspection_ids = [row["id"] for row in page_rows]
-    defects_by_inspection = await read_defects(session, inspection_ids)
+    repair_states = await read_repair_states(session, inspection_ids)
     photo_counts = await count_stored_photos(session, inspection_ids)
 
     inspections = []
     for row in page_rows:
-        defects = defects_by_inspection[row["id"]]
+        defects = [defect | repair_states[defect["id"]] for defect in row["content"]["defects"]]
         expected_count = sum(len(defect["photoKeys"]) for defect in defects)
         state = "synced" if photo_counts.get(row["id"], 0) == expected_count else "submitted"
         fields = {**row, **row["content"], "defects": defects, "state": state}
@@ -89,21 +87,17 @@ async def read_signed_inspection(
     return SignedInspectionResponse(**dict(page.inspections[0]), signature=signature)
 
 
-async def read_defects(
+async def read_repair_states(
     session: AsyncSession, inspection_ids: Collection[UUID]
-) -> defaultdict[UUID, list[dict[str, Any]]]:
+) -> dict[str, dict[str, Any]]:
+    """Map the ID of each of the inspections' defects to its status and certification."""
     connection = await session.connection()
-    defects = await connection.execute(
-        select(Defect)
-        .where(col(Defect.inspection_id).in_(inspection_ids))
-        .order_by(col(Defect.server_sequence))
-    )
-    defects_by_inspection = defaultdict(list)
-    for defect in defects:
-        defects_by_inspection[defect.inspection_id].append(
-            {**defect.content, "status": defect.status, "certification": defect.certification}
+    rows = await connection.execute(
+        select(col(Defect.id), col(Defect.status), col(Defect.certification)).where(
+            col(Defect.inspection_id).in_(inspection_ids)
         )
-    return defects_by_inspection
+    )
+    return {str(row.id): {"status": row.status, "certification": row.certification} for row in rows}
 
 
 async def count_stored_photos(

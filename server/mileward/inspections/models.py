@@ -32,14 +32,17 @@ class Defect(ClientRecordTable, table=True):
     """A reported defect in `content`, with its certification and the next driver's review."""
 
     __table_args__ = (
+        Index("ix_defect_fleet", "fleet_id", "server_sequence"),
         Index("ix_defect_status", "fleet_id", "status", "server_sequence"),
         Index(
             "ix_defect_unreviewed",
             "fleet_id",
+            "server_sequence",
             postgresql_where=text("review_inspection_id IS NULL"),
         ),
     )
 
+    # Renewed at the certification and at its review, so that phones download only changes.
     server_sequence: int = Field(sa_column=Column(BigInteger, Identity(), nullable=False))
     fleet_id: UUID = Field(foreign_key="fleet.id")
     inspection_id: UUID = Field(foreign_key="inspection.id", index=True)

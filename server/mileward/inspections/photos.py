@@ -11,13 +11,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.adapters.storage import ObjectStorage
 from mileward.batches import RecordResult, insert_records
-from mileward.errors import ConflictError, ContentTooLargeError, InvalidInputError
+from mileward.errors import ConflictError, InvalidInputError
 from mileward.inspections.feed import INSPECTIONS_UPDATE, lock_inspections, renew_sequence
 from mileward.inspections.models import Defect, Inspection, InspectionPhoto
 from mileward.inspections.schemas import MAX_PHOTOS_PER_DEFECT, PhotoLink
 from mileward.realtime.publisher import publish_update
 
-MAX_PHOTO_BYTES = 5 * 1024 * 1024
 MAX_PIXEL_COUNT = 25_000_000
 
 
@@ -27,10 +26,6 @@ def build_object_key(inspection_id: UUID, photo_key: UUID) -> str:
 
 def validate_image(content: bytes) -> str:
     """Decode `content`, and return its media type."""
-    if len(content) > MAX_PHOTO_BYTES:
-        raise ContentTooLargeError(
-            f"file must have at most {MAX_PHOTO_BYTES} bytes, got {len(content)}"
-        )
     try:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as image:
             if image.width * image.height > MAX_PIXEL_COUNT:
@@ -38,7 +33,7 @@ def validate_image(content: bytes) -> str:
             image.load()
             return "image/png" if image.format == "PNG" else "image/jpeg"
     except Image.DecompressionBombError:
-        raise ContentTooLargeError(f"file must have at most {MAX_PIXEL_COUNT} pixels") from None
+        raise InvalidInputError(f"file must have at most {MAX_PIXEL_COUNT} pixels") from None
     except (OSError, SyntaxError, ValueError):
         raise InvalidInputError("file must be a complete JPEG or PNG image") from None
 
@@ -65,7 +60,7 @@ async def store_photo(
         # A storage failure rolls the row back. The lock comes later, so no writer waits for S3.
         await storage.put_object(build_object_key(inspection.id, photo_key), content, content_type)
         await lock_inspections(session, inspection.fleet_id)
-        await renew_sequence(session, inspection.id)
+        await renew_sequence(session, Inspection, inspection.id)
         await publish_update(session, inspection.driver_id, INSPECTIONS_UPDATE)
     return result
 

@@ -9,12 +9,12 @@ from mileward.auth.dependencies import EldDriver, EldUploadingDriver
 from mileward.batches import BatchResponse, RecordResult, validate_batch
 from mileward.dependencies import AdaptersDep, SessionDep
 from mileward.errors import NotFoundError
-from mileward.inspections.defects import get_fleet_defect, read_defect_page
+from mileward.inspections.defects import get_fleet_defect, read_defect_changes
 from mileward.inspections.feed import read_inspection_page, read_signed_inspection
-from mileward.inspections.models import Defect, Inspection
-from mileward.inspections.photos import MAX_PHOTO_BYTES, list_photo_links, store_photo
+from mileward.inspections.models import Inspection
+from mileward.inspections.photos import list_photo_links, store_photo
 from mileward.inspections.schemas import (
-    DefectPage,
+    DefectChangePage,
     InspectionBatch,
     InspectionPage,
     InspectionRecord,
@@ -26,6 +26,7 @@ from mileward.inspections.uploads import store_inspection
 
 # 49 CFR 396.11(a)(4): three months.
 RESTORED_HISTORY = timedelta(days=92)
+MAX_PHOTO_BODY_BYTES = 5 * 1024 * 1024
 
 router = APIRouter(tags=["inspections"])
 
@@ -39,8 +40,7 @@ async def upload_inspections(
     return BatchResponse(results=results + rejections)
 
 
-# The margin lets an unshrunk camera photo reach the error that names the limit.
-@router.post("/inspections/{inspection_id}/photos", max_body_size=3 * MAX_PHOTO_BYTES)
+@router.post("/inspections/{inspection_id}/photos", max_body_size=MAX_PHOTO_BODY_BYTES)
 async def upload_photo(
     inspection_id: UUID,
     photo_key: Annotated[UUID, Form(alias="photoKey")],
@@ -77,12 +77,11 @@ async def read_own_inspection(
 
 
 @router.get("/defects")
-async def list_unreviewed_defects(
+async def download_defects(
     query: Annotated[PageQuery, Query()], session: SessionDep, driver: EldDriver
-) -> DefectPage:
-    """List the fleet's defects that are open, or whose certification no driver has reviewed."""
-    is_unreviewed = col(Defect.review_inspection_id).is_(None)
-    return await read_defect_page(session, driver.fleet_id, query, is_unreviewed)
+) -> DefectChangePage:
+    """List the changes to the fleet's unreviewed defects. From `after=0`, list all of them."""
+    return await read_defect_changes(session, driver.fleet_id, query)
 
 
 @router.get("/defects/{defect_id}/photos")

@@ -174,3 +174,7 @@ class InspectionPage(Page):
 
 class DefectPage(Page):
     defects: list[DefectResponse]
+
+
+class DefectChangePage(DefectPage):
+    reviewed_ids: list[UUID] = Field(description="Defects that no pre-trip must show any more.")

@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records, reject_record
 from mileward.fleets.models import Driver, Vehicle
-from mileward.inspections.feed import INSPECTIONS_UPDATE, lock_inspections
+from mileward.inspections.feed import INSPECTIONS_UPDATE, lock_inspections, renew_sequence
 from mileward.inspections.models import Defect, Inspection
 from mileward.inspections.schemas import InspectionRecord
 from mileward.realtime.publisher import publish_fleet_update, publish_update
@@ -90,3 +90,4 @@ async def close_reviewed_defects(
         is_on_vehicle = trailer_number is None and vehicle_id == record.vehicle_id
         if is_on_vehicle or trailer_number in record.trailer_numbers:
             defect.review_inspection_id = record.id
+            await renew_sequence(session, Defect, defect.id)

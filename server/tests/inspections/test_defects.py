@@ -5,10 +5,17 @@ from dev.inspection_builder import build_defect, build_inspection
 
 
 @pytest.fixture
-def list_statuses_to_review(client, other_driver_headers):
+def download_defects(client, other_driver_headers):
+    def download_defects(**params):
+        return client.get("/defects", params=params, headers=other_driver_headers).json()
+
+    return download_defects
+
+
+@pytest.fixture
+def list_statuses_to_review(download_defects):
     def list_statuses_to_review():
-        page = client.get("/defects", headers=other_driver_headers).json()
-        return [defect["status"] for defect in page["defects"]]
+        return [defect["status"] for defect in download_defects()["defects"]]
 
     return list_statuses_to_review
 
@@ -137,3 +144,61 @@ def test_trailer_defect_is_reviewed_behind_another_vehicle(
     review_defect(other_vehicle, defect, trailer_numbers=["5310"])
 
     assert list_statuses_to_review() == []
+
+
+def test_download_lists_only_the_changed_defect(
+    defect, vehicle, upload_inspection, certify_defect, download_defects
+):
+    upload_inspection(build_inspection(vehicle.id, [build_defect()]))
+    cursor = download_defects()["lastSequence"]
+
+    certify_defect(defect)
+
+    assert [listed["id"] for listed in download_defects(after=cursor)["defects"]] == [defect["id"]]
+
+
+def test_download_lists_the_id_of_a_reviewed_defect(
+    defect, vehicle, certify_defect, review_defect, download_defects
+):
+    certify_defect(defect)
+    cursor = download_defects()["lastSequence"]
+
+    review_defect(vehicle, defect)
+
+    assert download_defects(after=cursor)["reviewedIds"] == [defect["id"]]
+
+
+def test_new_phone_skips_the_reviewed_history(
+    defect, vehicle, upload_inspection, certify_defect, review_defect, download_defects
+):
+    upload_inspection(build_inspection(vehicle.id, [build_defect()]))
+    certify_defect(defect)
+    review_defect(vehicle, defect)
+
+    first_page = download_defects()
+    next_page = download_defects(after=first_page["lastSequence"])
+
+    assert first_page["reviewedIds"] + next_page["reviewedIds"] == []
+
+
+def test_download_pages_list_each_defect_once(vehicle, upload_inspection, download_defects):
+    defects = [build_defect(component=component) for component in ("tires", "horn", "wipers")]
+    upload_inspection(build_inspection(vehicle.id, defects))
+
+    first_page = download_defects(limit=2)
+    last_page = download_defects(limit=2, after=first_page["lastSequence"])
+
+    listed_ids = [listed["id"] for listed in first_page["defects"] + last_page["defects"]]
+    assert listed_ids == [defect["id"] for defect in defects]
+
+
+def test_certification_keeps_the_order_of_a_report(
+    vehicle, upload_inspection, certify_defect, read_as_fleet
+):
+    defects = [build_defect(component="tires"), build_defect(component="horn")]
+    upload_inspection(build_inspection(vehicle.id, defects))
+
+    certify_defect(defects[0])
+
+    [inspection] = read_as_fleet("/fleet/inspections")["inspections"]
+    assert [listed["component"] for listed in inspection["defects"]] == ["tires", "horn"]

@@ -6,7 +6,8 @@ from PIL import Image
 
 from dev.inspection_builder import build_defect, build_inspection
 from dev.inspection_images import draw_lamp_photo, encode_image
-from mileward.inspections.photos import MAX_PHOTO_BYTES
+
+MEBIBYTE = 1024 * 1024
 
 
 @pytest.fixture
@@ -59,17 +60,22 @@ def test_non_image_is_refused(upload_photo, inspection, content):
     assert response.json()["detail"] == "file must be a complete JPEG or PNG image"
 
 
-def test_oversized_file_is_refused(upload_photo, inspection, photo):
-    response = upload_photo(inspection, photo.ljust(MAX_PHOTO_BYTES + 1))
+def test_file_over_the_json_body_limit_is_stored(upload_photo, inspection, photo):
+    assert upload_photo(inspection, photo.ljust(4 * MEBIBYTE)).json()["status"] == "stored"
+
+
+@pytest.mark.parametrize("size_mib", [5, 16])
+def test_oversized_file_is_refused(upload_photo, inspection, photo, size_mib):
+    response = upload_photo(inspection, photo.ljust(size_mib * MEBIBYTE + 1))
 
     assert response.status_code == 413
-    assert response.json()["detail"] == "file must have at most 5242880 bytes, got 5242881"
+    assert response.json()["detail"] == "body must have at most 5242880 bytes"
 
 
 def test_image_with_too_many_pixels_is_refused(upload_photo, inspection):
     response = upload_photo(inspection, encode_image(Image.new("1", (6000, 5000)), "PNG"))
 
-    assert response.status_code == 413
+    assert response.status_code == 422
     assert response.json()["detail"] == "file must have at most 25000000 pixels"
 
 

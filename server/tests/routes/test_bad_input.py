@@ -113,4 +113,12 @@ def test_oversized_body_gets_413(operation, valid_request, send_request, owner_h
     files = valid_request.files and {"file": ("large.jpg", OVERSIZED_BODY)}
     request = replace(valid_request, body=OVERSIZED_BODY, files=files)
 
-    assert send_request(operation, request, owner_headers).status_code == 413
+    response = send_request(operation, request, owner_headers)
+
+    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+
+
+def test_413_names_the_limit_of_a_body_without_content_length(client, driver_headers):
+    response = client.post("/inspections", content=iter([b" " * 2**21]), headers=driver_headers)
+
+    assert response.json()["detail"] == "body must have at most 1048576 bytes"

@@ -6,7 +6,7 @@ import { Banner } from './Banner';
 import { getErrorMessage } from './errorMessage';
 import { OfflineBanner } from './OfflineBanner';
 
-type Props = Readonly<{ error: Error | null; updatedAtMs: number; onRetry: () => void }>;
+type Props = Readonly<{ error: unknown; updatedAtMs: number; onRetry: () => void }>;
 
 /** Shown above saved data while the phone is offline or the last refetch failed. */
 export function SavedDataBanner({ error, updatedAtMs, onRetry }: Props): ReactNode {

@@ -53,6 +53,11 @@ export function useInspectionDraft(draftId: string): InspectionDraft {
   return lastDraft;
 }
 
+export function useIsDraftUnsaved(draftId: string): boolean {
+  const { draftStore } = useRuntime().inspections;
+  return useStore(draftStore, ({ unsavedIds }) => unsavedIds.includes(draftId));
+}
+
 export function useServerSignature(inspectionId: string): UseQueryResult<string> {
   const params = { path: { inspection_id: inspectionId } };
   return useServerQuery(

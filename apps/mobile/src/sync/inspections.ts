@@ -2,7 +2,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { readBody, type ApiClient, type ApiSchemas } from '../api/client';
 import type { Inspection } from '../domain/inspections/inspection';
-import type { PriorDefect } from '../domain/inspections/priorDefects';
+import { applyDefectChanges, type DefectSnapshot } from '../domain/inspections/priorDefects';
 import type { PhotoStorage } from '../platform/photoStorage';
 import { fetchAllPages } from './pagination';
 import type { RecordResult, Uploader } from './uploadBatch';
@@ -77,9 +77,14 @@ export async function fetchInspections(
   };
 }
 
-export async function fetchUnreviewedDefects(api: ApiClient): Promise<PriorDefect[]> {
-  const pages = await fetchAllPages((after) =>
-    readBody(api.GET('/defects', { params: { query: { after } } })),
+/** Fetches only the changes since `previous`. */
+export async function fetchDefectSnapshot(
+  api: ApiClient,
+  previous: DefectSnapshot,
+): Promise<DefectSnapshot> {
+  const pages = await fetchAllPages(
+    (after) => readBody(api.GET('/defects', { params: { query: { after } } })),
+    previous.lastSequence,
   );
-  return pages.flatMap((page) => page.defects);
+  return pages.reduce<DefectSnapshot>(applyDefectChanges, previous);
 }

@@ -1,6 +1,8 @@
+import type { PriorDefect } from '../domain/inspections/priorDefects';
 import { serveInspections } from './inspections';
 import { createConnectedApp } from './recorder';
 import { pressButton, pressControl, renderApp } from './renderApp';
+import { drawSignature } from './signature';
 import type { TestApp } from './testApp';
 
 /** Opens the Inspections tab for a driver who is On Duty in the connected vehicle "214". */
@@ -13,4 +15,16 @@ export async function openInspections(
   await pressButton(/ELD/);
   await pressControl('tab', /Inspections/);
   return app;
+}
+
+export async function openForm(defects: PriorDefect[] = []): Promise<TestApp> {
+  const app = await openInspections({ defects });
+  await pressButton('New inspection');
+  return app;
+}
+
+export async function passAndSubmit(): Promise<void> {
+  await pressButton('Mark all 11 OK');
+  await drawSignature();
+  await pressButton('Submit inspection');
 }

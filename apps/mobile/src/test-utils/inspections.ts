@@ -19,8 +19,9 @@ export function buildDraft(
   overrides: Partial<InspectionDraft> = {},
   trailerNumbers: string[] = [],
 ): InspectionDraft {
+  const odometer = { typedText: '412,078', recordedMi: null, units: 'imperial' } as const;
   const draft = createDraft(
-    { type: 'pre', vehicle: VEHICLE_214, odometer: '412,078', trailerNumbers },
+    { type: 'pre', vehicle: VEHICLE_214, odometer, trailerNumbers },
     randomUUID,
   );
   const items = draft.items.map((item) => ({ ...item, ok: true }));
@@ -66,5 +67,10 @@ export function serveInspections(
   { inspections = [], defects = [] }: { inspections?: Inspection[]; defects?: PriorDefect[] } = {},
 ): void {
   server.route('GET /inspections', () => ({ inspections, lastSequence: 1, hasMore: false }));
-  server.route('GET /defects', () => ({ defects, lastSequence: 1, hasMore: false }));
+  server.route('GET /defects', () => ({
+    defects,
+    reviewedIds: [],
+    lastSequence: 1,
+    hasMore: false,
+  }));
 }

@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import type { InspectedPart } from '../domain/inspections/checklist';
 import {
+  countDefects,
   getIsSafeToOperate,
-  hasDefect,
   normalizeTrailerNumber,
   type DraftItem,
   type DraftTrailer,
@@ -11,25 +11,17 @@ import {
 } from '../domain/inspections/draft';
 import type { Inspection } from '../domain/inspections/inspection';
 import { isReviewCurrent, type PriorDefect } from '../domain/inspections/priorDefects';
+import { parseOdometer } from './odometer';
 import { signatureSchema } from './signature';
 
 const MAX_NOTE_LENGTH = 500;
+// NUL and lone surrogates, for which the server would reject the whole signed report.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 
 /** Messages in the order of the form. A key is a field's name, or an item's or trailer's ID. */
 export type DraftErrors = ReadonlyMap<string, string>;
 
 type FieldError = [fieldId: string, message: string | undefined];
-
-const odometerSchema = v.pipe(
-  v.string(),
-  v.transform((text) => text.replace(/(mi|miles)\s*$/i, '').trim()),
-  v.nonEmpty('Enter the odometer reading'),
-  v.check((text) => !text.startsWith('-'), 'The odometer can’t be below 0'),
-  // "412.078" and "412078,5" each have two readings, so they match neither form.
-  v.regex(/^(\d+|\d{1,3}([,\s]\d{3})+)(\.\d{0,2})?$/, 'Enter the miles like 412,078'),
-  v.transform((text) => Number(text.replace(/[,\s]/g, ''))),
-  v.maxValue(9_999_999, 'That’s too many digits. Check the odometer.'),
-);
 
 const trailerNumberSchema = v.pipe(
   v.string(),
@@ -40,6 +32,7 @@ const trailerNumberSchema = v.pipe(
 
 const noteSchema = v.pipe(
   v.string(),
+  v.transform((note) => note.replace(UNSTORABLE_CHARACTERS, '')),
   v.trim(),
   v.nonEmpty('Describe the defect'),
   v.maxLength(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters`),
@@ -71,8 +64,8 @@ function findTrailerError(
 function findConditionError(draft: InspectionDraft): string | undefined {
   const isSafeToOperate = getIsSafeToOperate(draft);
   if (isSafeToOperate === null) return 'Choose safe or unsafe to operate';
-  if (!isSafeToOperate && !hasDefect(draft.items)) return 'Mark the defect that makes it unsafe';
-  return undefined;
+  if (isSafeToOperate || countDefects(draft.items) > 0) return undefined;
+  return 'Mark the defect that makes it unsafe';
 }
 
 function findSignatureError(
@@ -90,7 +83,7 @@ export function validateDraft(
 ): DraftErrors {
   const fieldErrors: FieldError[] = [
     ['vehicle', draft.vehicle ? undefined : 'Choose the truck you’re inspecting'],
-    ['odometer', findError(odometerSchema, draft.odometer)],
+    ['odometer', parseOdometer(draft.odometer).issues?.[0].message],
     ...listItemErrors(draft, null),
     ...draft.trailers.flatMap((trailer): FieldError[] => [
       [trailer.id, findTrailerError(draft, trailer)],
@@ -124,7 +117,7 @@ export function parseDraft(
     vehicleId: vehicle.id,
     unitNumber: vehicle.unitNumber,
     trailerNumbers: [...trailerNumbersById.values()],
-    odometer: v.parse(odometerSchema, draft.odometer),
+    odometer: v.parse(v.number(), parseOdometer(draft.odometer).output),
     items: items.map((item) => ({ ...getPart(item), ok: v.parse(v.boolean(), item.ok) })),
     defects: items
       .filter(({ ok }) => !ok)

@@ -1,21 +1,18 @@
 import { Mutex } from 'async-mutex';
 
-import {
-  listUnusedPhotoKeys,
-  storedPhotoTarget,
-  type PhotoTarget,
-} from '../../db/repositories/inspections';
+import { listUnusedPhotoKeys, storedPhotoTarget } from '../../db/repositories/inspections';
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
-import { addPhoto, MAX_PHOTOS_PER_DEFECT } from '../../domain/inspections/draft';
+import { addPhoto, MAX_PHOTOS_PER_DEFECT, type PhotoTarget } from '../../domain/inspections/draft';
 import { listPhotoKeys } from '../../domain/inspections/inspection';
 import type { Core } from '../core';
 import type { DraftStorage } from './draftStorage';
 
 export type PhotoSource = 'camera' | 'library';
+export type PickerOutcome = 'done' | 'cameraDenied';
 
 export interface DefectPhotos {
   /** Opens the picker, and adds its photos to the draft. */
-  pickPhotos(target: PhotoTarget, source: PhotoSource): Promise<'done' | 'cameraDenied'>;
+  pickPhotos(target: PhotoTarget, source: PhotoSource): Promise<PickerOutcome>;
   /** Adds the photos of a picker during which Android ended the app. */
   recoverPendingPhotos(): Promise<void>;
   deleteUnusedPhotos(): Promise<void>;
@@ -26,14 +23,19 @@ export function createDefectPhotos({ services }: Core, drafts: DraftStorage): De
   // A file that is saved, but not yet in its draft, would otherwise be deleted as unused.
   const mutex = new Mutex();
 
-  function attachPhotos({ draftId, itemId }: PhotoTarget, uris: string[]): Promise<void> {
+  function attachPhoto({ draftId, itemId }: PhotoTarget, uri: string): Promise<void> {
     return mutex.runExclusive(async () => {
-      for (const uri of uris) {
-        const photoKey = generateId();
-        await photoStorage.savePhoto(photoKey, uri);
-        await drafts.updateDraft(draftId, (draft) => addPhoto(draft, itemId, photoKey));
-      }
+      const photoKey = generateId();
+      await photoStorage.savePhoto(photoKey, uri);
+      await drafts.updateDraft(draftId, (draft) => addPhoto(draft, itemId, photoKey));
     });
+  }
+
+  /** Rejects with the first failure, but only after the other photos are attached. */
+  async function attachPhotos(target: PhotoTarget, uris: string[]): Promise<void> {
+    const results = await Promise.allSettled(uris.map((uri) => attachPhoto(target, uri)));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
   }
 
   function countRemainingPhotos({ draftId, itemId }: PhotoTarget): number {

@@ -13,17 +13,17 @@ import type { Core } from '../core';
 export interface DraftState {
   /** The signed-in driver's drafts. */
   drafts: InspectionDraft[];
-  /** The last change is in memory only. */
-  hasSaveFailed: boolean;
+  /** The drafts whose last change is in memory only. */
+  unsavedIds: string[];
 }
 
 export interface DraftStorage {
   store: StoreApi<DraftState>;
-  load(): Promise<void>;
+  loadDrafts(): Promise<void>;
   findDraft(draftId: string): InspectionDraft | undefined;
   /** Returns the ID of a new draft, which is stored at its first change. */
   startDraft(defaults: DraftDefaults): string;
-  /** Changes the store at once, then SQLite. A failed write sets `hasSaveFailed`. */
+  /** Changes the store at once, then SQLite. A failed write adds the draft to `unsavedIds`. */
   updateDraft(draftId: string, applyChange: DraftChange): Promise<void>;
   /** `storeReplacement` runs in the transaction that deletes the draft. */
   removeDraft(
@@ -34,7 +34,7 @@ export interface DraftStorage {
 
 export function createDraftStorage({ services, session, reportError }: Core): DraftStorage {
   const { clock, database, generateId } = services;
-  const store = createStore<DraftState>(() => ({ drafts: [], hasSaveFailed: false }));
+  const store = createStore<DraftState>(() => ({ drafts: [], unsavedIds: [] }));
   // A write that is queued behind a removal would store the draft again.
   const removingIds = new Set<string>();
 
@@ -44,6 +44,10 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
 
   function listOtherDrafts(draftId: string): InspectionDraft[] {
     return store.getState().drafts.filter(({ id }) => id !== draftId);
+  }
+
+  function listOtherUnsavedIds(draftId: string): string[] {
+    return store.getState().unsavedIds.filter((id) => id !== draftId);
   }
 
   async function loadDrafts(): Promise<void> {
@@ -58,7 +62,7 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
 
   return {
     store,
-    load: loadDrafts,
+    loadDrafts,
     findDraft,
 
     startDraft(defaults) {
@@ -74,10 +78,10 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
       store.setState({ drafts: [...listOtherDrafts(draftId), draft] });
       try {
         await saveDraft(database, session.requireDriver().id, draft);
-        store.setState({ hasSaveFailed: false });
+        store.setState({ unsavedIds: listOtherUnsavedIds(draftId) });
       } catch (error) {
         reportError(error);
-        store.setState({ hasSaveFailed: true });
+        store.setState({ unsavedIds: [...listOtherUnsavedIds(draftId), draftId] });
       }
     },
 
@@ -88,7 +92,10 @@ export function createDraftStorage({ services, session, reportError }: Core): Dr
           await storeReplacement?.(transaction);
           await deleteDraft(transaction, draftId);
         });
-        store.setState({ drafts: listOtherDrafts(draftId), hasSaveFailed: false });
+        store.setState({
+          drafts: listOtherDrafts(draftId),
+          unsavedIds: listOtherUnsavedIds(draftId),
+        });
       } finally {
         removingIds.delete(draftId);
       }

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { saveInspection, storedInspectionDownload } from '../../db/repositories/inspections';
 import type { Driver } from '../../domain/driver';
-import { fetchInspections, fetchUnreviewedDefects } from '../../sync/inspections';
+import { EMPTY_DEFECT_SNAPSHOT } from '../../domain/inspections/priorDefects';
+import { fetchDefectSnapshot, fetchInspections } from '../../sync/inspections';
 import type { Core } from '../core';
 import { createEldDownloader } from '../eldDownloader';
 
@@ -22,7 +23,10 @@ export function createInspectionDownloader(core: Core): InspectionDownloader {
     const previous = await storedInspectionDownload.read(database, driverId);
     const { inspections, lastSequence } = await fetchInspections(api, previous?.lastSequence ?? 0);
     // Fetched second, so that it covers the defects of every downloaded inspection.
-    const defects = await fetchUnreviewedDefects(api);
+    const defectSnapshot = await fetchDefectSnapshot(
+      api,
+      previous?.defectSnapshot ?? EMPTY_DEFECT_SNAPSHOT,
+    );
 
     await database.runTransaction(async (transaction) => {
       // If local data was deleted meanwhile, storing the cursor would skip the older inspections.
@@ -30,7 +34,7 @@ export function createInspectionDownloader(core: Core): InspectionDownloader {
       for (const inspection of inspections) {
         await saveInspection(transaction, driverId, { inspection, signature: null });
       }
-      const download = { lastSequence, defects, downloadedAtMs: clock.getNowMs() };
+      const download = { lastSequence, defectSnapshot, downloadedAtMs: clock.getNowMs() };
       await storedInspectionDownload.write(transaction, driverId, download);
     });
   }

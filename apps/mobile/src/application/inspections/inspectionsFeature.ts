@@ -31,8 +31,8 @@ export interface InspectionsFeature
 }
 
 export function createInspectionsFeature(core: Core): InspectionsFeature {
-  const { outbox, session, reportError } = core;
-  const { clock, database, photoStorage } = core.services;
+  const { logClock, outbox, session, reportError } = core;
+  const { appLifecycle, clock, database, photoStorage } = core.services;
   const drafts = createDraftStorage(core);
   const photos = createDefectPhotos(core, drafts);
   const downloader = createInspectionDownloader(core);
@@ -41,6 +41,9 @@ export function createInspectionsFeature(core: Core): InspectionsFeature {
   const photoQueue = outbox.createQueue(
     createPhotoUploader(photoStorage, () => void downloader.download().catch(reportError)),
   );
+
+  // After a headless restart, Android delivers the picker's result when the app is opened.
+  appLifecycle.onForeground(() => void photos.recoverPendingPhotos().catch(reportError));
 
   return {
     ...downloader,
@@ -51,7 +54,7 @@ export function createInspectionsFeature(core: Core): InspectionsFeature {
     recoverPendingPhotos: photos.recoverPendingPhotos,
 
     async start() {
-      await drafts.load();
+      await drafts.loadDrafts();
       const driver = session.getDriver();
       if (!driver) return;
       await deleteSyncedInspections(database, driver.id, clock.getNowMs() - RETAINED_HISTORY_MS);
@@ -69,7 +72,7 @@ export function createInspectionsFeature(core: Core): InspectionsFeature {
 
     async submitDraft(draft) {
       const owner = { driverId: session.requireDriver().id };
-      const { inspection, signature } = parseDraft(draft, clock.getNowMs());
+      const { inspection, signature } = parseDraft(draft, logClock.getNowMs());
       const { id } = inspection;
       await drafts.removeDraft(id, async (transaction) => {
         await saveInspection(transaction, owner.driverId, { inspection, signature });

@@ -1,15 +1,13 @@
-import type { InspectionDraft } from '../../domain/inspections/draft';
+import type { InspectionDraft, PhotoTarget } from '../../domain/inspections/draft';
 import type { Inspection } from '../../domain/inspections/inspection';
-import { listUnreviewedDefects, type PriorDefect } from '../../domain/inspections/priorDefects';
+import {
+  listUnreviewedDefects,
+  type DefectSnapshot,
+  type PriorDefect,
+} from '../../domain/inspections/priorDefects';
 import type { SqlSession } from '../database';
 import { listJsonRows } from '../jsonRows';
 import { defineStoredValue } from './storedValues';
-
-/** The defect for which the camera or the photo library was last opened. */
-export interface PhotoTarget {
-  draftId: string;
-  itemId: string;
-}
 
 export interface InspectionHistory {
   /** Newest first. */
@@ -25,11 +23,12 @@ export interface SavedInspection {
   signature: string | null;
 }
 
+/** The defect for which the camera or the photo library was last opened. */
 export const storedPhotoTarget = defineStoredValue<PhotoTarget>('photoTarget');
 
 export const storedInspectionDownload = defineStoredValue<{
   lastSequence: number;
-  defects: PriorDefect[];
+  defectSnapshot: DefectSnapshot;
   downloadedAtMs: number;
 }>('inspectionDownload');
 
@@ -95,7 +94,7 @@ export async function readInspectionHistory(
   const download = await storedInspectionDownload.read(session, driverId);
   return {
     inspections,
-    unreviewedDefects: listUnreviewedDefects(download?.defects ?? [], inspections),
+    unreviewedDefects: listUnreviewedDefects(download?.defectSnapshot.defects ?? [], inspections),
     downloadedAtMs: download?.downloadedAtMs ?? null,
   };
 }

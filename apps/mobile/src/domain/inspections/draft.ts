@@ -1,11 +1,12 @@
-import type { EngineReading, Vehicle } from '../recorder/vehicle';
+import type { Vehicle } from '../recorder/vehicle';
 import { TRAILER_COMPONENTS, VEHICLE_COMPONENTS, type Component } from './checklist';
 import type { InspectionType, ReviewedDefect } from './inspection';
+import type { OdometerInput } from './odometer';
 
 export const MAX_PHOTOS_PER_DEFECT = 4;
 export const MAX_TRAILER_COUNT = 3;
 
-/** `note` and `photoKeys` outlive a change to OK, so that a stray tap loses nothing. */
+/** `note` and `photoKeys` outlive a change to OK, so that the driver can undo it. */
 export interface DraftItem {
   /** Becomes the ID of the item's defect. */
   id: string;
@@ -27,8 +28,7 @@ export interface InspectionDraft {
   type: InspectionType;
   vehicle: Vehicle | null;
   trailers: DraftTrailer[];
-  /** As typed. */
-  odometer: string;
+  odometer: OdometerInput;
   items: DraftItem[];
   /** Null until the driver chooses. */
   isSafeToOperate: boolean | null;
@@ -40,6 +40,12 @@ export interface InspectionDraft {
 
 export interface DraftDefaults extends Pick<InspectionDraft, 'type' | 'vehicle' | 'odometer'> {
   trailerNumbers: string[];
+}
+
+/** The defect that a picker's photos belong to. */
+export interface PhotoTarget {
+  draftId: string;
+  itemId: string;
 }
 
 export type DraftChange = (draft: InspectionDraft) => InspectionDraft;
@@ -107,7 +113,7 @@ export function replaceTrailer(draft: InspectionDraft, trailer: DraftTrailer): I
 
 /** Two drivers type one trailer as "tr 5310" and "#TR-5310", and its defects must reach both. */
 export function normalizeTrailerNumber(number: string): string {
-  return number.toUpperCase().replace(/[^A-Z0-9]/g, '');
+  return number.toUpperCase().replace(/^\s*TRAILER\b|[^A-Z0-9]/g, '');
 }
 
 export function updateItem(
@@ -127,15 +133,25 @@ export function answerItem(draft: InspectionDraft, itemId: string, ok: boolean):
   return { ...updateItem(draft, itemId, () => ({ ok })), isSafeToOperate };
 }
 
-/** Answers OK to the unanswered items of a trailer, or of the vehicle if `trailerId` is null. */
-export function passRemainingItems(
-  draft: InspectionDraft,
-  trailerId: string | null,
-): InspectionDraft {
+export function passItems(draft: InspectionDraft, itemIds: readonly string[]): InspectionDraft {
   const items = draft.items.map((item) =>
-    item.trailerId === trailerId ? { ...item, ok: item.ok ?? true } : item,
+    itemIds.includes(item.id) ? { ...item, ok: item.ok ?? true } : item,
   );
   return { ...draft, items };
+}
+
+export function updateOdometer(
+  draft: InspectionDraft,
+  changes: Partial<OdometerInput>,
+): InspectionDraft {
+  return { ...draft, odometer: { ...draft.odometer, ...changes } };
+}
+
+/** A reading typed before any vehicle was chosen is kept. Another vehicle's reading is not. */
+export function replaceVehicle(draft: InspectionDraft, vehicle: Vehicle): InspectionDraft {
+  const isOtherVehicle = draft.vehicle !== null && draft.vehicle.id !== vehicle.id;
+  const changes = isOtherVehicle ? { typedText: null, recordedMi: null } : {};
+  return { ...updateOdometer(draft, changes), vehicle };
 }
 
 export function addPhoto(draft: InspectionDraft, itemId: string, key: string): InspectionDraft {
@@ -154,15 +170,15 @@ export function countAnsweredItems(items: readonly DraftItem[]): number {
   return items.filter(({ ok }) => ok !== null).length;
 }
 
-export function hasDefect(items: readonly DraftItem[]): boolean {
-  return items.some(({ ok }) => ok === false);
+export function countDefects(items: readonly DraftItem[]): number {
+  return items.filter(({ ok }) => ok === false).length;
+}
+
+export function hasDetails({ note, photoKeys }: DraftItem): boolean {
+  return note.trim() !== '' || photoKeys.length > 0;
 }
 
 /** Without a defect the vehicle is safe. With one, it is null until the driver chooses. */
 export function getIsSafeToOperate({ isSafeToOperate, items }: InspectionDraft): boolean | null {
-  return isSafeToOperate ?? (hasDefect(items) ? null : true);
-}
-
-export function formatOdometerInput(reading: EngineReading | null): string {
-  return reading ? Math.floor(reading.odometerMi).toLocaleString('en-US') : '';
+  return isSafeToOperate ?? (countDefects(items) > 0 ? null : true);
 }

@@ -1,3 +1,4 @@
+import type { Component } from './checklist';
 import { normalizeTrailerNumber, type InspectionDraft } from './draft';
 import type { Defect, Inspection } from './inspection';
 
@@ -6,6 +7,25 @@ export interface PriorDefect extends Defect {
   vehicleId: string;
   reportedAt: string;
   isSafeToOperate: boolean;
+}
+
+/** The phone's copy of the fleet's unreviewed defects, as of the change `lastSequence`. */
+export interface DefectSnapshot {
+  defects: PriorDefect[];
+  lastSequence: number;
+}
+
+export const EMPTY_DEFECT_SNAPSHOT: DefectSnapshot = { defects: [], lastSequence: 0 };
+
+export function applyDefectChanges(
+  snapshot: DefectSnapshot,
+  { defects, reviewedIds, lastSequence }: DefectSnapshot & { reviewedIds: string[] },
+): DefectSnapshot {
+  const defectsById = new Map(
+    [...snapshot.defects, ...defects].map((defect) => [defect.id, defect]),
+  );
+  for (const id of reviewedIds) defectsById.delete(id);
+  return { defects: [...defectsById.values()], lastSequence };
 }
 
 /** Applies the driver's own `inspections`, which may be unsent, to the server's last list. */
@@ -39,6 +59,16 @@ export function selectPriorDefects(
   return unreviewedDefects.filter(({ trailerNumber, vehicleId }) =>
     trailerNumber === null ? vehicleId === vehicle?.id : trailerNumbers.includes(trailerNumber),
   );
+}
+
+/** `trailerNumber` is null for the vehicle itself. */
+export function listUnrepairedComponents(
+  priorDefects: readonly PriorDefect[],
+  trailerNumber: string | null,
+): Component[] {
+  return priorDefects
+    .filter((defect) => defect.status === 'open' && defect.trailerNumber === trailerNumber)
+    .map(({ component }) => component);
 }
 
 export function signDraft(

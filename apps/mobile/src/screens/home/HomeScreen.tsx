@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useNowMs } from '../../hooks/useNowMs';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useVehicles } from '../../hooks/useVehicles';
 import { SPACING } from '../../theme/metrics';
 import { AccountBanners } from '../account/AccountBanners';
 import { CheckInTile } from './CheckInTile';
@@ -33,6 +34,8 @@ export function HomeScreen(): ReactNode {
   const hasEld = useEntitlement('eld');
   const hasCheckIn = useEntitlement('checkin');
   const nowMs = useNowMs(60_000);
+  // Saved from sign-in on, so that an ELD driver can choose a truck without signal.
+  useVehicles();
 
   const openEld = (): void => navigation.navigate('Eld');
   const openCheckIn = (): void => navigation.navigate('CheckIn');

@@ -4,6 +4,7 @@ import { MAX_RETRY_DELAY_MS } from '../../../sync/backoff';
 import { buildDriver } from '../../../test-utils/builders';
 import { buildErrorResponse } from '../../../test-utils/fakeServer';
 import {
+  buildDefect,
   buildDraft,
   buildInspection,
   changeItem,
@@ -61,6 +62,35 @@ describe('a draft', () => {
 
     expect(getTires()).toMatchObject({ note: 'Worn', photoKeys: [expect.any(String)] });
     expect(app.fakes.photoStorage.listKeys()).toEqual(getTires().photoKeys);
+  });
+
+  it('gets a pending photo that arrives when the app is opened', async () => {
+    app.fakes.imagePicker.store.setState({ outcome: 'kill' });
+    void pickPhotos();
+    await flushAsyncWork();
+    app.fakes.appLifecycle.store.setState({ isInForeground: false });
+
+    app.fakes.appLifecycle.store.setState({ isInForeground: true });
+    await flushAsyncWork();
+
+    expect(getTires().photoKeys).toHaveLength(1);
+  });
+
+  it('keeps the photos that were chosen with an unreadable one', async () => {
+    jest.spyOn(app.fakes.photoStorage, 'savePhoto').mockRejectedValueOnce(new Error('corrupt'));
+
+    await expect(pickPhotos('library')).rejects.toThrow('corrupt');
+
+    expect(getTires().photoKeys).toHaveLength(1);
+  });
+
+  it('is signed with the time of the duty log’s clock', async () => {
+    app.runtime.logClock.setOffsetMs(60_000);
+
+    await app.runtime.inspections.submitDraft(listDrafts()[0]!);
+
+    const signedAt = new Date(app.fakes.clock.getNowMs() - 60_000).toISOString();
+    expect(await listInspections()).toMatchObject([{ signedAt }]);
   });
 
   it('refers to no photo whose file could not be stored', async () => {
@@ -159,6 +189,38 @@ describe('the upload', () => {
 
     const [photoKey] = app.fakes.photoStorage.listKeys();
     expect((await getUnsentStates(app.database)).get(photoKey!)).toBe('rejected');
+  });
+});
+
+describe('the defect download', () => {
+  const [firstDefect, secondDefect] = [buildDefect(), buildDefect()];
+
+  beforeEach(async () => {
+    serveInspections(app.server, { defects: [firstDefect, secondDefect] });
+    await app.runtime.inspections.download();
+  });
+
+  it('continues from the stored cursor', async () => {
+    await app.runtime.inspections.download();
+
+    expect(app.server.getRequests('GET /defects').at(-1)?.url.search).toBe('?after=1');
+  });
+
+  it.each([
+    [
+      'a certification',
+      { defects: [{ ...firstDefect, status: 'repaired' }] },
+      ['repaired', 'open'],
+    ],
+    ['a review', { reviewedIds: [firstDefect.id] }, ['open']],
+  ])('applies %s to the stored defects', async (_description, changes, expectedStatuses) => {
+    const page = { defects: [], reviewedIds: [], lastSequence: 2, hasMore: false, ...changes };
+    app.server.route('GET /defects', () => page);
+
+    await app.runtime.inspections.download();
+
+    const { unreviewedDefects } = await readInspectionHistory(app.database, buildDriver().id);
+    expect(unreviewedDefects.map(({ status }) => status)).toEqual(expectedStatuses);
   });
 });
 

@@ -9,7 +9,11 @@ import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SyncBadge } from '../../../components/SyncBadge';
-import { countAnsweredItems, type InspectionDraft } from '../../../domain/inspections/draft';
+import {
+  countAnsweredItems,
+  countDefects,
+  type InspectionDraft,
+} from '../../../domain/inspections/draft';
 import {
   formatInspectionTitle,
   getInspectionSyncState,
@@ -18,6 +22,7 @@ import {
 import { formatCount } from '../../../domain/text';
 import { formatInstant } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
+import { useIsDraftUnsaved } from '../../../hooks/useInspections';
 import { useSyncStates } from '../../../hooks/useSyncStates';
 
 const MIN_WIDTH_WITH_ICON = 360;
@@ -30,7 +35,9 @@ function RowIcon(props: ComponentProps<typeof IconTile>): ReactNode {
 
 export function DraftCard({ draft }: Readonly<{ draft: InspectionDraft }>): ReactNode {
   const navigation = useNavigation();
+  const isUnsaved = useIsDraftUnsaved(draft.id);
   const answeredCount = countAnsweredItems(draft.items);
+  const defectCount = countDefects(draft.items);
   return (
     <Card
       onPress={() => navigation.navigate('InspectionForm', { draftId: draft.id })}
@@ -39,8 +46,16 @@ export function DraftCard({ draft }: Readonly<{ draft: InspectionDraft }>): Reac
       <ListRow
         leading={<RowIcon icon="clipboard-edit-outline" tone="neutral" />}
         title={formatInspectionTitle(draft.type, draft.vehicle?.unitNumber)}
-        subtitle={`${answeredCount} of ${draft.items.length} checked`}
-        trailing={<Badge label="Draft" />}
+        subtitle={
+          defectCount === 0 ? (
+            `${answeredCount} of ${draft.items.length} checked`
+          ) : (
+            <AppText variant="label" color="danger">
+              {formatCount(defectCount, 'defect')} not submitted
+            </AppText>
+          )
+        }
+        trailing={isUnsaved ? <Badge label="Not saved" tone="danger" /> : <Badge label="Draft" />}
       />
       <ProgressBar fraction={answeredCount / draft.items.length} />
     </Card>

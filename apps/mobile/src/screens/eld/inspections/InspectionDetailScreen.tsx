@@ -11,18 +11,22 @@ import { Skeleton } from '../../../components/Skeleton';
 import { StatRow } from '../../../components/StatRow';
 import { formatTrailer } from '../../../domain/inspections/checklist';
 import { formatInspectionTitle } from '../../../domain/inspections/inspection';
+import { formatOdometer } from '../../../domain/inspections/odometer';
 import { formatInstant } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { useSavedInspection } from '../../../hooks/useInspections';
+import { usePreferences } from '../../../hooks/usePreferences';
 import { ChecklistSummary } from './ChecklistSummary';
 import { DefectCard } from './DefectCard';
 import { InspectionRow } from './InspectionCards';
+import { RejectedUploadBanner } from './RejectedUploadBanner';
 import { ServerSignature, SignatureCard } from './SignatureCard';
 
 type Props = StaticScreenProps<{ inspectionId: string }>;
 
 export function InspectionDetailScreen({ route }: Props): ReactNode {
   const { timezone } = useDriver();
+  const { units } = usePreferences();
   const { data, error, refetch } = useSavedInspection(route.params.inspectionId);
 
   if (!data) {
@@ -41,6 +45,7 @@ export function InspectionDetailScreen({ route }: Props): ReactNode {
   const { defects, reviewedDefects, trailerNumbers, unitNumber } = inspection;
   return (
     <Screen header={<ScreenHeader title={formatInspectionTitle(inspection.type, unitNumber)} />}>
+      <RejectedUploadBanner inspection={inspection} />
       <Card style={styles.summary}>
         <InspectionRow
           inspection={inspection}
@@ -49,7 +54,7 @@ export function InspectionDetailScreen({ route }: Props): ReactNode {
         />
         <StatRow
           stats={[
-            { label: 'Odometer', value: inspection.odometer.toLocaleString('en-US'), unit: 'mi' },
+            { label: 'Odometer', ...formatOdometer(inspection.odometer, units) },
             { label: 'Items checked', value: `${inspection.items.length}` },
             {
               label: 'Defects',

@@ -4,7 +4,7 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
-import { OfflineBanner } from '../../../components/OfflineBanner';
+import { SavedDataBanner } from '../../../components/SavedDataBanner';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -69,8 +69,12 @@ export function InspectionListScreen(): ReactNode {
           'signedAt' in item ? <InspectionCard inspection={item} /> : <DraftCard draft={item} />
         }
         ListHeaderComponent={
-          error && history?.downloadedAtMs ? (
-            <OfflineBanner updatedAtMs={history.downloadedAtMs} onRetry={download} />
+          history?.downloadedAtMs ? (
+            <SavedDataBanner
+              error={error}
+              updatedAtMs={history.downloadedAtMs}
+              onRetry={download}
+            />
           ) : null
         }
         ListEmptyComponent={renderEmptyState()}

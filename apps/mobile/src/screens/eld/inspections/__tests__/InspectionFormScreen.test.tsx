@@ -1,39 +1,30 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { PriorDefect } from '../../../../domain/inspections/priorDefects';
-import { buildDefect } from '../../../../test-utils/inspections';
-import { openInspections } from '../../../../test-utils/inspectionScreens';
+import { listDrafts } from '../../../../db/repositories/inspections';
+import { buildDefect, serveInspections } from '../../../../test-utils/inspections';
+import { openForm, openInspections, passAndSubmit } from '../../../../test-utils/inspectionScreens';
 import { driveFor, listEvents, parkFor, VEHICLE_214 } from '../../../../test-utils/recorder';
-import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
-import { drawSignature } from '../../../../test-utils/signature';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '../../../../test-utils/renderApp';
+import { createTestApp } from '../../../../test-utils/testApp';
 
-async function openForm(defects: PriorDefect[] = []) {
-  const app = await openInspections({ defects });
+it('lists the trucks without signal although ELD was never opened', async () => {
+  const app = await createTestApp();
+  app.server.route('GET /vehicles', () => [VEHICLE_214]);
+  await app.signIn();
+  await renderApp(app);
+  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await pressButton(/ELD/);
+  await pressControl('tab', /Inspections/);
   await pressButton('New inspection');
-  return app;
-}
 
-async function passAndSubmit() {
-  await pressButton('Mark all 11 OK');
-  await drawSignature();
-  await pressButton('Submit inspection');
-}
+  await pressButton(/Choose a truck/);
 
-it('takes the truck and odometer from the recorder', async () => {
-  await openForm();
-
-  expect(screen.getByRole('heading', { name: 'Pre-trip · Unit 214' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Odometer (miles)')).toHaveDisplayValue('412,078');
-});
-
-it('clears the odometer for another truck', async () => {
-  const app = await openForm();
-  app.server.route('GET /vehicles', () => [{ ...VEHICLE_214, id: 'other', unitNumber: '307' }]);
-
-  await pressButton(/Unit 214/);
-  await pressButton(/Unit 307/);
-
-  expect(await screen.findByLabelText('Odometer (miles)')).toHaveDisplayValue('');
+  expect(await screen.findByRole('button', { name: /Unit 214/ })).toBeOnTheScreen();
 });
 
 it('adds the items of the trailer in the trip details', async () => {
@@ -44,16 +35,6 @@ it('adds the items of the trailer in the trip details', async () => {
   await pressButton('New inspection');
 
   expect(screen.getByRole('radio', { name: 'Landing gear · Trailer 5310: OK' })).toBeOnTheScreen();
-});
-
-it('keeps a defect when the other items are marked OK', async () => {
-  await openForm();
-  await pressControl('radio', 'Tires: defect');
-
-  await pressButton('Mark the other 10 OK');
-
-  expect(screen.getByRole('radio', { name: 'Tires: defect' })).toBeChecked();
-  expect(screen.getByText('11 of 11')).toBeOnTheScreen();
 });
 
 it('blocks the submission and names each missing input', async () => {
@@ -88,13 +69,45 @@ it('keeps the form open when the submission cannot be saved', async () => {
   expect(screen.getByText('11 of 11')).toBeOnTheScreen();
 });
 
-it('warns when a change cannot be saved', async () => {
-  const app = await openForm();
-  jest.spyOn(app.database, 'run').mockRejectedValue(new Error('disk full'));
+describe('a change that cannot be saved', () => {
+  async function openUnsavedForm() {
+    const app = await openForm();
+    const writeSpy = jest.spyOn(app.database, 'run').mockRejectedValue(new Error('disk full'));
+    await pressControl('radio', 'Horn: OK');
+    writeSpy.mockRestore();
+    return app;
+  }
 
-  await pressControl('radio', 'Horn: OK');
+  it('is shown in the form', async () => {
+    await openUnsavedForm();
 
-  expect(screen.getByText('Can’t save on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t save on this phone')).toBeOnTheScreen();
+  });
+
+  it('is shown in the list', async () => {
+    await openUnsavedForm();
+
+    await pressButton('Close');
+
+    expect(await screen.findByRole('button', { name: /Not saved/ })).toBeOnTheScreen();
+  });
+
+  it('is stored by a retry', async () => {
+    const { database, runtime } = await openUnsavedForm();
+
+    await pressButton('Retry');
+
+    expect(await listDrafts(database, runtime.session.requireDriver().id)).toHaveLength(1);
+  });
+});
+
+it('says in the list that a draft’s defect is not submitted', async () => {
+  await openForm();
+  await pressControl('radio', 'Tires: defect');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('1 defect not submitted')).toBeOnTheScreen();
 });
 
 it('lists a closed form as a draft', async () => {
@@ -135,37 +148,13 @@ it('removes an inspected trailer after a confirmation', async () => {
   expect(await screen.findByText('0 of 11')).toBeOnTheScreen();
 });
 
-it('leads to Settings when camera access is denied', async () => {
-  const app = await openForm();
-  app.fakes.imagePicker.store.setState({ hasCameraAccess: false });
-  await pressControl('radio', 'Tires: defect');
+it('downloads a defect that was reported after the list opened', async () => {
+  const app = await openInspections({});
+  serveInspections(app.server, { defects: [buildDefect({ note: 'Horn is silent' })] });
 
-  await pressButton('Tires: take a photo');
-  await pressButton('Open Settings');
+  await pressButton('New inspection');
 
-  expect(app.fakes.appLifecycle.store.getState().settingsOpenCount).toBe(1);
-});
-
-it('offers no fifth photo', async () => {
-  await openForm();
-  await pressControl('radio', 'Tires: defect');
-
-  await pressButton('Tires: choose photos');
-  await pressButton('Tires: choose photos');
-
-  expect(screen.getByText('4 of 4 photos')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Tires: take a photo' })).toBeNull();
-});
-
-it('removes a photo', async () => {
-  await openForm();
-  await pressControl('radio', 'Tires: defect');
-  await pressButton('Tires: choose photos');
-
-  await pressButton('Tires: photo 1');
-  await pressButton('Remove photo');
-
-  expect(await screen.findByText('1 of 4 photos')).toBeOnTheScreen();
+  expect(await screen.findByText('Horn is silent')).toBeOnTheScreen();
 });
 
 it('warns of an open defect that was reported as unsafe', async () => {

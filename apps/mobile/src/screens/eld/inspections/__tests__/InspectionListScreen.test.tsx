@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_SIGNATURE } from '../../../../test-utils/builders';
+import { buildErrorResponse } from '../../../../test-utils/fakeServer';
 import { buildDefect, buildInspection, serveInspections } from '../../../../test-utils/inspections';
-import { openInspections } from '../../../../test-utils/inspectionScreens';
+import { openForm, openInspections, passAndSubmit } from '../../../../test-utils/inspectionScreens';
 import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
 
 it('offers a retry when the first download fails', async () => {
@@ -25,6 +26,27 @@ it('keeps the list under a banner when a later download fails', async () => {
 
   expect(screen.getByText(/Offline. Last updated/)).toBeOnTheScreen();
   expect(screen.getByText('Pre-trip · Unit 214')).toBeOnTheScreen();
+});
+
+it('does not call a server error offline', async () => {
+  const app = await openInspections({ inspections: [buildInspection()] });
+  app.server.route('GET /inspections', () => buildErrorResponse(500));
+
+  await runAndSettle(app.runtime.liveUpdates.catchUp);
+
+  expect(screen.getByText('This may be out of date')).toBeOnTheScreen();
+});
+
+it('sends a rejected inspection again from its detail', async () => {
+  const app = await openForm();
+  app.server.route('POST /inspections', () => buildErrorResponse(400));
+  await passAndSubmit();
+  await pressButton(/Not accepted/);
+  const records = app.server.acceptBatches('POST /inspections');
+
+  await pressButton('Send again');
+
+  expect(records).toHaveLength(1);
 });
 
 it('shows the photo and signature of an inspection from another phone', async () => {

@@ -1,8 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { PhotoSource } from '../../../../application/inspections/defectPhotos';
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
 import { getErrorMessage } from '../../../../components/errorMessage';
@@ -15,11 +13,11 @@ import {
   updateItem,
   type DraftItem,
 } from '../../../../domain/inspections/draft';
-import { useRuntime } from '../../../../hooks/useRuntime';
 import { useColors } from '../../../../theme/ThemeContext';
 import { PHOTO_TILE_STYLE, PhotoStrip } from '../PhotoStrip';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
 import type { SectionProps } from './draftForm';
+import { useIsAddingPhotos, usePhotoPicker } from './usePhotoPicker';
 
 const PHOTO_SOURCES = [
   { source: 'camera', icon: 'camera-plus-outline', label: 'take a photo' },
@@ -30,11 +28,8 @@ type Props = SectionProps & Readonly<{ item: DraftItem; partLabel: string }>;
 
 export function DefectEditor({ form, item, partLabel }: Props): ReactNode {
   const colors = useColors();
-  const { inspections } = useRuntime();
-  const picker = useMutation({
-    mutationFn: (source: PhotoSource) =>
-      inspections.pickPhotos({ draftId: form.draft.id, itemId: item.id }, source),
-  });
+  const picker = usePhotoPicker({ draftId: form.draft.id, itemId: item.id });
+  const isAddingPhotos = useIsAddingPhotos(form.draft.id);
 
   return (
     <View style={styles.editor}>
@@ -62,7 +57,7 @@ export function DefectEditor({ form, item, partLabel }: Props): ReactNode {
             <Touchable
               key={source}
               aria-label={`${partLabel}: ${label}`}
-              disabled={picker.isPending}
+              disabled={isAddingPhotos}
               onPress={() => picker.mutate(source)}
               style={[PHOTO_TILE_STYLE, styles.addTile, { borderColor: colors.border }]}
             >
@@ -80,7 +75,7 @@ export function DefectEditor({ form, item, partLabel }: Props): ReactNode {
       {picker.error && (
         <Banner
           tone="danger"
-          title="The photo wasn’t added"
+          title="A photo wasn’t added"
           message={getErrorMessage(picker.error)}
         />
       )}

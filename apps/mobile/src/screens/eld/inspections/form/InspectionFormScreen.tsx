@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../../../components/AppText';
 import { Banner } from '../../../../components/Banner';
@@ -14,7 +13,11 @@ import { countAnsweredItems, type InspectionDraft } from '../../../../domain/ins
 import { formatInspectionTitle, TYPE_LABELS } from '../../../../domain/inspections/inspection';
 import { selectPriorDefects } from '../../../../domain/inspections/priorDefects';
 import { formatCount } from '../../../../domain/text';
-import { useInspectionDraft, useInspectionHistory } from '../../../../hooks/useInspections';
+import {
+  useInspectionDraft,
+  useInspectionHistory,
+  useIsDraftUnsaved,
+} from '../../../../hooks/useInspections';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import { SPACING } from '../../../../theme/metrics';
 import { validateDraft } from '../../../../validation/inspection';
@@ -28,6 +31,7 @@ import { SignOffSection } from './SignOffSection';
 import { TrailerSections } from './TrailerSections';
 import { TypeChoice } from './TypeChoice';
 import { useFieldScrolling } from './useFieldScrolling';
+import { useIsAddingPhotos } from './usePhotoPicker';
 import { VehicleSection } from './VehicleSection';
 
 function summarizeErrors({ items }: InspectionDraft, errorCount: number): string {
@@ -39,15 +43,18 @@ function summarizeErrors({ items }: InspectionDraft, errorCount: number): string
 export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: string }>): ReactNode {
   const { inspections, services, reportError } = useRuntime();
   const draft = useInspectionDraft(route.params.draftId);
-  const hasSaveFailed = useStore(inspections.draftStore, (state) => state.hasSaveFailed);
+  const isUnsaved = useIsDraftUnsaved(draft.id);
+  const isAddingPhotos = useIsAddingPhotos(draft.id);
   const { data: history } = useInspectionHistory();
   const submission = useLogSubmission(inspections.submitDraft);
   const { scrollRef, contentRef, getFieldRef, scrollToField } = useFieldScrolling();
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);
 
-  // Android can deliver the picker's result after the runtime has started.
   useEffect(() => {
+    // A network that blocks the WebSocket announces no new defect.
+    inspections.download().catch(reportError);
+    // Android can deliver the picker's result after the runtime has started.
     inspections.recoverPendingPhotos().catch(reportError);
   }, [inspections, reportError]);
 
@@ -61,6 +68,10 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
     changeDraft: (applyChange) => void inspections.updateDraft(draft.id, applyChange),
     getFieldRef,
   };
+
+  function retrySave(): void {
+    form.changeDraft((current) => current);
+  }
 
   function submitForm(): void {
     const [firstInvalidId] = errors.keys();
@@ -93,11 +104,12 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
       }
       footer={
         <>
-          {(submission.isError || hasSaveFailed) && (
+          {(submission.isError || isUnsaved) && (
             <Banner
               tone="danger"
               title="Can’t save on this phone"
-              message="Keep this screen open, free up some storage and try again."
+              message="Don’t quit Mileward. Free up some storage, then retry."
+              action={{ label: 'Retry', onPress: submission.isError ? submitForm : retrySave }}
             />
           )}
           {form.errors.size > 0 && (
@@ -112,7 +124,8 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
             </AppText>
           )}
           <Button
-            label="Submit inspection"
+            label={isAddingPhotos ? 'Adding photos…' : 'Submit inspection'}
+            isDisabled={isAddingPhotos}
             isBusy={submission.isPending || submission.isSuccess}
             onPress={submitForm}
           />

@@ -8,30 +8,18 @@ import { IconTile } from '../../../../components/IconTile';
 import { ListRow } from '../../../../components/ListRow';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Sheet } from '../../../../components/Sheet';
-import { TextField } from '../../../../components/TextField';
-import { formatOdometerInput } from '../../../../domain/inspections/draft';
+import { replaceVehicle } from '../../../../domain/inspections/draft';
 import type { Vehicle } from '../../../../domain/recorder/vehicle';
-import { useRuntime } from '../../../../hooks/useRuntime';
 import { VehicleList } from '../../recorder/VehicleList';
 import type { SectionProps } from './draftForm';
+import { OdometerField } from './OdometerField';
 
 export function VehicleSection({ form }: SectionProps): ReactNode {
   const { draft, errors, changeDraft, getFieldRef } = form;
-  const { recorder } = useRuntime();
   const [isChoosing, setIsChoosing] = useState(false);
 
   function selectVehicle(vehicle: Vehicle): void {
-    const { vehicle: connectedVehicle, reading } = recorder.store.getState();
-    const recordedOdometer = formatOdometerInput(
-      vehicle.id === connectedVehicle?.id ? reading : null,
-    );
-    // A reading typed before any truck was chosen is kept. Another truck's reading is not.
-    const typedOdometer = draft.vehicle ? '' : draft.odometer;
-    changeDraft((current) => ({
-      ...current,
-      vehicle,
-      odometer: typedOdometer || recordedOdometer,
-    }));
+    changeDraft((current) => replaceVehicle(current, vehicle));
     setIsChoosing(false);
   }
 
@@ -49,16 +37,7 @@ export function VehicleSection({ form }: SectionProps): ReactNode {
         </Card>
         <FieldError message={errors.get('vehicle')} />
       </View>
-      <View ref={getFieldRef('odometer')}>
-        <TextField
-          label="Odometer (miles)"
-          value={draft.odometer}
-          onChangeText={(odometer) => changeDraft((current) => ({ ...current, odometer }))}
-          error={errors.get('odometer')}
-          inputMode="decimal"
-          returnKeyType="done"
-        />
-      </View>
+      <OdometerField form={form} />
       <Sheet
         isVisible={isChoosing}
         title="Which truck?"
