@@ -22,6 +22,7 @@ def list_circle_points(radius: float, count: int) -> list[tuple[float, float]]:
     return [(800 + radius * math.cos(angle), 600 + radius * math.sin(angle)) for angle in angles]
 
 
+@cache
 def draw_tire_photo() -> bytes:
     image = Image.new("RGB", PHOTO_SIZE, "#565c63")
     draw = ImageDraw.Draw(image)
