@@ -10,8 +10,9 @@ from sqlmodel import Field as Column
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mileward.errors import InvalidInputError, describe_validation_errors
+from mileward.errors import InvalidInputError
 from mileward.schemas import ApiModel
+from mileward.validation_messages import describe_validation_errors
 
 MAX_BATCH_SIZE = 200
 

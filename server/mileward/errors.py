@@ -1,9 +1,8 @@
 """The API's error hierarchy and its `{code, detail}` responses."""
 
 import logging
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from http import HTTPStatus
-from typing import Any
 
 from botocore.exceptions import BotoCoreError, ClientError
 from fastapi import FastAPI, Request
@@ -14,8 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from mileward.schemas import ApiModel
-
-MAX_REPORTED_ERROR_COUNT = 5
+from mileward.validation_messages import describe_validation_errors
 
 logger = logging.getLogger(__name__)
 
@@ -77,14 +75,6 @@ class DatabaseUnavailableError(ApiError):
 class StorageUnavailableError(ApiError):
     status_code = 503
     code = "storage_unavailable"
-
-
-def describe_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
-    """Name each invalid field and the cause. Input values are omitted: they can be passwords."""
-    return "; ".join(
-        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
-        for error in errors[:MAX_REPORTED_ERROR_COUNT]
-    )
 
 
 def add_error_handlers(app: FastAPI) -> None:

@@ -6,9 +6,10 @@ from pydantic import TypeAdapter, ValidationError
 from mileward.command_session import run_in_transaction
 from mileward.disclaimers.schemas import Disclaimer
 from mileward.disclaimers.service import publish_disclaimer
-from mileward.errors import ConflictError, describe_validation_errors
+from mileward.errors import ConflictError
 from mileward.feature_flags.service import FlagName, set_preview_withdrawn
 from mileward.importing.encoding import decode_text
+from mileward.validation_messages import describe_validation_errors
 
 commands = typer.Typer()
 

@@ -7,10 +7,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.command_session import run_in_transaction
 from mileward.fleets.api_keys import generate_api_key, hash_api_key
+from mileward.fleets.fields import normalize_usdot_number
 from mileward.fleets.models import CycleRule, Fleet
 from mileward.fleets.schemas import FleetDetails
 from mileward.realtime.publisher import publish_fleet_update
 from mileward.realtime.schemas import LiveUpdate
+from mileward.validation_messages import describe_cause
 
 CARRIER_NAME_OPTION = typer.Option(help="The carrier's legal name.")
 TIMEZONE_OPTION = typer.Option(
@@ -108,11 +110,11 @@ def validate_details(**values: object) -> FleetDetails:
     except ValidationError as error:
         first_error = error.errors()[0]
         option = format_option(str(first_error["loc"][0]))
-        raise typer.BadParameter(first_error["msg"], param_hint=option) from None
+        raise typer.BadParameter(describe_cause(first_error), param_hint=option) from None
 
 
 async def require_fleet(session: AsyncSession, usdot_number: str) -> Fleet:
-    fleet = await find_fleet(session, usdot_number)
+    fleet = await find_fleet(session, normalize_usdot_number(usdot_number))
     if fleet is None:
         raise typer.BadParameter(f"fleet {usdot_number} does not exist")
     return fleet

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 from zoneinfo import ZoneInfo, available_timezones
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, StringConstraints
 
 MAX_LICENSE_NUMBER_LENGTH = 20
 OUTPUT_FILE_UTC_OFFSETS = [timedelta(hours=-hours) for hours in range(4, 12)]
@@ -47,6 +47,11 @@ def normalize_vin(value: str) -> str:
     return vin
 
 
+def normalize_usdot_number(value: str) -> str:
+    """Drop the prefix that is painted on a truck, and the leading zeros of FMCSA's exports."""
+    return re.sub(r"^((US ?)?DOT)?[ #:]*0*", "", value.strip().upper())
+
+
 def validate_timezone(name: str) -> str:
     # EST and MST are IANA names too, but of zones without daylight saving time.
     if "/" not in name or name not in available_timezones():
@@ -70,5 +75,7 @@ PersonName = Annotated[TrimmedText, StringConstraints(min_length=2, max_length=3
 RecorderId = Annotated[TrimmedText, StringConstraints(min_length=1, max_length=64), SINGLE_LINE]
 TimezoneName = Annotated[TrimmedText, AfterValidator(validate_timezone)]
 UnitNumber = Annotated[TrimmedText, StringConstraints(min_length=1, max_length=10), SINGLE_LINE]
-UsdotNumber = Annotated[TrimmedText, StringConstraints(pattern=r"^[0-9]{1,9}$")]
+UsdotNumber = Annotated[
+    str, StringConstraints(pattern=r"^[0-9]{1,9}$"), BeforeValidator(normalize_usdot_number)
+]
 Vin = Annotated[TrimmedText, AfterValidator(normalize_vin)]

@@ -5,11 +5,11 @@ from typing import Annotated, Any, Literal
 
 from pydantic import BaseModel, BeforeValidator, Field, TypeAdapter, ValidationError
 
-from mileward.errors import describe_validation_errors
 from mileward.importing.encoding import decode_text
 from mileward.importing.report import ImportInputError
 from mileward.road_conditions.models import Line
 from mileward.schemas import Latitude, Longitude
+from mileward.validation_messages import describe_validation_errors
 
 
 def drop_elevation(position: object) -> object:
@@ -40,7 +40,7 @@ def read_features(path: Path) -> list[Feature]:
     try:
         return FeatureCollection.model_validate_json(decode_text(path.read_bytes())).features
     except ValidationError as error:
-        detail = describe_validation_errors(error.errors()).removeprefix(": ")
+        detail = describe_validation_errors(error.errors())
         raise ImportInputError(f"{path}: not a GeoJSON FeatureCollection ({detail})") from None
 
 

@@ -37,6 +37,13 @@ def test_create_fleet_stores_the_options(create_fleet, session):
     assert set(OPTIONS.values()) <= set(fleet.model_dump().values())
 
 
+@pytest.mark.parametrize("usdot_number", ["USDOT 7654321", "dot# 7654321", " 07654321"])
+def test_create_fleet_normalizes_the_usdot_number(create_fleet, session, usdot_number):
+    create_fleet({"--usdot-number": usdot_number})
+
+    assert session.exec(select(Fleet.usdot_number)).one() == "7654321"
+
+
 def test_create_fleet_does_not_store_the_api_key(create_fleet, session):
     api_key = create_fleet().stdout.strip()
 
@@ -49,6 +56,7 @@ def test_create_fleet_does_not_store_the_api_key(create_fleet, session):
         ("--carrier-name", "AB"),
         ("--usdot-number", "MC-123"),
         ("--timezone", "Central"),
+        ("--timezone", "EST"),
         ("--timezone", "Europe/Berlin"),
         ("--cycle-rule", "80/8"),
     ],
