@@ -2,12 +2,10 @@
 
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from uuid import UUID
 
 from sqlalchemy import ARRAY, URL, ColumnElement, NullPool, String, any_, literal, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import Mapped
-from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.config import DatabaseSettings
@@ -51,12 +49,3 @@ async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
 def build_any_condition(column: Mapped[str], values: Sequence[str]) -> ColumnElement[bool]:
     """Like `column.in_(values)`, but with one array parameter: a statement takes only 65,535."""
     return column == any_(literal(values, ARRAY(String)))
-
-
-async def lock_feed(session: AsyncSession, feed_name: str, owner_id: UUID) -> None:
-    """Serialize the writers of rows that are read by `server_sequence`, until the transaction ends.
-
-    Otherwise a lower `server_sequence` could commit after a reader has passed it.
-    """
-    lock_key = func.hashtextextended(f"{feed_name}:{owner_id}", 0)
-    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))

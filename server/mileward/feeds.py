@@ -2,9 +2,12 @@
 
 import json
 from collections.abc import Sequence
+from uuid import UUID
 
 from fastapi import Response
 from pydantic import Field
+from sqlmodel import func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.schemas import ApiModel
 
@@ -16,6 +19,15 @@ class FeedPage(ApiModel):
 
 class RawJsonResponse(Response):
     media_type = "application/json"
+
+
+async def lock_feed(session: AsyncSession, feed_name: str, owner_id: UUID) -> None:
+    """Serialize the writers of one feed, until the transaction ends.
+
+    Otherwise a lower sequence number could commit after a reader has passed it.
+    """
+    lock_key = func.hashtextextended(f"{feed_name}:{owner_id}", 0)
+    await session.exec(select(func.pg_advisory_xact_lock(lock_key)))
 
 
 def build_page_json(items_key: str, rows: Sequence[tuple[int, str]], after: int, limit: int) -> str:

@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mileward.database import lock_feed
 from mileward.duty.events import (
     MAX_SEQUENCE_ID,
     UNKNOWN_CIRCUMSTANCES,
@@ -18,6 +17,7 @@ from mileward.duty.models import StoredLogEvent
 from mileward.duty.schemas import EditProposal
 from mileward.duty.storage import append_events, find_duty_records
 from mileward.errors import ConflictError, InvalidInputError, NotFoundError
+from mileward.feeds import lock_feed
 from mileward.fleets.models import Driver
 
 # The app shows 30 days, which leaves the driver at least 9 days to answer.

@@ -10,11 +10,10 @@ from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records
-from mileward.database import lock_feed
 from mileward.duty.events import CertificationEvent, DutyRecord, LogEvent
 from mileward.duty.models import StoredLogEvent
 from mileward.duty.schemas import LogPageQuery
-from mileward.feeds import build_page_json
+from mileward.feeds import build_page_json, lock_feed
 from mileward.fleets.models import Driver
 from mileward.realtime.publisher import publish_update
 from mileward.realtime.schemas import LiveUpdate

@@ -2,9 +2,9 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from mileward.batches import RecordResult, insert_records, reject_record
-from mileward.database import lock_feed
 from mileward.events.models import Event, EventComment
 from mileward.events.schemas import EventCommentRecord
+from mileward.feeds import lock_feed
 from mileward.fleets.models import Driver
 
 

@@ -1,20 +1,17 @@
 """Reads inspections in the order of their last change."""
 
-from collections.abc import Collection
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, literal_column, select, update
-from sqlmodel import col, func
+from sqlalchemy import ColumnElement, String, literal_column, update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from mileward.database import lock_feed
 from mileward.errors import NotFoundError
+from mileward.feeds import build_page_json, lock_feed
 from mileward.fleets.models import Driver, Vehicle
-from mileward.inspections.models import Defect, Inspection, InspectionPhoto
+from mileward.inspections.models import Defect, Inspection
 from mileward.inspections.schemas import (
     InspectionPage,
-    InspectionResponse,
     PageQuery,
     SignedInspectionResponse,
 )
@@ -22,20 +19,29 @@ from mileward.realtime.schemas import LiveUpdate
 
 INSPECTIONS_UPDATE = LiveUpdate(topic="inspections")
 
-# The signature is left out, because it is many times the size of the rest.
-SELECT_INSPECTIONS: Select[*tuple[Any, ...]] = (
-    select(
-        col(Inspection.id),
-        col(Inspection.server_sequence),
-        col(Inspection.content),
-        col(Inspection.driver_id),
-        col(Driver.external_id).label("driver_external_id"),
-        col(Vehicle.external_id).label("vehicle_external_id"),
-        col(Vehicle.unit_number),
-    )
-    .join_from(Inspection, Driver)
-    .join_from(Inspection, Vehicle)
-    .order_by(col(Inspection.server_sequence))
+# An `InspectionResponse`. It has no signature, which is many times the size of the rest.
+INSPECTION_JSON = literal_column(
+    """(inspection.content || jsonb_build_object(
+        'driverId', inspection.driver_id,
+        'driverExternalId', driver.external_id,
+        'vehicleExternalId', vehicle.external_id,
+        'unitNumber', vehicle.unit_number,
+        'defects', ARRAY(
+            SELECT report || jsonb_build_object('status', status, 'certification', certification)
+            FROM jsonb_array_elements(inspection.content -> 'defects')
+                WITH ORDINALITY AS reports (report, report_number)
+            JOIN defect ON defect.id = (report ->> 'id')::uuid
+            WHERE defect.inspection_id = inspection.id
+            ORDER BY report_number
+        ),
+        'state', CASE (SELECT count(*) FROM inspection_photo WHERE inspection_id = inspection.id)
+            WHEN jsonb_array_length(
+                jsonb_path_query_array(inspection.content, '$.defects[*].photoKeys[*]')
+            ) THEN 'synced'
+            ELSE 'submitted'
+        END
+    ))::text""",
+    String,
 )
 
 
@@ -51,63 +57,28 @@ async def renew_sequence(
     await session.exec(statement.values(server_sequence=literal_column("DEFAULT")))
 
 
-async def read_inspection_page(
+async def read_inspection_page_json(
     session: AsyncSession, query: PageQuery, *conditions: ColumnElement[bool]
-) -> InspectionPage:
-    statement = SELECT_INSPECTIONS.where(col(Inspection.server_sequence) > query.after, *conditions)
-    connection = await session.connection()
-    rows = (await connection.execute(statement.limit(query.limit + 1))).mappings().all()
-    page_rows = rows[: query.limit]
-    inspection_ids = [row["id"] for row in page_rows]
-    repair_states = await read_repair_states(session, inspection_ids)
-    photo_counts = await count_stored_photos(session, inspection_ids)
-
-    inspections = []
-    for row in page_rows:
-        defects = [defect | repair_states[defect["id"]] for defect in row["content"]["defects"]]
-        expected_count = sum(len(defect["photoKeys"]) for defect in defects)
-        state = "synced" if photo_counts.get(row["id"], 0) == expected_count else "submitted"
-        fields = {**row, **row["content"], "defects": defects, "state": state}
-        inspections.append(InspectionResponse.model_validate(fields))
-    return InspectionPage(
-        inspections=inspections,
-        last_sequence=page_rows[-1]["server_sequence"] if page_rows else query.after,
-        has_more=len(rows) > query.limit,
+) -> str:
+    """Return an `InspectionPage` as JSON."""
+    rows = await session.exec(
+        select(Inspection.server_sequence, INSPECTION_JSON)
+        .join_from(Inspection, Driver)
+        .join_from(Inspection, Vehicle)
+        .where(Inspection.server_sequence > query.after, *conditions)
+        .order_by(col(Inspection.server_sequence))
+        .limit(query.limit + 1)
     )
+    return build_page_json("inspections", rows.all(), query.after, query.limit)
 
 
 async def read_signed_inspection(
     session: AsyncSession, inspection_id: UUID, is_owned: ColumnElement[bool]
 ) -> SignedInspectionResponse:
     has_id = col(Inspection.id) == inspection_id
-    signature = await session.scalar(select(col(Inspection.signature)).where(has_id, is_owned))
+    signature = await session.scalar(select(Inspection.signature).where(has_id, is_owned))
     if signature is None:
         raise NotFoundError(f"inspection {inspection_id} does not exist")
-    page = await read_inspection_page(session, PageQuery(after=0, limit=1), has_id)
-    return SignedInspectionResponse(**dict(page.inspections[0]), signature=signature)
-
-
-async def read_repair_states(
-    session: AsyncSession, inspection_ids: Collection[UUID]
-) -> dict[str, dict[str, Any]]:
-    """Map the ID of each of the inspections' defects to its status and certification."""
-    connection = await session.connection()
-    rows = await connection.execute(
-        select(col(Defect.id), col(Defect.status), col(Defect.certification)).where(
-            col(Defect.inspection_id).in_(inspection_ids)
-        )
-    )
-    return {str(row.id): {"status": row.status, "certification": row.certification} for row in rows}
-
-
-async def count_stored_photos(
-    session: AsyncSession, inspection_ids: Collection[UUID]
-) -> dict[UUID, int]:
-    inspection_id = col(InspectionPhoto.inspection_id)
-    connection = await session.connection()
-    rows = await connection.execute(
-        select(inspection_id, func.count().label("photo_count"))
-        .where(inspection_id.in_(inspection_ids))
-        .group_by(inspection_id)
-    )
-    return {row.inspection_id: row.photo_count for row in rows}
+    page_json = await read_inspection_page_json(session, PageQuery(after=0, limit=1), has_id)
+    [inspection] = InspectionPage.model_validate_json(page_json).inspections
+    return SignedInspectionResponse(**dict(inspection), signature=signature)

@@ -2,14 +2,15 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from sqlmodel import col
 
 from mileward.dependencies import AdaptersDep, SessionDep
+from mileward.feeds import RawJsonResponse
 from mileward.fleets.dependencies import CurrentFleet
 from mileward.fleets.models import Vehicle
 from mileward.inspections.defects import get_fleet_defect, read_defect_page, store_certification
-from mileward.inspections.feed import read_inspection_page, read_signed_inspection
+from mileward.inspections.feed import read_inspection_page_json, read_signed_inspection
 from mileward.inspections.models import Defect, Inspection
 from mileward.inspections.photos import list_photo_links
 from mileward.inspections.schemas import (
@@ -26,12 +27,15 @@ from mileward.inspections.schemas import (
 router = APIRouter(prefix="/fleet", tags=["inspections"])
 
 
-@router.get("/inspections")
+@router.get("/inspections", response_model=InspectionPage)
 async def list_fleet_inspections(
     query: Annotated[PageQuery, Query()], session: SessionDep, fleet: CurrentFleet
-) -> InspectionPage:
+) -> Response:
     """An inspection is listed again after a photo arrives or a defect is certified."""
-    return await read_inspection_page(session, query, col(Inspection.fleet_id) == fleet.id)
+    page_json = await read_inspection_page_json(
+        session, query, col(Inspection.fleet_id) == fleet.id
+    )
+    return RawJsonResponse(page_json)
 
 
 @router.get("/inspections/{inspection_id}")

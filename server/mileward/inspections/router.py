@@ -2,15 +2,16 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Query, UploadFile
+from fastapi import APIRouter, Form, Query, Response, UploadFile
 from sqlmodel import col
 
 from mileward.auth.dependencies import EldDriver, EldUploadingDriver
 from mileward.batches import BatchResponse, RecordResult, validate_batch
 from mileward.dependencies import AdaptersDep, SessionDep
 from mileward.errors import NotFoundError
+from mileward.feeds import RawJsonResponse
 from mileward.inspections.defects import get_fleet_defect, read_defect_changes
-from mileward.inspections.feed import read_inspection_page, read_signed_inspection
+from mileward.inspections.feed import read_inspection_page_json, read_signed_inspection
 from mileward.inspections.models import Inspection
 from mileward.inspections.photos import list_photo_links, store_photo
 from mileward.inspections.schemas import (
@@ -55,17 +56,18 @@ async def upload_photo(
     return await store_photo(session, adapters.storage, inspection, photo_key, await file.read())
 
 
-@router.get("/inspections")
+@router.get("/inspections", response_model=InspectionPage)
 async def download_inspections(
     query: Annotated[PageQuery, Query()], session: SessionDep, driver: EldDriver
-) -> InspectionPage:
+) -> Response:
     """List the driver's inspections of the last 92 days, in the order of their last change."""
-    return await read_inspection_page(
+    page_json = await read_inspection_page_json(
         session,
         query,
         col(Inspection.driver_id) == driver.id,
         col(Inspection.signed_at) >= datetime.now(UTC) - RESTORED_HISTORY,
     )
+    return RawJsonResponse(page_json)
 
 
 @router.get("/inspections/{inspection_id}")

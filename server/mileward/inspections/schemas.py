@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from mileward.batches import Batch, ClientRecord
+from mileward.feeds import FeedPage
 from mileward.fleets.schemas import ExternalId
 from mileward.schemas import MAX_SAFE_INTEGER, ApiModel, Instant, PngDataUrl, Text
 
@@ -163,16 +164,11 @@ class DefectQuery(PageQuery, extra="forbid"):
     vehicle: ExternalId | None = None
 
 
-class Page(ApiModel):
-    last_sequence: int = Field(description="The value of `after` for the next request.")
-    has_more: bool
-
-
-class InspectionPage(Page):
+class InspectionPage(FeedPage):
     inspections: list[InspectionResponse]
 
 
-class DefectPage(Page):
+class DefectPage(FeedPage):
     defects: list[DefectResponse]
 
 

@@ -18,15 +18,14 @@ async def upsert_scores(body: DailyScoresRequest, session: SessionDep, driver: F
     """Insert or replace the scores of the given days. Other days are unchanged."""
     # Concurrent requests lock their rows in the same order, which rules out a deadlock.
     scores = sorted(body.scores, key=lambda score: score.date)
-    statement = insert(DailyScore).values(
-        [score.model_dump() | {"driver_id": driver.id} for score in scores]
+    statement = insert(DailyScore)
+    statement = statement.on_conflict_do_update(
+        index_elements=["driver_id", "date"],
+        set_={"score": statement.excluded.score, "event_count": statement.excluded.event_count},
     )
-    await session.exec(
-        statement.on_conflict_do_update(
-            index_elements=["driver_id", "date"],
-            set_={"score": statement.excluded.score, "event_count": statement.excluded.event_count},
-        )
-    )
+    rows = [score.model_dump() | {"driver_id": driver.id} for score in scores]
+    connection = await session.connection()
+    await connection.execute(statement, rows)
     await publish_update(session, driver.id, LiveUpdate(topic="scores"))
 
 

@@ -1,6 +1,9 @@
 from datetime import UTC, datetime, timedelta
 
-from dev.inspection_builder import build_inspection
+import pytest
+
+from dev.inspection_builder import build_defect, build_inspection
+from mileward.inspections.schemas import InspectionPage
 
 
 def test_inspection_is_submitted_until_its_photos_arrive(inspection, read_as_fleet):
@@ -25,6 +28,24 @@ def test_inspection_is_listed_again_after_a_certification(defect, certify_defect
 
     [listed] = read_as_fleet("/fleet/inspections", after=cursor)["inspections"]
     assert listed["defects"][0]["status"] == "repaired"
+
+
+def test_page_has_exactly_the_fields_of_its_schema(defect, certify_defect, read_as_fleet):
+    certify_defect(defect)
+
+    page = read_as_fleet("/fleet/inspections")
+
+    assert page == InspectionPage.model_validate(page).model_dump(mode="json", by_alias=True)
+
+
+@pytest.mark.parametrize("components", [[], ["wipers", "horn", "tires"]])
+def test_defects_are_listed_as_reported(upload_inspection, vehicle, read_as_fleet, components):
+    defects = [build_defect(component=component) for component in components]
+    upload_inspection(build_inspection(vehicle.id, defects))
+
+    [listed] = read_as_fleet("/fleet/inspections")["inspections"]
+
+    assert [defect["component"] for defect in listed["defects"]] == components
 
 
 def test_pages_list_each_inspection_once(upload_inspection, vehicle, read_as_fleet):
