@@ -4,11 +4,9 @@ import asyncio
 from datetime import UTC, datetime
 from itertools import takewhile
 
-import httpx2
 import psycopg
 import pytest
 from fastapi.testclient import TestClient
-from moto.server import ThreadedMotoServer
 from sqlalchemy import create_engine
 from sqlmodel import Session, SQLModel
 from typer.testing import CliRunner
@@ -16,6 +14,7 @@ from typer.testing import CliRunner
 from dev.databases import create_temporary_database
 from dev.factories import build_driver, build_fleet, build_vehicle
 from dev.processes import find_free_port
+from dev.s3_server import run_s3_server
 from dev.settings import build_settings
 from dev.smtp_server import Mailbox, run_smtp_server
 from mileward.adapters import create_adapters
@@ -23,7 +22,7 @@ from mileward.app import create_app
 from mileward.auth.models import AuthSession
 from mileward.auth.tokens import TOKEN_LIFETIME, encode_token
 from mileward.cli import cli
-from mileward.database import build_engine_url, create_unpooled_engine
+from mileward.database import build_engine_url, build_libpq_url, create_unpooled_engine
 from mileward.jobs import JobContext
 from mileward.realtime.publisher import NOTIFY_CHANNEL
 from mileward.realtime.schemas import AddressedUpdate
@@ -54,12 +53,8 @@ def session(engine):
 
 @pytest.fixture(scope="session")
 def s3_endpoint_url():
-    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
-    server.start()
-    url = "http://{}:{}".format(*server.get_host_and_port())
-    httpx2.put(f"{url}/mileward").raise_for_status()
-    yield url
-    server.stop()
+    with run_s3_server() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
@@ -159,6 +154,16 @@ def driver_headers(driver, create_driver_headers):
 
 
 @pytest.fixture
+def expire_entitlements(driver, save_row):
+    def expire_entitlements():
+        for entitlement in driver.entitlements:
+            entitlement.expires_at = datetime(2020, 1, 1, tzinfo=UTC)
+            save_row(entitlement)
+
+    return expire_entitlements
+
+
+@pytest.fixture
 def other_driver(fleet, save_row):
     """A second driver of the same fleet."""
     return save_row(build_driver(fleet))
@@ -170,10 +175,9 @@ def other_driver_headers(other_driver, create_driver_headers):
 
 
 @pytest.fixture
-def read_updates(engine):
+def read_updates(database_url):
     """Return the live updates published since the test began, or since the last call."""
-    url = engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-    with psycopg.connect(url, autocommit=True) as connection:
+    with psycopg.connect(build_libpq_url(database_url), autocommit=True) as connection:
         connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
         connection.execute("LISTEN sentinel")
 

@@ -33,7 +33,7 @@ CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
 
 
 async def get_uploading_driver(auth_session: CurrentAuthSession) -> Driver:
-    """Accept a signed-out or deactivated driver too, so that no record is stranded on a phone."""
+    """Accept a signed-out or deactivated driver too, so that a phone can empty its outbox."""
     return auth_session.driver
 
 

@@ -29,7 +29,7 @@ async def request_reset(body: ResetRequest, session: SessionDep, limiter: RateLi
 async def verify_reset_code(
     body: ResetCode, session: SessionDep, settings: SettingsDep, limiter: RateLimiterDep
 ) -> None:
-    """Checks a code without using it up."""
+    """Checks a code without consuming it."""
     await limiter.count_attempt(RESET_CODE_LIMIT, body.email)
     await verify_code(session, settings, body.email, body.code)
 

@@ -19,7 +19,7 @@ CODE_LIFETIME_MINUTES = 30
 
 
 async def store_reset_request(session: AsyncSession, email: str) -> None:
-    """A repeated request keeps an unexpired code, so that a stranger cannot invalidate it."""
+    """A repeated request keeps an unexpired code, so that a third party cannot invalidate it."""
     now = datetime.now(UTC)
     new_nonce = uuid4()
     deadlines = {"expires_at": now + timedelta(minutes=CODE_LIFETIME_MINUTES), "mail_due_at": now}

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from dev.factories import build_driver
@@ -36,7 +34,7 @@ def test_login_ignores_email_case_and_surrounding_spaces(client):
 
 
 @pytest.mark.parametrize("credentials", [{"password": "wrong"}, {"email": "unknown@example.com"}])
-def test_login_gives_one_answer_for_wrong_credentials(client, credentials):
+def test_login_gives_the_same_response_for_wrong_credentials(client, credentials):
     response = log_in(client, **credentials)
 
     assert response.status_code == 401
@@ -50,9 +48,8 @@ def test_login_refuses_a_deactivated_driver(client, driver, save_row):
     assert log_in(client).status_code == 401
 
 
-def test_login_omits_an_expired_entitlement(client, driver, save_row):
-    driver.entitlements[0].expires_at = datetime.now(UTC) - timedelta(seconds=1)
-    save_row(driver)
+def test_login_omits_an_expired_entitlement(client, expire_entitlements):
+    expire_entitlements()
 
     assert log_in(client).json()["driver"]["entitlements"] == []
 

@@ -56,7 +56,7 @@ def test_confirmation_revokes_earlier_tokens(client, driver_headers, request_cod
     assert client.get("/me", headers=driver_headers).status_code == 401
 
 
-def test_request_gives_one_answer_for_known_and_unknown_addresses(client, driver):
+def test_request_gives_the_same_response_for_known_and_unknown_addresses(client, driver):
     known, unknown = (
         client.post("/auth/reset", json={"email": email})
         for email in (driver.email, "unknown@example.com")
@@ -105,7 +105,7 @@ def test_code_works_once_under_concurrent_use(request_code, confirm_reset):
     assert sorted(response.status_code for response in responses) == [200, 401, 401]
 
 
-def test_verification_does_not_use_up_the_code(client, driver, request_code, confirm_reset):
+def test_verification_does_not_consume_the_code(client, driver, request_code, confirm_reset):
     code = request_code()
 
     verification = client.post("/auth/reset/verify", json={"email": driver.email, "code": code})

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime
-
 import pytest
 
 EVENT_BODY = {
@@ -57,16 +55,6 @@ def mark_viewed(client, driver_headers):
         return client.post(f"/events/{event_id}/viewed", headers=headers)
 
     return mark_viewed
-
-
-@pytest.fixture
-def expire_entitlements(driver, save_row):
-    def expire_entitlements():
-        for entitlement in driver.entitlements:
-            entitlement.expires_at = datetime(2020, 1, 1, tzinfo=UTC)
-            save_row(entitlement)
-
-    return expire_entitlements
 
 
 @pytest.fixture

@@ -36,7 +36,7 @@ def broker_tables(engine, session):
 
 @pytest.fixture
 def enqueue_job(settings, adapters):
-    """Stands in for the scheduler, whose first run of a job takes one interval."""
+    """Replaces the scheduler, whose first run of a job takes one interval."""
     with create_celery_app(settings, adapters) as celery_app:
         yield lambda job: celery_app.send_task(job.__name__)
 

@@ -68,13 +68,3 @@ def upload_events(client, driver_headers):
 @pytest.fixture
 def download_page(client, driver_headers):
     return lambda **query: client.get("/duty", params=query, headers=driver_headers).json()
-
-
-@pytest.fixture
-def expire_entitlements(driver, save_row):
-    def expire_entitlements():
-        for entitlement in driver.entitlements:
-            entitlement.expires_at = datetime.now(UTC)
-        save_row(driver)
-
-    return expire_entitlements

@@ -1,10 +1,8 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from sqlmodel import select, update
+from sqlmodel import select
 
-from mileward.fleets.models import Entitlement
 from mileward.roadside.models import RoadsideTransfer
 from mileward.roadside.router import MAX_TRANSFERS_PER_MINUTE
 
@@ -34,9 +32,8 @@ def test_id_reused_with_other_content_gets_409(build_transfer, post_transfer):
     assert (response.status_code, response.json()["code"]) == (409, "conflict")
 
 
-def test_expired_entitlement_can_transfer(build_transfer, post_transfer, session):
-    session.exec(update(Entitlement).values(expires_at=datetime(2020, 1, 1, tzinfo=UTC)))
-    session.commit()
+def test_expired_entitlement_can_transfer(build_transfer, post_transfer, expire_entitlements):
+    expire_entitlements()
 
     assert post_transfer(build_transfer()).status_code == 202
 
