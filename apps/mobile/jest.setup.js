@@ -1,6 +1,6 @@
 const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
-const { Dimensions, Platform } = require('react-native');
+const { Dimensions, FlatList, Platform, SectionList } = require('react-native');
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -14,17 +14,8 @@ jest.mock(
 notifyManager.setScheduler(queueMicrotask);
 // A sheet's animation would otherwise keep rendering outside that scope.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
-// Lists and the tab navigator set state from real timers, which fire between `act` scopes at random.
-// Their callbacks run outside the act environment, as `waitFor` does.
-const startTimer = setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...args) =>
-  startTimer(() => {
-    const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    callback(...args);
-    globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
-  }, delayMs);
-
+// A list would too, on the timer that renders its next batch of rows.
+FlatList.defaultProps = SectionList.defaultProps = { updateCellsBatchingPeriod: 600_000 };
 configure({ asyncUtilTimeout: 10_000 });
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 

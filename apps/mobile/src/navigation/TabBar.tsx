@@ -30,6 +30,7 @@ export function TabBar({ state, descriptors, navigation }: Readonly<BottomTabBar
               <View
                 style={[
                   styles.indicator,
+                  isWide && styles.wideIndicator,
                   { backgroundColor: isFocused ? colors.accentSoft : colors.surface },
                 ]}
               >
@@ -56,7 +57,8 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 10 },
   // A phone in landscape has little height, so the label moves beside the icon.
-  wideTab: { flexDirection: 'row', justifyContent: 'center', gap: 6, paddingBottom: 8 },
+  wideTab: { flexDirection: 'row', justifyContent: 'center', gap: 4, paddingBottom: 8 },
+  wideIndicator: { width: 40 },
   indicator: {
     width: 60,
     height: 32,

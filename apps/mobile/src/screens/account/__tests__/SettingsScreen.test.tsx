@@ -13,12 +13,8 @@ import {
   submitRecord,
 } from '../../../test-utils/accountServer';
 import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
 import type { TestApp } from '../../../test-utils/testApp';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function openSettings(app: TestApp) {
   await renderApp(app);

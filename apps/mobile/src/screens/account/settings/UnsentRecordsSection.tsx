@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { getErrorMessage } from '../../../components/errorMessage';
+import { ErrorBanner } from '../../../components/ErrorBanner';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -22,7 +22,7 @@ const REJECTED_HINT =
 
 export function UnsentRecordsSection(): ReactNode {
   const { data: unsent, error } = useUnsentRecords();
-  if (error) return <Banner tone="danger" title={getErrorMessage(error)} />;
+  if (error) return <ErrorBanner error={error} />;
   if (!unsent?.recordCount) return null;
 
   return (
@@ -62,7 +62,7 @@ function RetryControl(): ReactNode {
   const retry = useMutation({ mutationFn: account.retryUnsentRecords });
   return (
     <>
-      {retry.isError && <Banner tone="danger" title={getErrorMessage(retry.error)} />}
+      <ErrorBanner error={retry.error} />
       {retry.isSuccess && (
         <Banner
           tone="warning"

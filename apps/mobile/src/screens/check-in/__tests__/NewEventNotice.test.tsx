@@ -54,6 +54,8 @@ it('opens the event of the notification that launched the app', async () => {
 
 it('stays on Home when the notification of the previous driver is tapped', async () => {
   const app = await createAppWithNotification();
+  // A push can still arrive after sign-out has dismissed the earlier ones.
+  jest.spyOn(app.fakes.notifications, 'dismissAll').mockResolvedValue();
   await app.runtime.session.signOut();
   await app.signIn(buildDriver({ id: 'driver-2', entitlements: ['checkin'] }));
   await renderApp(app);

@@ -11,7 +11,7 @@ export function VehicleRow({ vehicle, onPress }: Props): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon="truck-outline" />}
-      title={vehicle ? `Unit ${vehicle.unitNumber}` : 'Choose your truck'}
+      title={vehicle ? `Unit ${vehicle.unitNumber}` : 'Choose a truck'}
       subtitle={
         vehicle && (
           // Any larger, the 17 characters would break across lines.

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText';
-import { Banner } from '../../../../components/Banner';
-import { getErrorMessage } from '../../../../components/errorMessage';
+import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { Icon } from '../../../../components/Icon';
 import { TextField } from '../../../../components/TextField';
 import { Touchable } from '../../../../components/Touchable';
@@ -72,13 +71,7 @@ export function DefectEditor({ form, item, partLabel }: Props): ReactNode {
           {item.photoKeys.length} of {MAX_PHOTOS_PER_DEFECT} photos
         </AppText>
       </PhotoStrip>
-      {picker.error && (
-        <Banner
-          tone="danger"
-          title="A photo wasn’t added"
-          message={getErrorMessage(picker.error)}
-        />
-      )}
+      <ErrorBanner title="A photo wasn’t added" error={picker.error} />
       <CameraDeniedSheet isVisible={picker.data === 'cameraDenied'} onClose={picker.reset} />
     </View>
   );

@@ -19,9 +19,9 @@ import {
   useIsDraftUnsaved,
 } from '../../../../hooks/useInspections';
 import { useRuntime } from '../../../../hooks/useRuntime';
+import { useScreenSubmission } from '../../../../hooks/useSubmission';
 import { SPACING } from '../../../../theme/metrics';
 import { validateDraft } from '../../../../validation/inspection';
-import { useLogSubmission } from '../../log/useLogSubmission';
 import { Checklist } from './Checklist';
 import { DiscardDraftButton } from './DiscardDraftButton';
 import type { DraftForm } from './draftForm';
@@ -46,7 +46,7 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
   const isUnsaved = useIsDraftUnsaved(draft.id);
   const isAddingPhotos = useIsAddingPhotos(draft.id);
   const { data: history } = useInspectionHistory();
-  const submission = useLogSubmission(inspections.submitDraft);
+  const submission = useScreenSubmission(inspections.submitDraft);
   const { scrollRef, contentRef, getFieldRef, scrollToField } = useFieldScrolling();
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
   const [isDrawing, setIsDrawing] = useState(false);

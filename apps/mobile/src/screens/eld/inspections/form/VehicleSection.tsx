@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Card } from '../../../../components/Card';
 import { FieldError } from '../../../../components/FieldError';
-import { IconTile } from '../../../../components/IconTile';
-import { ListRow } from '../../../../components/ListRow';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Sheet } from '../../../../components/Sheet';
 import { replaceVehicle } from '../../../../domain/inspections/draft';
 import type { Vehicle } from '../../../../domain/recorder/vehicle';
 import { VehicleList } from '../../recorder/VehicleList';
+import { VehicleRow } from '../../recorder/VehicleRow';
 import type { SectionProps } from './draftForm';
 import { OdometerField } from './OdometerField';
 
@@ -28,12 +27,7 @@ export function VehicleSection({ form }: SectionProps): ReactNode {
       <SectionHeader title="Truck" />
       <View ref={getFieldRef('vehicle')} style={styles.field}>
         <Card fill={errors.has('vehicle') ? 'dangerSoft' : 'surface'} style={styles.card}>
-          <ListRow
-            leading={<IconTile icon="truck-outline" />}
-            title={draft.vehicle ? `Unit ${draft.vehicle.unitNumber}` : 'Choose a truck'}
-            subtitle={draft.vehicle && `VIN ${draft.vehicle.vin}`}
-            onPress={() => setIsChoosing(true)}
-          />
+          <VehicleRow vehicle={draft.vehicle} onPress={() => setIsChoosing(true)} />
         </Card>
         <FieldError message={errors.get('vehicle')} />
       </View>
