@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildHazard } from '../src/test-utils/builders/hazards';
+import { pressButton, runAndSettle } from '../src/test-utils/renderApp';
 import {
   createDrivingApp,
   createRouteRiskApp,
   driveDistance,
   getDriveStatus,
-} from '../src/test-utils/driving';
-import { openHazardMap } from '../src/test-utils/hazardMap';
-import { buildHazard } from '../src/test-utils/hazards';
-import { pressButton, runAndSettle } from '../src/test-utils/renderApp';
+} from '../src/test-utils/scenarios/routeRisk';
+import { openHazardMap } from '../src/test-utils/screens/hazardMap';
 import type { TestApp } from '../src/test-utils/testApp';
 
 const RENDER_ERROR = new Error('MapView failed to render');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 
 import { clipViolationsToDay, roundDayTotals, type DayLog } from '../domain/hours/dayLog';
-import { formatTimer } from '../domain/hours/durationText';
+import { formatTimer } from '../domain/hours/text/durationText';
 import type { Violation } from '../domain/hours/violation';
 import { useColors } from '../theme/ThemeContext';
 import { FONTS } from '../theme/typography';

@@ -5,8 +5,8 @@ import { FakeDatePicker } from '../../dev/views/FakeDatePicker';
 import { FakeSignaturePad } from '../../dev/views/FakeSignaturePad';
 import { FakeTimePicker } from '../../dev/views/FakeTimePicker';
 import type { NativeComponents } from '../components/native/NativeComponents';
-import { FakeVideoPlayer } from './FakeVideoPlayer';
-import { ListMapView } from './ListMapView';
+import { FakeVideoPlayer } from './screens/FakeVideoPlayer';
+import { ListMapView } from './screens/ListMapView';
 import { flushAsyncWork, type TestApp } from './testApp';
 
 /** Renders the whole app, so a test reaches a screen the way a driver does. */

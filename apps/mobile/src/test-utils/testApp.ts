@@ -8,9 +8,10 @@ import { createMemoryStorage, type FakeStorage } from '../../dev/fakes/environme
 import { createAppRuntime, type AppRuntime } from '../application/runtime';
 import { createDatabase, type Database } from '../db/database';
 import type { Driver } from '../domain/driver';
-import { buildDriver, TEST_START_MS } from './builders';
-import { createFakeServer, type FakeServer } from './fakeServer';
+import { buildDriver } from './builders/driver';
+import { createFakeServer, type FakeServer } from './servers/fakeServer';
 import { createMemoryConnection } from './sqliteConnection';
+import { TEST_START_MS } from './time';
 
 /** The real runtime on real SQLite, with the fakes of dev/ and a fake server. */
 export interface TestApp {

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MAX_FIELD_LENGTHS } from '../domain/eld/fieldLimits';
 import type { InspectedPart } from '../domain/inspections/checklist';
 import {
   countDefects,
@@ -27,7 +28,10 @@ const trailerNumberSchema = v.pipe(
   v.string(),
   v.transform(normalizeTrailerNumber),
   v.nonEmpty('Enter the trailer’s number, or remove it'),
-  v.maxLength(10, 'A trailer number has at most 10 characters'),
+  v.maxLength(
+    MAX_FIELD_LENGTHS.trailerNumber,
+    `A trailer number has at most ${MAX_FIELD_LENGTHS.trailerNumber} characters`,
+  ),
 );
 
 const noteSchema = v.pipe(

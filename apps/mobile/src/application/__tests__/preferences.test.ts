@@ -1,11 +1,6 @@
 import { DEFAULT_PREFERENCES } from '../../domain/preferences';
-import {
-  createSignedInApp,
-  FIRST_DRIVER,
-  SECOND_DRIVER,
-  signInDriver,
-  signOutDriver,
-} from '../../test-utils/accountServer';
+import { FIRST_DRIVER, SECOND_DRIVER } from '../../test-utils/builders/driver';
+import { createSignedInApp, signInDriver, signOutDriver } from '../../test-utils/scenarios/account';
 
 async function signOutWithMetricUnits() {
   const app = await createSignedInApp();

@@ -5,6 +5,7 @@ import {
   insertDeferredNotice,
   listDeferredNotices,
 } from '../../db/repositories/checkIn';
+import { createRestartableTimer } from '../../platform/timer';
 import type { PushMessage } from '../../sync/push';
 import type { Core } from '../core';
 
@@ -34,8 +35,8 @@ export function createEventNotices(core: Core): EventNotices {
   const { entitlements, push, reportError, session, vehicleMotion } = core;
   const { appLifecycle, clock, database, notifications } = core.services;
   const store = createStore<{ messages: PushMessage[] }>(() => ({ messages: [] }));
+  const stopTimer = createRestartableTimer(clock);
   let isDeferring = false;
-  let cancelStopTimer: (() => void) | undefined;
 
   function dismissBanner(): void {
     store.setState({ messages: [] });
@@ -76,15 +77,12 @@ export function createEventNotices(core: Core): EventNotices {
   }
 
   function handleMotion({ isMoving }: { isMoving: boolean }): void {
-    cancelStopTimer?.();
+    stopTimer.cancel();
     if (isMoving) {
       isDeferring = true;
       dismissBanner();
     } else {
-      cancelStopTimer = clock.startTimer(
-        () => void endDeferral().catch(reportError),
-        MIN_STOP_DURATION_MS,
-      );
+      stopTimer.restart(() => void endDeferral().catch(reportError), MIN_STOP_DURATION_MS);
     }
   }
 

@@ -1,4 +1,4 @@
-import { canCorrectClock, draftClockCorrection } from '../../domain/eld/clockCorrection';
+import { canCorrectClock, draftClockCorrection } from '../../domain/eld/changes/clockCorrection';
 import { getCurrentRecord, type ResolvedLog } from '../../domain/eld/log';
 import type { Core } from '../core';
 import type { LogStorage } from './logStorage';

@@ -1,19 +1,19 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { hasHeldEntitlement, type Driver } from '../../domain/driver';
-import { draftClaim, type ClaimAnswer } from '../../domain/eld/claims';
+import { draftClaim, type ClaimAnswer } from '../../domain/eld/changes/claims';
 import {
   draftEdit,
   draftProposalAnswer,
   findEditRefusal,
   listOpenProposals,
   type RecordEdit,
-} from '../../domain/eld/edits';
+} from '../../domain/eld/changes/edits';
+import { canSelectStatus, getAllowedCategory } from '../../domain/eld/changes/statusChange';
+import { draftPastTripDetails } from '../../domain/eld/changes/tripDetails';
 import type { DutyStatus, LogEvent, SpecialCategory, TripDetails } from '../../domain/eld/events';
 import type { ResolvedLog } from '../../domain/eld/log';
 import type { LogProfile } from '../../domain/eld/logProfile';
-import { canSelectStatus, getAllowedCategory } from '../../domain/eld/statusChange';
-import { draftPastTripDetails } from '../../domain/eld/tripDetails';
 import type { VehicleState } from '../../domain/eld/vehicleState';
 import { getDayBounds, getIsoDate, type IsoDate } from '../../domain/timeZone';
 import type { Core, Feature } from '../core';

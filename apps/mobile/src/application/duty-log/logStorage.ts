@@ -14,7 +14,7 @@ import {
 import { DEVICE_OWNER_ID } from '../../db/repositories/storedValues';
 import type { Driver } from '../../domain/driver';
 import { CERTIFIABLE_DAY_COUNT } from '../../domain/eld/certification';
-import { draftDriveContinuation } from '../../domain/eld/driveContinuation';
+import { draftDriveContinuation } from '../../domain/eld/changes/driveContinuation';
 import type { PositionContext } from '../../domain/eld/eventLocation';
 import type { LogEvent } from '../../domain/eld/events';
 import { resolveLog, type ResolvedLog } from '../../domain/eld/log';

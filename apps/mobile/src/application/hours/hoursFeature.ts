@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
 import type { DutyStatus } from '../../domain/eld/events';
-import type { HoursSnapshot } from '../../domain/hours/hoursSummary';
 import { findRestShortfall, type RestShortfall } from '../../domain/hours/restMilestones';
+import type { HoursSnapshot } from '../../domain/hours/text/hoursSummary';
 import type { Core, Feature } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
 import { createHoursStore, getHoursSnapshot, type HoursStore } from './hoursStore';

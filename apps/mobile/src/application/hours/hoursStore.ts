@@ -4,7 +4,7 @@ import { getDriveShiftMs } from '../../domain/eld/automaticDriving';
 import type { TimelineEntry } from '../../domain/eld/timeline';
 import type { DutyHistory } from '../../domain/hours/dutyHistory';
 import { createHoursCalculator, type HoursCalculator } from '../../domain/hours/hoursOfService';
-import type { HoursSnapshot } from '../../domain/hours/hoursSummary';
+import type { HoursSnapshot } from '../../domain/hours/text/hoursSummary';
 import type { Core } from '../core';
 import type { DutyLogFeature } from '../duty-log/dutyLogFeature';
 

@@ -1,5 +1,5 @@
 import type { HoursOfService } from '../../domain/hours/hoursOfService';
-import { findDueWarning, findRunningLimit } from '../../domain/hours/hoursWarning';
+import { findDueWarning, findRunningLimit } from '../../domain/hours/text/hoursWarning';
 import { createRestartableTimer } from '../../platform/timer';
 import type { Core } from '../core';
 import { VOICE_PRIORITIES } from '../voiceQueue';

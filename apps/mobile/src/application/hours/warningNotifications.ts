@@ -2,8 +2,8 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { applyPendingSplit, WARNING_THRESHOLD_MIN } from '../../domain/hours/firstLimit';
 import type { HoursOfService } from '../../domain/hours/hoursOfService';
-import type { HoursSnapshot } from '../../domain/hours/hoursSummary';
-import { findDueWarning, findRunningLimit } from '../../domain/hours/hoursWarning';
+import type { HoursSnapshot } from '../../domain/hours/text/hoursSummary';
+import { findDueWarning, findRunningLimit } from '../../domain/hours/text/hoursWarning';
 import type { LocalNotification, Notifications } from '../../platform/notifications';
 
 interface NotificationType {

@@ -13,7 +13,7 @@ export type PickerOutcome = 'done' | 'cameraDenied';
 export interface DefectPhotos {
   /** Opens the picker, and adds its photos to the draft. */
   pickPhotos(target: PhotoTarget, source: PhotoSource): Promise<PickerOutcome>;
-  /** Adds the photos of a picker during which Android ended the app. */
+  /** Adds the photos of a picker during which Android killed the process. */
   recoverPendingPhotos(): Promise<void>;
   deleteUnusedPhotos(): Promise<void>;
 }
@@ -65,7 +65,7 @@ export function createDefectPhotos({ services }: Core, drafts: DraftStorage): De
     deleteUnusedPhotos: () =>
       mutex.runExclusive(async () => {
         const unusedKeys = await listUnusedPhotoKeys(database, photoStorage.listKeys());
-        // After a failed write, a draft in memory has photos that SQLite does not know.
+        // After a failed write, a draft in memory has photos that are not in SQLite.
         const draftKeys = listPhotoKeys(
           drafts.store.getState().drafts.flatMap(({ items }) => items),
         );

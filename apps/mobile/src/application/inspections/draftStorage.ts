@@ -23,7 +23,7 @@ export interface DraftStorage {
   findDraft(draftId: string): InspectionDraft | undefined;
   /** Returns the ID of a new draft, which is stored at its first change. */
   startDraft(defaults: DraftDefaults): string;
-  /** Changes the store at once, then SQLite. A failed write adds the draft to `unsavedIds`. */
+  /** Changes the store immediately, then SQLite. A failed write adds the draft to `unsavedIds`. */
   updateDraft(draftId: string, applyChange: DraftChange): Promise<void>;
   /** `storeReplacement` runs in the transaction that deletes the draft. */
   removeDraft(

@@ -37,7 +37,7 @@ export function createInspectionsFeature(core: Core): InspectionsFeature {
   const photos = createDefectPhotos(core, drafts);
   const downloader = createInspectionDownloader(core);
   const inspectionQueue = outbox.createQueue(INSPECTION_UPLOADER);
-  // The download brings the state `synced` even where a network blocks the WebSocket.
+  // The download sets the state `synced` even where a network blocks the WebSocket.
   const photoQueue = outbox.createQueue(
     createPhotoUploader(photoStorage, () => void downloader.download().catch(reportError)),
   );

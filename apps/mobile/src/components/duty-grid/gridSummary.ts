@@ -2,8 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { DUTY_STATUS_LABELS, SPECIAL_CATEGORY_LABELS } from '../../domain/eld/labels';
 import { roundDayTotals, type DayLog } from '../../domain/hours/dayLog';
-import { formatSpokenDuration } from '../../domain/hours/durationText';
-import { VIOLATION_TITLES } from '../../domain/hours/ruleText';
+import { formatSpokenDuration } from '../../domain/hours/text/durationText';
+import { VIOLATION_TITLES } from '../../domain/hours/text/ruleText';
 import type { Violation } from '../../domain/hours/violation';
 import { formatIsoDate } from '../../domain/timeZone';
 import { GRID_ROWS } from './gridLayout';

@@ -1,4 +1,4 @@
-import type { ClockTime } from '../../domain/eld/editTimes';
+import type { ClockTime } from '../../domain/eld/changes/editTimes';
 
 /** The picker is open for as long as it is mounted. */
 export type TimePickerProps = Readonly<{

@@ -9,7 +9,7 @@ export interface NewOutboxEntry<Payload> {
   id: string;
   owner: OutboxOwner;
   payload: Payload;
-  /** The entry is held back while the entry with this ID is in the outbox. */
+  /** The entry is not sent while the entry with this ID is in the outbox. */
   parentId?: string | null;
 }
 

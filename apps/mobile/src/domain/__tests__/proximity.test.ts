@@ -1,4 +1,4 @@
-import { getTestPosition, TEST_ORIGIN } from '../../test-utils/hazards';
+import { getTestPosition, TEST_ORIGIN } from '../../test-utils/builders/hazards';
 import { formatRelativePosition } from '../proximity';
 
 it.each([

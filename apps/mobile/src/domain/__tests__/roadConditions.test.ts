@@ -1,6 +1,6 @@
-import { TEST_START_MS } from '../../test-utils/builders';
-import { TEST_ORIGIN } from '../../test-utils/hazards';
-import { buildRoadSegment } from '../../test-utils/roadSegments';
+import { TEST_ORIGIN } from '../../test-utils/builders/hazards';
+import { buildRoadSegment } from '../../test-utils/builders/roadSegments';
+import { TEST_START_MS } from '../../test-utils/time';
 import { formatReportAge, getDisplayedCondition, listNearbySegments } from '../roadConditions';
 
 it.each([

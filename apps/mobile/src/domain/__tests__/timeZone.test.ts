@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../test-utils/time';
 import { getDayBounds, getIsoDate } from '../timeZone';
 
 it.each([
@@ -7,7 +8,7 @@ it.each([
 ])('gives $date a length of $expectedHours hours', ({ date, expectedHours }) => {
   const { startMs, endMs } = getDayBounds(date, 'America/Chicago');
 
-  expect((endMs - startMs) / 3_600_000).toBe(expectedHours);
+  expect((endMs - startMs) / HOUR_MS).toBe(expectedHours);
 });
 
 it('takes the date from the given zone, not from the phone', () => {

@@ -1,5 +1,5 @@
 import { countRecordsUntil } from '../hours/dayLog';
-import { getDateOfDay, getDayIndex, getDayStartMs, type DayIndex } from '../hours/logDays';
+import { getDateOfDay, getDayIndex, getDayStartMs, type DayIndex } from '../logDays';
 import { containsInstant, type Period } from '../period';
 import type { IsoDate } from '../timeZone';
 import { filterEvents, type LogEvent, type LogUser } from './events';

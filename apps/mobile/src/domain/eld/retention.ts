@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { listOpenProposals } from './edits';
+import { listOpenProposals } from './changes/edits';
 import { filterEvents } from './events';
 import type { ResolvedLog } from './log';
 import { findEntryAt } from './timeline';

@@ -3,8 +3,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { DUTY_STATUSES, type DutyStatus, type SpecialCategory } from '../eld/events';
 import { getDayBounds, type IsoDate } from '../timeZone';
 import type { DutyStatusChange } from './dutyHistory';
+import type { DutySpan } from './rules/workPeriods';
 import type { Violation } from './violation';
-import type { DutySpan } from './workPeriods';
 
 export interface DaySegment extends DutySpan {
   specialCategory: SpecialCategory | null;

@@ -1,12 +1,4 @@
 import type { DutyStatus } from '../eld/events';
-import { advanceBreak, INITIAL_BREAK_STATE, type BreakState } from './breakRule';
-import {
-  advanceCycle,
-  INITIAL_CYCLE_STATE,
-  rollCycleDays,
-  type CycleDays,
-  type CycleState,
-} from './cycleRule';
 import type { DutyHistory } from './dutyHistory';
 import {
   CYCLES,
@@ -15,16 +7,24 @@ import {
   WINDOW_LIMIT_MS,
   type HoursRule,
 } from './limits';
-import { advanceShifts, INITIAL_SHIFT_STATE, type ShiftState } from './shiftRules';
+import { advanceBreak, INITIAL_BREAK_STATE, type BreakState } from './rules/breakRule';
+import {
+  advanceCycle,
+  INITIAL_CYCLE_STATE,
+  rollCycleDays,
+  type CycleDays,
+  type CycleState,
+} from './rules/cycleRule';
+import { advanceShifts, INITIAL_SHIFT_STATE, type ShiftState } from './rules/shiftRules';
 import {
   markProvisionalViolations,
   removeDominatedShifts,
   selectBestShift,
   selectPendingShift,
-} from './shiftSelection';
-import type { SplitRest } from './splitRests';
+} from './rules/shiftSelection';
+import type { SplitRest } from './rules/splitRests';
+import { buildWorkPeriods, type WorkPeriod } from './rules/workPeriods';
 import { flattenViolations, type Violation } from './violation';
-import { buildWorkPeriods, type WorkPeriod } from './workPeriods';
 
 export interface HoursTimer {
   limitMs: number;

@@ -1,6 +1,6 @@
+import { getDateOfDay } from '../logDays';
 import type { IsoDate } from '../timeZone';
 import type { HoursOfService } from './hoursOfService';
-import { getDateOfDay } from './logDays';
 
 const RECAP_DAY_COUNT = 7;
 

@@ -1,13 +1,13 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import type { DutyStatus } from '../eld/events';
-import { formatCompletionTime } from './clockText';
-import { formatDuration, roundUpToMinute } from './durationText';
 import { isRestStatus, type DutyHistory } from './dutyHistory';
 import { calculateHoursOfService, type HoursOfService } from './hoursOfService';
 import { BREAK_MS, RESET_MS, RESTART_MS, SPLIT_MIN_REST_MS, SPLIT_MIN_SLEEPER_MS } from './limits';
-import { getMinSecondRestMs, type SplitRest } from './splitRests';
-import type { DutySpan, Rest } from './workPeriods';
+import { getMinSecondRestMs, type SplitRest } from './rules/splitRests';
+import type { DutySpan, Rest } from './rules/workPeriods';
+import { formatCompletionTime } from './text/clockText';
+import { formatDuration, roundUpToMinute } from './text/durationText';
 
 type RestMilestoneKind =
   'break' | 'shortSplitRest' | 'longSplitRest' | 'split' | 'reset' | 'restart';

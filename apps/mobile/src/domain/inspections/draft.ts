@@ -4,7 +4,6 @@ import type { InspectionType, ReviewedDefect } from './inspection';
 import type { OdometerInput } from './odometer';
 
 export const MAX_PHOTOS_PER_DEFECT = 4;
-export const MAX_TRAILER_COUNT = 3;
 
 /** `note` and `photoKeys` outlive a change to OK, so that the driver can undo it. */
 export interface DraftItem {
@@ -127,7 +126,7 @@ export function updateItem(
   return { ...draft, items };
 }
 
-/** A new defect takes back "safe to operate", so that the driver judges it too. */
+/** A new defect resets `isSafeToOperate`, so that the driver assesses it too. */
 export function answerItem(draft: InspectionDraft, itemId: string, ok: boolean): InspectionDraft {
   const isSafeToOperate = !ok && draft.isSafeToOperate ? null : draft.isSafeToOperate;
   return { ...updateItem(draft, itemId, () => ({ ok })), isSafeToOperate };

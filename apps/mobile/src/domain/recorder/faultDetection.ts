@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { MAX_CLOCK_DEVIATION_MS } from '../eld/clockCorrection';
+import { MAX_CLOCK_DEVIATION_MS } from '../eld/changes/clockCorrection';
 import type { DiagnosticCode, MalfunctionCode } from '../eld/events';
 import type { EventDraft } from '../eld/newEvents';
 import { FAULT_SUMMARIES, type FaultCode } from './faults';

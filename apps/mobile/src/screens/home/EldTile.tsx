@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { StatRow } from '../../components/StatRow';
 import { getStatusLabel } from '../../domain/eld/labels';
-import { formatZonedTime } from '../../domain/hours/clockText';
-import { useDutyLog } from '../../hooks/useDutyLog';
-import { useHours } from '../../hooks/useHours';
+import { formatZonedTime } from '../../domain/hours/text/clockText';
+import { useDutyLog } from '../../hooks/eld/useDutyLog';
+import { useHours } from '../../hooks/eld/useHours';
 import { useRuntime } from '../../hooks/useRuntime';
 import { UncertifiedDaysNotice } from '../eld/certify/UncertifiedDaysNotice';
 import { getTimerStat, MAIN_RULES } from '../eld/hours/timerStyle';

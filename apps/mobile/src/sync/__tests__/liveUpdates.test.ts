@@ -1,7 +1,7 @@
-import { buildDriver } from '../../test-utils/builders';
+import { buildDriver } from '../../test-utils/builders/driver';
 import { createTestApp, flushAsyncWork } from '../../test-utils/testApp';
 
-async function createConnectedApp() {
+async function createSubscribedApp() {
   const app = await createTestApp();
   const driver = await app.signIn();
   const listener = jest.fn();
@@ -12,7 +12,7 @@ async function createConnectedApp() {
 afterEach(() => jest.restoreAllMocks());
 
 it('sends the token as the first message, not in the URL', async () => {
-  const { driver, sockets } = await createConnectedApp();
+  const { driver, sockets } = await createSubscribedApp();
 
   expect(sockets.getConnections()).toMatchObject([
     { url: 'wss://api.test/ws', receivedTexts: [`{"token":"token-${driver.id}"}`] },
@@ -26,7 +26,7 @@ it.each([
   [0, { type: 'update', update: { topic: 'unknownTopic' } }],
   [0, { type: 'heartbeat' }],
 ])('notifies a logs listener %i times for %j', async (expectedCount, message) => {
-  const { listener, sockets } = await createConnectedApp();
+  const { listener, sockets } = await createSubscribedApp();
 
   sockets.sendMessage(message);
 
@@ -34,7 +34,7 @@ it.each([
 });
 
 it('refetches the entitlements on a driver update', async () => {
-  const { runtime, server, sockets } = await createConnectedApp();
+  const { runtime, server, sockets } = await createSubscribedApp();
   server.route('GET /me', () => buildDriver({ entitlements: ['eld'] }));
 
   sockets.sendUpdate({ topic: 'driver' });
@@ -44,7 +44,7 @@ it('refetches the entitlements on a driver update', async () => {
 });
 
 it('doubles the reconnect delay up to a minute', async () => {
-  const { fakes, sockets } = await createConnectedApp();
+  const { fakes, sockets } = await createSubscribedApp();
   jest.spyOn(Math, 'random').mockReturnValue(0);
 
   const delaysSec = Array.from({ length: 7 }, () => {
@@ -58,7 +58,7 @@ it('doubles the reconnect delay up to a minute', async () => {
 });
 
 it('closes a socket that is idle for 75 seconds', async () => {
-  const { fakes, sockets } = await createConnectedApp();
+  const { fakes, sockets } = await createSubscribedApp();
 
   fakes.clock.advance(75_000);
 
@@ -66,7 +66,7 @@ it('closes a socket that is idle for 75 seconds', async () => {
 });
 
 it('keeps a socket that receives heartbeats', async () => {
-  const { fakes, sockets } = await createConnectedApp();
+  const { fakes, sockets } = await createSubscribedApp();
   const [connection] = sockets.getConnections();
 
   fakes.clock.advance(60_000);
@@ -77,7 +77,7 @@ it('keeps a socket that receives heartbeats', async () => {
 });
 
 it('reconnects without a delay when the network reconnects', async () => {
-  const { fakes, sockets } = await createConnectedApp();
+  const { fakes, sockets } = await createSubscribedApp();
   fakes.network.store.setState({ mode: 'offline' });
   const offlineConnectionCount = sockets.getConnections().length;
 
@@ -87,7 +87,7 @@ it('reconnects without a delay when the network reconnects', async () => {
 });
 
 it('stays disconnected after sign-out', async () => {
-  const { fakes, runtime, sockets } = await createConnectedApp();
+  const { fakes, runtime, sockets } = await createSubscribedApp();
 
   await runtime.session.signOut();
   fakes.clock.advance(300_000);

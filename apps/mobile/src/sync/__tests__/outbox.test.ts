@@ -1,14 +1,10 @@
 import type { ApiSchemas } from '../../api/client';
 import { getUnsentStates } from '../../db/repositories/outbox';
-import {
-  createSignedInApp,
-  FIRST_DRIVER,
-  INVALID_TEXT,
-  MALFORMED_TEXT,
-  setNetworkMode,
-  submitRecord,
-} from '../../test-utils/accountServer';
-import { buildErrorResponse } from '../../test-utils/fakeServer';
+import { FIRST_DRIVER } from '../../test-utils/builders/driver';
+import { createSignedInApp, submitRecord } from '../../test-utils/scenarios/account';
+import { setNetworkMode } from '../../test-utils/scenarios/device';
+import { INVALID_TEXT, MALFORMED_TEXT } from '../../test-utils/servers/accountServer';
+import { buildErrorResponse } from '../../test-utils/servers/fakeServer';
 import { flushAsyncWork } from '../../test-utils/testApp';
 
 it.each([401, 403, 408, 429, 500, 503])('keeps a record pending after a %i', async (status) => {
@@ -104,7 +100,7 @@ it.each([
   expect(app.server.driverIdsByRecordId.has(id)).toBe(true);
 });
 
-it('holds a record back while its parent is unsent', async () => {
+it('defers a record while its parent is unsent', async () => {
   const app = await createSignedInApp();
   const upload = jest.fn();
   const queue = app.runtime.outbox.createQueue({ kind: 'child', label: '', batchSize: 1, upload });

@@ -2,19 +2,21 @@ import fc from 'fast-check';
 
 import type { ApiSchemas } from '../../api/client';
 import { getUnsentStates } from '../../db/repositories/outbox';
+import { FIRST_DRIVER, SECOND_DRIVER } from '../../test-utils/builders/driver';
 import {
   createSignedInApp,
-  FIRST_DRIVER,
-  INVALID_TEXT,
-  MALFORMED_TEXT,
-  SECOND_DRIVER,
   signInDriver,
   signOutDriver,
   submitRecord,
+} from '../../test-utils/scenarios/account';
+import { advanceClock } from '../../test-utils/scenarios/device';
+import {
+  INVALID_TEXT,
+  MALFORMED_TEXT,
   type AccountServer,
-} from '../../test-utils/accountServer';
-import { buildErrorResponse, type FakeRequest } from '../../test-utils/fakeServer';
-import { flushAsyncWork, type TestApp } from '../../test-utils/testApp';
+} from '../../test-utils/servers/accountServer';
+import { buildErrorResponse, type FakeRequest } from '../../test-utils/servers/fakeServer';
+import type { TestApp } from '../../test-utils/testApp';
 import { MAX_RETRY_DELAY_MS } from '../backoff';
 
 const DRIVERS = [FIRST_DRIVER, SECOND_DRIVER];
@@ -75,8 +77,7 @@ async function runStep(scenario: Scenario, step: Step) {
       scenario.fault = step.fault;
       return;
     case 'wait':
-      app.fakes.clock.advance(step.durationMs);
-      return flushAsyncWork();
+      return advanceClock(app, step.durationMs);
     case 'changeDriver':
       await signOutDriver(app);
       return signInDriver(app, step.driver);

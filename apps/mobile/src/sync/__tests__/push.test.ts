@@ -1,4 +1,4 @@
-import { buildDriver } from '../../test-utils/builders';
+import { buildDriver } from '../../test-utils/builders/driver';
 import { createTestApp } from '../../test-utils/testApp';
 
 const NOTIFICATION = { title: 'New event', body: 'Hard braking', eventId: 'event-1' };

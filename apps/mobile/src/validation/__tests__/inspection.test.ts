@@ -1,7 +1,12 @@
 import { answerItem, updateOdometer } from '../../domain/inspections/draft';
 import { signDraft } from '../../domain/inspections/priorDefects';
-import { TEST_SIGNATURE } from '../../test-utils/builders';
-import { buildDefect, buildDraft, changeItem, getItem } from '../../test-utils/inspections';
+import {
+  buildDefect,
+  buildDraft,
+  changeItem,
+  getItem,
+} from '../../test-utils/builders/inspections';
+import { TEST_SIGNATURE } from '../../test-utils/builders/signature';
 import { parseDraft, validateDraft } from '../inspection';
 
 it('lists every error in the order of the form', () => {

@@ -1,7 +1,8 @@
-import { createDrivingApp, driveDistance } from '../../../test-utils/driving';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { buildHazard } from '../../../test-utils/hazards';
-import { createConnectedApp, driveFor, listStatuses } from '../../../test-utils/recorder';
+import { buildHazard } from '../../../test-utils/builders/hazards';
+import { listStatuses } from '../../../test-utils/scenarios/dutyLog';
+import { createConnectedApp, driveMinutes } from '../../../test-utils/scenarios/recorder';
+import { createDrivingApp, driveDistance } from '../../../test-utils/scenarios/routeRisk';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import type { TestApp } from '../../../test-utils/testApp';
 
 async function refuseEveryRequest({ fakes, runtime }: TestApp) {
@@ -23,7 +24,7 @@ it('keeps recording driving', async () => {
   const app = await createConnectedApp();
   await refuseEveryRequest(app);
 
-  await driveFor(app, 2);
+  await driveMinutes(app, 2);
 
   expect(listStatuses(app).map(([status]) => status)).toContain('D');
 });

@@ -1,11 +1,11 @@
+import { FIRST_DRIVER } from '../../../test-utils/builders/driver';
 import {
   createSignedInApp,
-  FIRST_DRIVER,
   signInDriver,
   signOutDriver,
   submitRecord,
-} from '../../../test-utils/accountServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
+} from '../../../test-utils/scenarios/account';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { flushAsyncWork } from '../../../test-utils/testApp';
 
 it('keeps the driver signed in when the token is refused', async () => {
@@ -29,7 +29,7 @@ it('keeps the tools unlocked when the token is refused', async () => {
   expect(app.runtime.entitlements.get()).toEqual(['eld']);
 });
 
-it('notices a revoked token when the socket is refused', async () => {
+it('detects a revoked token when the socket is refused', async () => {
   const app = await createSignedInApp();
   app.server.sessionsByToken.clear();
 

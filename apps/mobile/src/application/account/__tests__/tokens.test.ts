@@ -1,15 +1,14 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
+import { FIRST_DRIVER, SECOND_DRIVER } from '../../../test-utils/builders/driver';
 import {
   createSignedInApp,
-  FIRST_DRIVER,
-  SECOND_DRIVER,
-  setNetworkMode,
   signInDriver,
   signOutDriver,
   submitRecord,
-} from '../../../test-utils/accountServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
+} from '../../../test-utils/scenarios/account';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { flushAsyncWork } from '../../../test-utils/testApp';
 
 it.each([
@@ -24,7 +23,7 @@ it.each([
   expect(await app.runtime.session.tokens.read(FIRST_DRIVER.id)).toBe(expectedToken);
 });
 
-it('renews an old token when the signal returns', async () => {
+it('renews an old token when the network reconnects', async () => {
   const app = await createSignedInApp();
   await setNetworkMode(app, 'offline');
   app.fakes.clock.advance(hoursToMilliseconds(48));

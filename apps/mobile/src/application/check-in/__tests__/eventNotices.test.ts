@@ -1,10 +1,11 @@
-import { buildDriver } from '../../../test-utils/builders';
+import { buildDriver } from '../../../test-utils/builders/driver';
+import { advanceClock } from '../../../test-utils/scenarios/device';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const MESSAGE = { title: 'New driving event', body: 'Watch the video.', eventId: 'event-1' };
 const NO_NOTICES = { bannerCount: 0, notificationCount: 0 };
 
-async function createSignedInApp({ isInForeground = true, isMoving = false } = {}) {
+async function createCheckInApp({ isInForeground = true, isMoving = false } = {}) {
   const app = await createTestApp();
   await app.signIn(buildDriver({ entitlements: ['checkin'] }));
   app.fakes.appLifecycle.store.setState({ isInForeground });
@@ -32,7 +33,7 @@ describe.each([
   { isInForeground: false, expectedCounts: { bannerCount: 0, notificationCount: 1 } },
 ])('with isInForeground $isInForeground', ({ isInForeground, expectedCounts }) => {
   it('shows one notice for a repeated message', async () => {
-    const app = await createSignedInApp({ isInForeground });
+    const app = await createCheckInApp({ isInForeground });
 
     app.fakes.push.emitMessage(MESSAGE);
     app.fakes.push.emitMessage(MESSAGE);
@@ -41,7 +42,7 @@ describe.each([
   });
 
   it('shows no notice while the vehicle moves', async () => {
-    const app = await createSignedInApp({ isInForeground, isMoving: true });
+    const app = await createCheckInApp({ isInForeground, isMoving: true });
 
     app.fakes.push.emitMessage(MESSAGE);
 
@@ -49,7 +50,7 @@ describe.each([
   });
 
   it('shows a deferred notice when the vehicle stops', async () => {
-    const app = await createSignedInApp({ isInForeground, isMoving: true });
+    const app = await createCheckInApp({ isInForeground, isMoving: true });
     app.fakes.push.emitMessage(MESSAGE);
 
     await stopVehicle(app);
@@ -58,7 +59,7 @@ describe.each([
   });
 
   it('removes the notice when its event is viewed', async () => {
-    const app = await createSignedInApp({ isInForeground });
+    const app = await createCheckInApp({ isInForeground });
     app.fakes.push.emitMessage(MESSAGE);
 
     await app.runtime.checkIn.markEventViewed(MESSAGE.eventId);
@@ -68,7 +69,7 @@ describe.each([
 });
 
 it('dismisses the banner when the vehicle starts to move', async () => {
-  const app = await createSignedInApp();
+  const app = await createCheckInApp();
   app.fakes.push.emitMessage(MESSAGE);
 
   app.runtime.vehicleMotion.reportMotion('gps', true);
@@ -78,7 +79,7 @@ it('dismisses the banner when the vehicle starts to move', async () => {
 
 describe('a deferred notice', () => {
   async function createAppWithDeferredNotice() {
-    const app = await createSignedInApp({ isMoving: true });
+    const app = await createCheckInApp({ isMoving: true });
     app.fakes.push.emitMessage(MESSAGE);
     await flushAsyncWork();
     return app;
@@ -106,8 +107,7 @@ describe('a deferred notice', () => {
     const restartedApp = await app.restart();
     restartedApp.runtime.vehicleMotion.reportMotion('gps', true);
 
-    restartedApp.fakes.clock.advance(60_000);
-    await flushAsyncWork();
+    await advanceClock(restartedApp, 60_000);
 
     expect(countNotices(restartedApp)).toEqual(NO_NOTICES);
   });

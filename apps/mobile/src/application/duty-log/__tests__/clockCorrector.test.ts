@@ -1,11 +1,10 @@
 import { getTripDetails } from '../../../domain/eld/log';
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
-import { signInWithLog } from '../../../test-utils/dutyLogServer';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
-import { connectVehicle, driveFor, listEvents, listStatuses } from '../../../test-utils/recorder';
+import { buildDriver } from '../../../test-utils/builders/driver';
+import { buildDutyHistory, buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { listEvents, listStatuses, signInWithLog } from '../../../test-utils/scenarios/dutyLog';
+import { connectVehicle, driveMinutes } from '../../../test-utils/scenarios/recorder';
 import { createTestApp } from '../../../test-utils/testApp';
-
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, TEST_START_MS } from '../../../test-utils/time';
 
 /** Goes On Duty at minute 0 and Off Duty at minute 30. The clock is corrected at minute 60. */
 async function recordWithClockAhead(clockErrorMs = DAY_MS) {
@@ -87,7 +86,7 @@ it('corrects the log before a drive, once the vehicle unit verifies the clock', 
   app.fakes.vehicle.store.setState({ speedMph: 60 });
 
   await connectVehicle(app);
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
 
   expect(Object.fromEntries(listStatuses(app))).toEqual({ SB: -60, ON: 0, OFF: 30, D: 60 });
 });

@@ -1,25 +1,25 @@
-import { TEST_START_MS } from '../../../test-utils/builders';
-import { serveDutyLog } from '../../../test-utils/dutyLogServer';
-import { buildDutyRecord } from '../../../test-utils/logEvents';
+import { buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listStatuses,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
+} from '../../../test-utils/scenarios/recorder';
+import { serveDutyLog } from '../../../test-utils/servers/dutyLogServer';
 import type { TestApp } from '../../../test-utils/testApp';
+import { MINUTE_MS, TEST_START_MS } from '../../../test-utils/time';
 
 async function downloadOtherPhoneRecord(app: TestApp, startMinute: number) {
-  const startAt = TEST_START_MS + startMinute * 60_000;
+  const startAt = TEST_START_MS + startMinute * MINUTE_MS;
   serveDutyLog(app.server).addEvents([buildDutyRecord({ status: 'OFF', startAt })]);
   await app.runtime.dutyLog.download();
 }
 
 async function parkAfter50Minutes() {
   const app = await createConnectedApp();
-  await driveFor(app, 50);
-  await parkFor(app, 2);
+  await driveMinutes(app, 50);
+  await parkMinutes(app, 2);
   return app;
 }
 
@@ -42,10 +42,10 @@ it('lets another phone end a drive after the vehicle has stopped', async () => {
 
 it('does not extend a drive to the record of a phone whose clock is a day ahead', async () => {
   const app = await createConnectedApp();
-  await driveFor(app, 20);
+  await driveMinutes(app, 20);
 
   await downloadOtherPhoneRecord(app, 24 * 60);
-  await parkFor(app, 10);
+  await parkMinutes(app, 10);
 
   expect(Object.fromEntries(listStatuses(app))).toMatchObject({ D: 0, ON: 26 });
 });

@@ -3,12 +3,12 @@ import { DEVICE_OWNER_ID } from '../../../db/repositories/storedValues';
 import { filterEvents, type LogEvent } from '../../../domain/eld/events';
 import { getTripDetails } from '../../../domain/eld/log';
 import { EMPTY_READING } from '../../../domain/eld/vehicleState';
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
-import { signInWithLog } from '../../../test-utils/dutyLogServer';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
+import { buildDriver } from '../../../test-utils/builders/driver';
+import { buildDutyHistory, buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { signInWithLog } from '../../../test-utils/scenarios/dutyLog';
 import { createTestApp } from '../../../test-utils/testApp';
+import { DAY_MS, HOUR_MS, TEST_START_MS } from '../../../test-utils/time';
 
-const DAY_MS = 24 * HOUR_MS;
 const ENGINE_DRAFT = { type: 'engine', action: 'powerUp' } as const;
 
 async function startWithLog(events: LogEvent[] = [], driver = buildDriver()) {

@@ -1,10 +1,11 @@
 import type { LogEvent } from '../../../domain/eld/events';
 import { getInstantMs } from '../../../domain/timeZone';
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
-import { serveDutyLog } from '../../../test-utils/dutyLogServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
+import { buildDriver } from '../../../test-utils/builders/driver';
+import { buildDutyHistory, buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { serveDutyLog } from '../../../test-utils/servers/dutyLogServer';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { createTestApp, flushAsyncWork } from '../../../test-utils/testApp';
+import { HOUR_MS, TEST_START_MS } from '../../../test-utils/time';
 
 const KEPT_FROM_MS = getInstantMs('2027-01-01', buildDriver().timezone);
 const PAGE_SIZE = 20;

@@ -1,14 +1,20 @@
 import { getUnsentStates } from '../../../db/repositories/outbox';
 import { MAX_RETRY_DELAY_MS } from '../../../sync/backoff';
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
-import { serveDutyLog } from '../../../test-utils/dutyLogServer';
+import {
+  buildDriver,
+  buildDriverWithEldExpiry,
+  SECOND_DRIVER,
+} from '../../../test-utils/builders/driver';
+import { buildDutyHistory, buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { advanceClock, setNetworkMode } from '../../../test-utils/scenarios/device';
+import { serveDutyLog } from '../../../test-utils/servers/dutyLogServer';
 import {
   buildErrorResponse,
   createFakeServer,
   type FakeServer,
-} from '../../../test-utils/fakeServer';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
+} from '../../../test-utils/servers/fakeServer';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+import { HOUR_MS, TEST_START_MS } from '../../../test-utils/time';
 
 async function signInOnNewPhone(server: FakeServer) {
   const app = await createTestApp({ server });
@@ -16,16 +22,11 @@ async function signInOnNewPhone(server: FakeServer) {
   return app;
 }
 
-async function setNetworkMode(app: TestApp, mode: 'online' | 'offline') {
-  app.fakes.network.store.setState({ mode });
-  await flushAsyncWork();
-}
-
 function getLogState(app: TestApp) {
   return app.runtime.dutyLog.store.getState();
 }
 
-function listStatuses(app: TestApp) {
+function listStatusCodes(app: TestApp) {
   return getLogState(app).log.timeline.map(({ status }) => status);
 }
 
@@ -43,7 +44,7 @@ describe('a new phone', () => {
     const app = await signInOnNewPhone(server);
 
     expect(getLogState(app).history).toBe('restored');
-    expect(listStatuses(app)).toEqual(['OFF', 'D', 'ON']);
+    expect(listStatusCodes(app)).toEqual(['OFF', 'D', 'ON']);
   });
 
   it('keeps the history unknown when a later page fails', async () => {
@@ -63,8 +64,7 @@ describe('a new phone', () => {
     const app = await signInOnNewPhone(createFakeServer());
     serveDutyLog(app.server);
 
-    app.fakes.clock.advance(MAX_RETRY_DELAY_MS);
-    await flushAsyncWork();
+    await advanceClock(app, MAX_RETRY_DELAY_MS);
 
     expect(getLogState(app).history).toBe('restored');
   });
@@ -84,7 +84,7 @@ describe('a restored log', () => {
     const restartedApp = await app.restart();
 
     expect(getLogState(restartedApp).history).toBe('restored');
-    expect(listStatuses(restartedApp)).toEqual(['SB']);
+    expect(listStatusCodes(restartedApp)).toEqual(['SB']);
   });
 
   it('needs a new download after a sign-out', async () => {
@@ -101,9 +101,9 @@ describe('a restored log', () => {
     const app = await restoreLog();
     await app.runtime.session.signOut();
 
-    await app.signIn(buildDriver({ id: '00000000-0000-4000-8000-000000000002' }));
+    await app.signIn(SECOND_DRIVER);
 
-    expect(listStatuses(app)).toEqual([]);
+    expect(listStatusCodes(app)).toEqual([]);
   });
 });
 
@@ -149,14 +149,14 @@ describe('two phones', () => {
     await firstApp.runtime.dutyLog.download();
     await secondApp.runtime.dutyLog.download();
 
-    expect(listStatuses(firstApp)).toEqual(['SB']);
+    expect(listStatusCodes(firstApp)).toEqual(['SB']);
     expect(getLogState(secondApp).log).toEqual(getLogState(firstApp).log);
   });
 
   it('keep a drive in progress when the other phone changes the status', async () => {
     const apps = await goOffDutyDuringDrive(HOUR_MS / 2, true);
 
-    expect(apps.map((app) => listStatuses(app).at(-1))).toEqual(['D', 'D']);
+    expect(apps.map((app) => listStatusCodes(app).at(-1))).toEqual(['D', 'D']);
   });
 
   it.each([
@@ -165,17 +165,15 @@ describe('two phones', () => {
   ])('let the other phone end a drive that %s', async (_name, elapsedMs, isMoving) => {
     const apps = await goOffDutyDuringDrive(elapsedMs, isMoving);
 
-    expect(apps.map((app) => listStatuses(app).at(-1))).toEqual(['OFF', 'OFF']);
+    expect(apps.map((app) => listStatusCodes(app).at(-1))).toEqual(['OFF', 'OFF']);
   });
 });
 
 describe('a lost entitlement', () => {
-  const expiry = { name: 'eld', expiresAt: new Date(TEST_START_MS + 1000).toISOString() } as const;
-
   it('still uploads the records made before it expired', async () => {
     const app = await createTestApp();
     const { events } = serveDutyLog(app.server);
-    await app.signIn(buildDriver({ entitlementExpiries: [expiry] }));
+    await app.signIn(buildDriverWithEldExpiry(TEST_START_MS + 1000));
     await setNetworkMode(app, 'offline');
     await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
     app.fakes.clock.advance(60_000);

@@ -1,5 +1,6 @@
-import { TEST_START_MS } from '../../../test-utils/builders';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
 import { createTestApp, flushAsyncWork } from '../../../test-utils/testApp';
+import { TEST_START_MS } from '../../../test-utils/time';
 
 const INPUT = { feature: 'route_risk', rating: 4, text: 'The ramp alert came in time.' } as const;
 
@@ -20,12 +21,11 @@ it('uploads feedback that was submitted offline before a restart', async () => {
   const app = await createTestApp();
   const receivedRecords = app.server.acceptBatches('POST /feedback');
   await app.signIn();
-  app.fakes.network.store.setState({ mode: 'offline' });
+  await setNetworkMode(app, 'offline');
   const id = await app.runtime.feedback.submitFeedback(INPUT);
   const restartedApp = await app.restart();
 
-  restartedApp.fakes.network.store.setState({ mode: 'online' });
-  await flushAsyncWork();
+  await setNetworkMode(restartedApp, 'online');
 
   expect(receivedRecords).toMatchObject([{ id }]);
 });

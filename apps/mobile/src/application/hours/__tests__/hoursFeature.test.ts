@@ -1,20 +1,14 @@
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
-import { startDrive } from '../../../test-utils/driving';
-import { signInWithLog } from '../../../test-utils/dutyLogServer';
-import { serveFlags, serveHazards } from '../../../test-utils/hazards';
-import { createAppWithSchedule } from '../../../test-utils/hoursApp';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../test-utils/logEvents';
+import { buildDriverWithEldExpiry } from '../../../test-utils/builders/driver';
+import { buildDutyHistory, buildDutyRecord } from '../../../test-utils/builders/logEvents';
+import { advanceClock } from '../../../test-utils/scenarios/device';
+import { createAppWithSchedule, signInWithLog } from '../../../test-utils/scenarios/dutyLog';
+import { startDrive } from '../../../test-utils/scenarios/routeRisk';
+import { serveFlags, serveHazards } from '../../../test-utils/servers/routeRiskServer';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+import { HOUR_MS, MINUTE_MS, TEST_START_MS } from '../../../test-utils/time';
 
 const FORTY_MINUTES_LEFT = 'D 6, OFF 1, D 4:20';
 const FIRST_WARNING = '30 minutes left on your 11-hour limit.';
-
-async function advanceMinutes({ fakes }: TestApp, minuteCount: number) {
-  for (let minute = 0; minute < minuteCount; minute += 1) {
-    fakes.clock.advance(60_000);
-    await flushAsyncWork();
-  }
-}
 
 function listNotificationBodies({ fakes }: TestApp) {
   return fakes.notifications.getShownNotifications().map(({ body }) => body);
@@ -36,7 +30,7 @@ describe('spoken warnings', () => {
   it('are spoken once at each threshold', async () => {
     const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
 
-    await advanceMinutes(app, 50);
+    await advanceClock(app, MINUTE_MS, 50);
 
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
       FIRST_WARNING,
@@ -53,7 +47,7 @@ describe('spoken warnings', () => {
   ])('cover only the limits that count down after %s', async (schedule, expected) => {
     const app = await createAppWithSchedule(schedule);
 
-    await advanceMinutes(app, 6);
+    await advanceClock(app, MINUTE_MS, 6);
 
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual(expected);
   });
@@ -73,7 +67,7 @@ describe('spoken warnings', () => {
     const firstLaunch = await createAppWithSchedule(FORTY_MINUTES_LEFT);
     const { fakes } = await firstLaunch.restart({ isHeadless: true });
     fakes.clock.suspendTimersWhile(() => true);
-    fakes.clock.advance(10 * 60_000);
+    fakes.clock.advance(10 * MINUTE_MS);
 
     await fakes.location.emitFixes([]);
 
@@ -84,7 +78,7 @@ describe('spoken warnings', () => {
     const app = await createAppInDrivingMode();
     await app.runtime.routeRisk.drive.setMuted(true);
 
-    await advanceMinutes(app, 10);
+    await advanceClock(app, MINUTE_MS, 10);
 
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([FIRST_WARNING]);
   });
@@ -94,7 +88,7 @@ describe('spoken warnings', () => {
     serveFlags(app.server, { previewWithdrawn: true });
     await app.runtime.routeRisk.preview.refresh();
 
-    await advanceMinutes(app, 10);
+    await advanceClock(app, MINUTE_MS, 10);
 
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
       expect.stringContaining('preview has ended'),
@@ -109,11 +103,10 @@ describe('spoken warnings', () => {
     'are spoken $expectedCount times in $status after the entitlement expires',
     async ({ status, hours, expectedCount }) => {
       const app = await createTestApp();
-      const expiresAt = new Date(TEST_START_MS + 60_000).toISOString();
-      const driver = buildDriver({ entitlementExpiries: [{ name: 'eld', expiresAt }] });
+      const driver = buildDriverWithEldExpiry(TEST_START_MS + MINUTE_MS);
       await signInWithLog(app, buildDutyHistory([[status, hours]]), driver);
 
-      await advanceMinutes(app, 16);
+      await advanceClock(app, MINUTE_MS, 16);
 
       const spokenTexts = app.fakes.textToSpeech.getSpokenTexts();
       expect(spokenTexts.filter((text) => text.includes('30 minutes'))).toHaveLength(expectedCount);
@@ -126,7 +119,7 @@ describe('warning notifications', () => {
     const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
     app.fakes.clock.suspendTimersWhile(() => true);
 
-    app.fakes.clock.advance(10 * 60_000);
+    app.fakes.clock.advance(10 * MINUTE_MS);
 
     expect(listNotificationBodies(app)).toEqual([FIRST_WARNING]);
   });
@@ -149,7 +142,7 @@ describe('warning notifications', () => {
     const app = await createAppWithSchedule(FORTY_MINUTES_LEFT);
 
     await app.runtime.dutyLog.changeStatus({ status: 'OFF', locationText: 'Joliet, IL' });
-    await advanceMinutes(app, 45);
+    await advanceClock(app, MINUTE_MS, 45);
 
     expect(listNotificationBodies(app)).toEqual([]);
   });

@@ -1,16 +1,17 @@
 import { readInspectionHistory } from '../../../db/repositories/inspections';
 import { getUnsentStates } from '../../../db/repositories/outbox';
 import { MAX_RETRY_DELAY_MS } from '../../../sync/backoff';
-import { buildDriver } from '../../../test-utils/builders';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { buildDriver } from '../../../test-utils/builders/driver';
 import {
   buildDefect,
   buildDraft,
   buildInspection,
   changeItem,
   getItem,
-  serveInspections,
-} from '../../../test-utils/inspections';
+} from '../../../test-utils/builders/inspections';
+import { advanceClock } from '../../../test-utils/scenarios/device';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
+import { serveInspections } from '../../../test-utils/servers/inspectionServer';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const PHOTO_ROUTE = 'POST /inspections/:id/photos';
@@ -150,13 +151,13 @@ describe('a draft', () => {
 });
 
 describe('the upload', () => {
-  it('holds a photo back until its inspection is stored', async () => {
+  it('defers a photo until its inspection is stored', async () => {
     await submitWithPhoto();
 
     expect(app.server.getRequests(PHOTO_ROUTE)).toEqual([]);
   });
 
-  it('gives a photo two minutes', async () => {
+  it('uses a timeout of 2 minutes for a photo', async () => {
     const timeoutSpy = jest.spyOn(AbortSignal, 'timeout');
     app.server.acceptBatches('POST /inspections');
 
@@ -174,8 +175,7 @@ describe('the upload', () => {
     await flushAsyncWork();
     const dutyRecords = app.server.acceptBatches('POST /duty');
 
-    app.fakes.clock.advance(MAX_RETRY_DELAY_MS);
-    await flushAsyncWork();
+    await advanceClock(app, MAX_RETRY_DELAY_MS);
 
     expect(app.server.getRequests(PHOTO_ROUTE)).toHaveLength(1);
     expect(dutyRecords).toContainEqual(expect.objectContaining({ status: 'ON' }));

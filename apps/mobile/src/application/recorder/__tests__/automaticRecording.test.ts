@@ -1,14 +1,13 @@
-import { TEST_START_MS } from '../../../test-utils/builders';
+import { listEvents, listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listEvents,
-  listStatuses,
-  parkFor,
-  restartAfter,
+  driveMinutes,
+  parkMinutes,
+  restartAfterMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
+} from '../../../test-utils/scenarios/recorder';
+import { HOUR_MS, MINUTE_MS, TEST_START_MS } from '../../../test-utils/time';
 
 describe('motion', () => {
   it.each([
@@ -16,9 +15,9 @@ describe('motion', () => {
     { speedMph: 5.1, expectedStatus: ['D', 1] },
   ])('records $expectedStatus at $speedMph mph', async ({ speedMph, expectedStatus }) => {
     const app = await createConnectedApp();
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
-    await driveFor(app, 1, speedMph);
+    await driveMinutes(app, 1, speedMph);
 
     expect(listStatuses(app).at(-1)).toEqual(expectedStatus);
   });
@@ -26,7 +25,7 @@ describe('motion', () => {
   it('stores the position and the engine values with automatic Driving', async () => {
     const app = await createConnectedApp();
 
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(listEvents(app, 'status').at(-1)).toMatchObject({
       status: 'D',
@@ -42,16 +41,16 @@ describe('motion', () => {
     const app = await createConnectedApp();
     await app.runtime.dutyLog.changeStatus({ status: 'D' });
 
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(listEvents(app, 'status').at(-1)).toMatchObject({ status: 'D', origin: 'auto' });
   });
 
   it('starts Driving in a headless runtime', async () => {
     const app = await (await createConnectedApp()).restart({ isHeadless: true });
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(listStatuses(app).at(-1)).toEqual(['D', 1]);
   });
@@ -64,7 +63,7 @@ describe('motion', () => {
     'reports isMoving $isMoving after $durationSec frames at $speedMph mph',
     async ({ isMoving, ...drive }) => {
       const app = await createConnectedApp();
-      await driveFor(app, 1);
+      await driveMinutes(app, 1);
 
       await app.fakes.vehicle.drive(drive);
 
@@ -74,13 +73,13 @@ describe('motion', () => {
 
   it('records an intermediate log after each hour, across a restart', async () => {
     const firstApp = await createConnectedApp();
-    await driveFor(firstApp, 90);
+    await driveMinutes(firstApp, 90);
     const app = await firstApp.restart();
 
-    await driveFor(app, 45);
+    await driveMinutes(app, 45);
 
     const logMinutes = listEvents(app, 'intermediate').map(
-      ({ startAt }) => (startAt - TEST_START_MS) / 60_000,
+      ({ startAt }) => (startAt - TEST_START_MS) / MINUTE_MS,
     );
     expect(logMinutes).toEqual([60, 120]);
   });
@@ -89,15 +88,15 @@ describe('motion', () => {
 describe('stop prompt', () => {
   async function createStoppedApp() {
     const app = await createConnectedApp();
-    await driveFor(app, 10);
-    await parkFor(app, 1);
+    await driveMinutes(app, 10);
+    await parkMinutes(app, 1);
     return app;
   }
 
   it('notifies the driver after 5 minutes', async () => {
     const app = await createStoppedApp();
 
-    await parkFor(app, 4);
+    await parkMinutes(app, 4);
 
     expect(app.fakes.notifications.getShownNotifications()).toMatchObject([
       { title: 'Are you still driving?' },
@@ -108,41 +107,41 @@ describe('stop prompt', () => {
     const app = await createStoppedApp();
     app.fakes.clock.suspendTimersWhile(() => true);
 
-    await parkFor(app, 10);
+    await parkMinutes(app, 10);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 16]);
   });
 
   it('does not time out when the vehicle moves again', async () => {
     const app = await createStoppedApp();
-    await parkFor(app, 4.5);
+    await parkMinutes(app, 4.5);
 
-    await driveFor(app, 5);
+    await driveMinutes(app, 5);
 
     expect(listStatuses(app)).toEqual([['D', 0]]);
   });
 
   it('cancels its notification when the vehicle moves again', async () => {
     const app = await createStoppedApp();
-    await parkFor(app, 4.5);
+    await parkMinutes(app, 4.5);
 
-    await driveFor(app, 5);
+    await driveMinutes(app, 5);
 
     expect(app.fakes.notifications.getShownNotifications()).toEqual([]);
   });
 
   it('restarts when the driver continues driving', async () => {
     const app = await createStoppedApp();
-    await parkFor(app, 4);
+    await parkMinutes(app, 4);
 
     await app.runtime.recorder.continueDriving();
-    await parkFor(app, 10);
+    await parkMinutes(app, 10);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 21]);
   });
 
   it('keeps its deadline while the app is not running', async () => {
-    const app = await restartAfter(await createStoppedApp(), 120, 0);
+    const app = await restartAfterMinutes(await createStoppedApp(), 120, 0);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 16]);
   });
@@ -151,7 +150,7 @@ describe('stop prompt', () => {
     const app = await createStoppedApp();
     await setRecorderInRange(app, false);
 
-    await parkFor(app, 10);
+    await parkMinutes(app, 10);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 16]);
   });
@@ -160,7 +159,7 @@ describe('stop prompt', () => {
     const app = await createStoppedApp();
     await setRecorderInRange(app, false);
 
-    await driveFor(app, 20);
+    await driveMinutes(app, 20);
     await setRecorderInRange(app, true);
 
     expect(listStatuses(app)).toEqual([['D', 0]]);
@@ -169,8 +168,8 @@ describe('stop prompt', () => {
   it('does not time out when the phone clock is set ahead', async () => {
     const app = await createStoppedApp();
 
-    app.fakes.clock.shiftWallClock(3_600_000);
-    await parkFor(app, 1);
+    app.fakes.clock.shiftWallClock(HOUR_MS);
+    await parkMinutes(app, 1);
 
     expect(listStatuses(app)).toEqual([['D', 0]]);
   });
@@ -203,7 +202,7 @@ describe('special categories', () => {
   async function createPowerCycledApp(change: typeof PERSONAL_CONVEYANCE | typeof YARD_MOVE) {
     const app = await createConnectedApp();
     await app.runtime.dutyLog.changeStatus(change);
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
     await setEngineOn(app, false);
     await setEngineOn(app, true);
     return app;
@@ -217,7 +216,7 @@ describe('special categories', () => {
       await app.runtime.dutyLog.changeStatus(change);
       await setEngineOn(app, true);
 
-      await driveFor(app, 5);
+      await driveMinutes(app, 5);
 
       expect(listStatuses(app)).toEqual([[change.specialCategory, 0]]);
     },
@@ -229,10 +228,10 @@ describe('special categories', () => {
       const app = await createConnectedApp();
       await app.runtime.dutyLog.changeStatus(change);
       await app.runtime.session.signOut();
-      await parkFor(app, 1);
+      await parkMinutes(app, 1);
       await app.signIn();
 
-      await driveFor(app, 1);
+      await driveMinutes(app, 1);
 
       expect(listStatuses(app).at(-1)).toEqual(['D', 1]);
     },
@@ -247,7 +246,7 @@ describe('special categories', () => {
   it('starts Driving when personal conveyance is not confirmed after a power cycle', async () => {
     const app = await createPowerCycledApp(PERSONAL_CONVEYANCE);
 
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(listStatuses(app).at(-1)).toEqual(['D', 1]);
   });
@@ -256,7 +255,7 @@ describe('special categories', () => {
     const app = await createPowerCycledApp(PERSONAL_CONVEYANCE);
 
     await app.runtime.recorder.continuePersonalConveyance();
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(listStatuses(app)).toEqual([['PC', 0]]);
   });

@@ -1,25 +1,28 @@
-import { buildDriver } from '../../../test-utils/builders';
-import { createConnectedApp, driveFor, listStatuses, parkFor } from '../../../test-utils/recorder';
+import { SECOND_DRIVER } from '../../../test-utils/builders/driver';
+import { listStatuses } from '../../../test-utils/scenarios/dutyLog';
+import {
+  createConnectedApp,
+  driveMinutes,
+  parkMinutes,
+} from '../../../test-utils/scenarios/recorder';
 import type { TestApp } from '../../../test-utils/testApp';
-
-const OTHER_DRIVER = buildDriver({ id: '00000000-0000-4000-8000-000000000002' });
 
 const listDrives = (app: TestApp) => app.runtime.recorder.driveReview.store.getState().drives;
 
 async function createSignedOutApp() {
   const app = await createConnectedApp();
   await app.runtime.session.signOut();
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   return app;
 }
 
 /** The unidentified drive starts at minute 1. */
 async function signInAfterDrive(minutes: number) {
   const app = await createSignedOutApp();
-  await driveFor(app, minutes);
-  await parkFor(app, 10);
+  await driveMinutes(app, minutes);
+  await parkMinutes(app, 10);
   await app.signIn();
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   return app;
 }
 
@@ -30,7 +33,7 @@ function answerFirstDrive(app: TestApp, isAccepted: boolean) {
 it('warns when the vehicle moves with nobody signed in after a restart', async () => {
   const app = await (await createSignedOutApp()).restart({ isHeadless: true });
 
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
 
   expect(app.fakes.notifications.getShownNotifications()).toMatchObject([
     { title: 'Stop and sign in' },
@@ -75,7 +78,7 @@ it.each([
     await answerFirstDrive(app, isAccepted);
     await app.runtime.session.signOut();
 
-    await app.signIn(OTHER_DRIVER);
+    await app.signIn(SECOND_DRIVER);
 
     expect(listDrives(app)).toHaveLength(driveCount);
   },
@@ -83,12 +86,12 @@ it.each([
 
 it('loses no driving when the driver signs out and in while moving', async () => {
   const app = await createConnectedApp();
-  await driveFor(app, 5);
+  await driveMinutes(app, 5);
 
   await app.runtime.session.signOut();
-  await driveFor(app, 5);
+  await driveMinutes(app, 5);
   await app.signIn();
-  await driveFor(app, 5);
+  await driveMinutes(app, 5);
 
   expect(listStatuses(app)).toEqual([
     ['D', 0],
@@ -111,7 +114,7 @@ it('clears the diagnostic when the drive is claimed', async () => {
   const app = await signInAfterDrive(31);
 
   await answerFirstDrive(app, true);
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
 
   expect(app.runtime.recorder.store.getState().diagnostics).toEqual([]);
 });

@@ -1,39 +1,31 @@
+import { advanceClock, getNotificationTitles } from '../../../test-utils/scenarios/device';
+import { listEvents } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  driveUnobserved,
-  listEvents,
-  parkFor,
-  restartAfter,
+  driveMinutes,
+  driveUnobservedMinutes,
+  parkMinutes,
+  restartAfterMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
-import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+} from '../../../test-utils/scenarios/recorder';
+import type { TestApp } from '../../../test-utils/testApp';
+import { DAY_MS, MINUTE_MS } from '../../../test-utils/time';
 
 const getMalfunctions = (app: TestApp) => app.runtime.recorder.store.getState().malfunctions;
 const getDiagnostics = (app: TestApp) => app.runtime.recorder.store.getState().diagnostics;
 
-async function disconnectFor(app: TestApp, minutes: number) {
+async function disconnectRecorder(app: TestApp, minutes: number) {
   await setRecorderInRange(app, false);
-  await parkFor(app, minutes);
+  await parkMinutes(app, minutes);
   await setRecorderInRange(app, true);
-}
-
-async function advanceDays(app: TestApp, dayCount: number) {
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    app.fakes.clock.advance(DAY_MS);
-    await flushAsyncWork();
-  }
 }
 
 describe('engine synchronization', () => {
   it('logs a diagnostic at a disconnect, and clears it at the reconnect', async () => {
     const app = await createConnectedApp();
 
-    await disconnectFor(app, 1);
+    await disconnectRecorder(app, 1);
 
     expect(listEvents(app, 'diagnostic')).toMatchObject([
       { code: '2', isActive: true, note: 'Vehicle unit disconnected' },
@@ -46,19 +38,19 @@ describe('engine synchronization', () => {
     { minutes: 11, expectedCodes: ['E'] },
   ])('sets $expectedCodes after 20 and $minutes minutes', async ({ minutes, expectedCodes }) => {
     const firstApp = await createConnectedApp();
-    await disconnectFor(firstApp, 20);
+    await disconnectRecorder(firstApp, 20);
     const app = await firstApp.restart();
 
-    await disconnectFor(app, minutes);
+    await disconnectRecorder(app, minutes);
 
     expect(getMalfunctions(app)).toEqual(expectedCodes);
   });
 
   it('clears the malfunction when the disconnects are 24 hours old', async () => {
     const app = await createConnectedApp();
-    await disconnectFor(app, 31);
+    await disconnectRecorder(app, 31);
 
-    await advanceDays(app, 1);
+    await advanceClock(app, DAY_MS);
 
     expect(listEvents(app, 'malfunction').map(({ isActive }) => isActive)).toEqual([true, false]);
   });
@@ -67,7 +59,7 @@ describe('engine synchronization', () => {
     const app = await createConnectedApp();
     await setEngineOn(app, false);
 
-    await disconnectFor(app, 60);
+    await disconnectRecorder(app, 60);
 
     expect(getMalfunctions(app)).toEqual([]);
   });
@@ -75,9 +67,9 @@ describe('engine synchronization', () => {
   it('withdraws the malfunction when the engine totals show that it was off', async () => {
     const app = await createConnectedApp();
     await setRecorderInRange(app, false);
-    await parkFor(app, 5);
+    await parkMinutes(app, 5);
     await setEngineOn(app, false);
-    await parkFor(app, 60);
+    await parkMinutes(app, 60);
 
     await setRecorderInRange(app, true);
 
@@ -107,7 +99,7 @@ describe('power', () => {
   ])(
     'sets $diagnostics and $malfunctions after $minutes missed minutes at $speedMph mph',
     async ({ minutes, speedMph, ...expectedFaults }) => {
-      const app = await restartAfter(await createConnectedApp(), minutes, speedMph);
+      const app = await restartAfterMinutes(await createConnectedApp(), minutes, speedMph);
 
       expect(app.runtime.recorder.store.getState()).toMatchObject(expectedFaults);
     },
@@ -122,9 +114,9 @@ describe('unrecorded motion', () => {
     'sets $expectedCodes for miles in a disconnect that began at $connectedSpeedMph mph',
     async ({ connectedSpeedMph, expectedCodes }) => {
       const app = await createConnectedApp();
-      await driveFor(app, 1, connectedSpeedMph);
+      await driveMinutes(app, 1, connectedSpeedMph);
       await setRecorderInRange(app, false);
-      await driveFor(app, 20);
+      await driveMinutes(app, 20);
 
       await setRecorderInRange(app, true);
 
@@ -143,19 +135,18 @@ describe('unrecorded motion', () => {
       await setRecorderInRange(app, false);
       await app.runtime.dutyLog.changeStatus({ status });
 
-      await driveFor(app, 1);
+      await driveMinutes(app, 1);
 
-      const titles = app.fakes.notifications.getShownNotifications().map(({ title }) => title);
-      expect(titles).toEqual(expectedTitles);
+      expect(getNotificationTitles(app)).toEqual(expectedTitles);
     },
   );
 
   it('reports driving that was missed more than 24 hours ago', async () => {
     const firstApp = await createConnectedApp();
-    driveUnobserved(firstApp, 60, 60);
+    driveUnobservedMinutes(firstApp, 60, 60);
     firstApp.fakes.vehicle.store.setState({ isEngineOn: false });
 
-    const app = await restartAfter(firstApp, 48 * 60, 0);
+    const app = await restartAfterMinutes(firstApp, 48 * 60, 0);
 
     expect(getMalfunctions(app)).toEqual(['P']);
   });
@@ -170,7 +161,7 @@ describe('timing', () => {
     const app = await createConnectedApp();
 
     app.fakes.clock.shiftWallClock(minutes * MINUTE_MS);
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
     expect(getMalfunctions(app)).toEqual(expectedCodes);
   });
@@ -180,7 +171,7 @@ describe('timing', () => {
     await setRecorderInRange(app, false);
 
     app.fakes.clock.shiftWallClock(-60 * MINUTE_MS);
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
     expect(getMalfunctions(app)).toEqual(['T']);
   });
@@ -188,10 +179,10 @@ describe('timing', () => {
   it('clears the malfunction when the clock is corrected', async () => {
     const app = await createConnectedApp();
     app.fakes.clock.shiftWallClock(60 * MINUTE_MS);
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
     app.fakes.clock.shiftWallClock(-60 * MINUTE_MS);
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
     expect(getMalfunctions(app)).toEqual([]);
   });
@@ -206,7 +197,7 @@ describe('positioning', () => {
     const app = await createConnectedApp();
     app.fakes.location.store.setState({ hasSignal: false });
 
-    await driveFor(app, minutes);
+    await driveMinutes(app, minutes);
 
     expect(getMalfunctions(app)).toEqual(expectedCodes);
   });
@@ -215,7 +206,7 @@ describe('positioning', () => {
     const app = await (await createConnectedApp()).restart();
     app.fakes.location.store.setState({ hasSignal: false });
 
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     expect(getDiagnostics(app)).toEqual(['3']);
   });
@@ -226,10 +217,10 @@ describe('data transfer', () => {
     const firstApp = await createConnectedApp();
     firstApp.server.route('GET /roadside/configuration', () => ({ isOperational: false }));
     await setEngineOn(firstApp, false);
-    await advanceDays(firstApp, 7);
+    await advanceClock(firstApp, DAY_MS, 7);
 
-    const app = await restartAfter(firstApp, 5 * 24 * 60, 0);
-    await parkFor(app, 1);
+    const app = await restartAfterMinutes(firstApp, 5 * 24 * 60, 0);
+    await parkMinutes(app, 1);
 
     expect(getMalfunctions(app)).toEqual([]);
   });
@@ -245,8 +236,8 @@ describe('data transfer', () => {
       const app = await createConnectedApp();
       app.server.route('GET /roadside/configuration', () => ({ isOperational }));
 
-      await advanceDays(app, dayCount);
-      await parkFor(app, 1);
+      await advanceClock(app, DAY_MS, dayCount);
+      await parkMinutes(app, 1);
 
       expect(app.runtime.recorder.store.getState()).toMatchObject(expectedFaults);
     },

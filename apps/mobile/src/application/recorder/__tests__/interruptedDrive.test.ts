@@ -1,15 +1,16 @@
+import { advanceClock } from '../../../test-utils/scenarios/device';
+import { listEvents, listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  driveUnobserved,
-  listEvents,
-  listStatuses,
-  parkFor,
-  restartAfter,
+  driveMinutes,
+  driveUnobservedMinutes,
+  parkMinutes,
+  restartAfterMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
-import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+} from '../../../test-utils/scenarios/recorder';
+import type { TestApp } from '../../../test-utils/testApp';
+import { MINUTE_MS } from '../../../test-utils/time';
 
 const NIGHT_MINUTES = 14 * 60;
 // The last motion is at minute 10, and the stop prompt times out 6 minutes later.
@@ -18,16 +19,16 @@ const ENDED_DRIVE = [
   ['ON', 16],
 ];
 
-async function createDrivingApp() {
+async function startAutomaticDrive() {
   const app = await createConnectedApp();
-  await driveFor(app, 10);
+  await driveMinutes(app, 10);
   return app;
 }
 
 describe('a process that is killed in Driving', () => {
   async function launchNextDayOutOfRange() {
-    const app = await createDrivingApp();
-    driveUnobserved(app, NIGHT_MINUTES, 0);
+    const app = await startAutomaticDrive();
+    driveUnobservedMinutes(app, NIGHT_MINUTES, 0);
     app.fakes.recorder.store.setState({ isInRange: false });
     return app.restart();
   }
@@ -37,7 +38,7 @@ describe('a process that is killed in Driving', () => {
     async (speedMph) => {
       const app = await launchNextDayOutOfRange();
 
-      await driveFor(app, 1, speedMph);
+      await driveMinutes(app, 1, speedMph);
 
       expect(listStatuses(app)).toEqual(ENDED_DRIVE);
     },
@@ -56,28 +57,28 @@ describe('a process that is killed in Driving', () => {
   });
 
   it('does not count a night of idling as Driving', async () => {
-    const firstApp = await createDrivingApp();
-    driveUnobserved(firstApp, 2, 60);
+    const firstApp = await startAutomaticDrive();
+    driveUnobservedMinutes(firstApp, 2, 60);
 
-    const app = await restartAfter(firstApp, NIGHT_MINUTES, 0);
+    const app = await restartAfterMinutes(firstApp, NIGHT_MINUTES, 0);
 
     expect(listStatuses(app)).toEqual(ENDED_DRIVE);
   });
 
   it('does not count a later shift of the truck as Driving', async () => {
-    const firstApp = await createDrivingApp();
+    const firstApp = await startAutomaticDrive();
     firstApp.fakes.vehicle.store.setState({ isEngineOn: false });
-    driveUnobserved(firstApp, 120, 0);
+    driveUnobservedMinutes(firstApp, 120, 0);
     firstApp.fakes.vehicle.store.setState({ isEngineOn: true });
-    driveUnobserved(firstApp, 480, 60);
+    driveUnobservedMinutes(firstApp, 480, 60);
 
-    const app = await restartAfter(firstApp, 1, 0);
+    const app = await restartAfterMinutes(firstApp, 1, 0);
 
     expect(listStatuses(app)).toEqual(ENDED_DRIVE);
   });
 
   it('does not give the end of the drive the position and odometer of the next day', async () => {
-    const app = await restartAfter(await createDrivingApp(), NIGHT_MINUTES, 0);
+    const app = await restartAfterMinutes(await startAutomaticDrive(), NIGHT_MINUTES, 0);
 
     expect(listEvents(app, 'status').at(-1)).toMatchObject({
       status: 'ON',
@@ -87,19 +88,19 @@ describe('a process that is killed in Driving', () => {
   });
 
   it('continues the drive when the odometer accounts for the time', async () => {
-    const app = await restartAfter(await createDrivingApp(), 90, 50);
+    const app = await restartAfterMinutes(await startAutomaticDrive(), 90, 50);
 
     expect(listStatuses(app)).toEqual([['D', 0]]);
   });
 
   it('ends a drive of which it received only the first frame', async () => {
     const firstApp = await createConnectedApp();
-    await driveFor(firstApp, 0);
-    driveUnobserved(firstApp, NIGHT_MINUTES, 0);
+    await driveMinutes(firstApp, 0);
+    driveUnobservedMinutes(firstApp, NIGHT_MINUTES, 0);
     firstApp.fakes.recorder.store.setState({ isInRange: false });
     const app = await firstApp.restart();
 
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 6]);
   });
@@ -107,7 +108,7 @@ describe('a process that is killed in Driving', () => {
 
 describe('a connection that is lost in Driving', () => {
   async function createDisconnectedApp({ hasSignal }: { hasSignal: boolean }) {
-    const app = await createDrivingApp();
+    const app = await startAutomaticDrive();
     app.fakes.location.store.setState({ hasSignal });
     await setRecorderInRange(app, false);
     return app;
@@ -116,8 +117,8 @@ describe('a connection that is lost in Driving', () => {
   it('ends the drive 6 minutes after GPS shows the stop', async () => {
     const app = await createDisconnectedApp({ hasSignal: true });
 
-    await driveFor(app, 50);
-    await parkFor(app, 10);
+    await driveMinutes(app, 50);
+    await parkMinutes(app, 10);
 
     expect(listStatuses(app)).toEqual([
       ['D', 0],
@@ -128,7 +129,7 @@ describe('a connection that is lost in Driving', () => {
   it('records intermediate logs with the GPS position', async () => {
     const app = await createDisconnectedApp({ hasSignal: true });
 
-    await driveFor(app, 55);
+    await driveMinutes(app, 55);
 
     expect(listEvents(app, 'intermediate')).toMatchObject([
       { locationSource: 'gps', odometer: null },
@@ -141,17 +142,16 @@ describe('a connection that is lost in Driving', () => {
   ])('records $expectedStatuses after $minutes minutes without GPS', async (testCase) => {
     const app = await createDisconnectedApp({ hasSignal: false });
 
-    app.fakes.clock.advance(testCase.minutes * 60_000);
-    await flushAsyncWork();
+    await advanceClock(app, testCase.minutes * MINUTE_MS);
 
     expect(listStatuses(app)).toEqual(testCase.expectedStatuses);
   });
 
   it('limits the drive to the engine time without GPS', async () => {
     const app = await createDisconnectedApp({ hasSignal: false });
-    await driveFor(app, 10);
+    await driveMinutes(app, 10);
     await setEngineOn(app, false);
-    await parkFor(app, 15);
+    await parkMinutes(app, 15);
 
     await setRecorderInRange(app, true);
 

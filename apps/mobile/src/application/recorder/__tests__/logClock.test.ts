@@ -1,22 +1,21 @@
+import { listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listStatuses,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
-
-const HOUR_MS = 3_600_000;
+} from '../../../test-utils/scenarios/recorder';
+import { HOUR_MS } from '../../../test-utils/time';
 
 describe.each([HOUR_MS, -HOUR_MS])('with the phone clock shifted by %d ms', (shiftMs) => {
   it('records a drive at its true length', async () => {
     const app = await createConnectedApp();
-    await driveFor(app, 10);
+    await driveMinutes(app, 10);
 
     app.fakes.clock.shiftWallClock(shiftMs);
-    await driveFor(app, 10);
-    await parkFor(app, 1);
+    await driveMinutes(app, 10);
+    await parkMinutes(app, 1);
     await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
 
     expect(listStatuses(app)).toEqual([
@@ -32,7 +31,7 @@ describe.each([HOUR_MS, -HOUR_MS])('with the phone clock shifted by %d ms', (shi
       await setEngineOn(app, false);
       await setRecorderInRange(app, isInRange);
       app.fakes.clock.shiftWallClock(shiftMs);
-      await parkFor(app, 1);
+      await parkMinutes(app, 1);
       await setRecorderInRange(app, false);
 
       app.fakes.clock.shiftWallClock(-shiftMs);
@@ -45,7 +44,7 @@ describe.each([HOUR_MS, -HOUR_MS])('with the phone clock shifted by %d ms', (shi
 
 it('does not shorten a drive for a restart with the clock set back and Bluetooth off', async () => {
   const firstApp = await createConnectedApp();
-  await driveFor(firstApp, 50);
+  await driveMinutes(firstApp, 50);
   firstApp.fakes.clock.shiftWallClock(-HOUR_MS / 2);
   firstApp.fakes.recorder.store.setState({ access: 'off' });
   const app = await firstApp.restart();

@@ -1,10 +1,10 @@
+import { advanceClock } from '../../../test-utils/scenarios/device';
 import {
   createConnectedApp,
-  driveFor,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
-import { flushAsyncWork } from '../../../test-utils/testApp';
+} from '../../../test-utils/scenarios/recorder';
 
 describe.each([
   { failure: { isInRange: false }, disconnectCause: 'unreachable' },
@@ -17,7 +17,7 @@ describe.each([
     const app = await createConnectedApp();
 
     app.fakes.recorder.store.setState(failure);
-    await parkFor(app, 0.5);
+    await parkMinutes(app, 0.5);
 
     expect(app.runtime.recorder.store.getState()).toMatchObject({
       connection: 'disconnected',
@@ -31,10 +31,10 @@ describe.each([
     const workingState = app.fakes.recorder.store.getState();
     app.fakes.appLifecycle.store.setState({ isInForeground: false });
     app.fakes.recorder.store.setState(failure);
-    await parkFor(app, 2);
+    await parkMinutes(app, 2);
 
     app.fakes.recorder.store.setState(workingState);
-    await parkFor(app, 0.5);
+    await parkMinutes(app, 0.5);
 
     expect(app.runtime.recorder.store.getState().connection).toBe('connected');
   });
@@ -60,8 +60,7 @@ it.each([
     await setRecorderInRange(firstApp, false);
     const app = await firstApp.restart();
 
-    app.fakes.clock.advance(elapsedSec * 1000);
-    await flushAsyncWork();
+    await advanceClock(app, elapsedSec * 1000);
 
     expect(app.runtime.recorder.store.getState().connection).toBe(expectedConnection);
   },
@@ -69,7 +68,7 @@ it.each([
 
 it('stops reporting motion at a disconnect', async () => {
   const app = await createConnectedApp();
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
 
   await setRecorderInRange(app, false);
 

@@ -1,26 +1,26 @@
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
+import { buildDriver, buildDriverWithEldExpiry } from '../../../test-utils/builders/driver';
+import { listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listStatuses,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
+} from '../../../test-utils/scenarios/recorder';
+import { MINUTE_MS, TEST_START_MS } from '../../../test-utils/time';
 
 describe('entitlement expiry', () => {
   async function createAppExpiredInMotion() {
-    const expiresAt = new Date(TEST_START_MS + 5 * 60_000).toISOString();
-    const driver = buildDriver({ entitlementExpiries: [{ name: 'eld', expiresAt }] });
+    const driver = buildDriverWithEldExpiry(TEST_START_MS + 5 * MINUTE_MS);
     const app = await createConnectedApp(driver);
-    await driveFor(app, 10);
+    await driveMinutes(app, 10);
     return app;
   }
 
   it('records the drive in progress to its end, across a restart', async () => {
     const app = await (await createAppExpiredInMotion()).restart();
 
-    await driveFor(app, 60);
-    await parkFor(app, 10);
+    await driveMinutes(app, 60);
+    await parkMinutes(app, 10);
 
     expect(listStatuses(app).at(-1)).toEqual(['ON', 76]);
   });
@@ -28,7 +28,7 @@ describe('entitlement expiry', () => {
   it('disconnects the recorder when the drive ends', async () => {
     const app = await createAppExpiredInMotion();
 
-    await parkFor(app, 10);
+    await parkMinutes(app, 10);
 
     expect(app.runtime.recorder.store.getState().connection).toBe('idle');
   });
@@ -36,7 +36,7 @@ describe('entitlement expiry', () => {
   it('stops location updates when the drive ends', async () => {
     const app = await createAppExpiredInMotion();
 
-    await parkFor(app, 10);
+    await parkMinutes(app, 10);
 
     expect(app.fakes.location.store.getState().isSubscribed).toBe(false);
   });
@@ -45,15 +45,15 @@ describe('entitlement expiry', () => {
 describe('vehicle selection', () => {
   it('is refused in motion', async () => {
     const app = await createConnectedApp();
-    await driveFor(app, 1);
+    await driveMinutes(app, 1);
 
     await expect(app.runtime.recorder.selectVehicle(null)).rejects.toThrow('while it is moving');
   });
 
   it('ends automatic Driving when the driver leaves the truck', async () => {
     const app = await createConnectedApp();
-    await driveFor(app, 10);
-    await parkFor(app, 1);
+    await driveMinutes(app, 10);
+    await parkMinutes(app, 1);
 
     await app.runtime.recorder.selectVehicle(null);
 

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { findEntryAt } from '../../../domain/eld/timeline';
 import {
   createConnectedApp,
-  driveFor,
-  parkFor,
-  restartAfter,
+  driveMinutes,
+  parkMinutes,
+  restartAfterMinutes,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
+} from '../../../test-utils/scenarios/recorder';
 
 const ACTIONS = [
   'drive',
@@ -41,15 +41,15 @@ async function runSteps(steps: Step[]) {
     const { action, minutes, isInRange } = step;
     await setRecorderInRange(app, isInRange);
     const startMs = app.fakes.clock.getNowMs();
-    if (action === 'drive') await driveFor(app, minutes);
-    if (action === 'park' || action === 'rest') await parkFor(app, minutes);
+    if (action === 'drive') await driveMinutes(app, minutes);
+    if (action === 'park' || action === 'rest') await parkMinutes(app, minutes);
     if (action === 'rest') await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
-    if (action === 'restartParked') app = await restartAfter(app, minutes, 0);
-    if (action === 'restartMoving') app = await restartAfter(app, minutes, 60);
-    if (action === 'restartNextDay') app = await restartAfter(app, 14 * 60, 0);
+    if (action === 'restartParked') app = await restartAfterMinutes(app, minutes, 0);
+    if (action === 'restartMoving') app = await restartAfterMinutes(app, minutes, 60);
+    if (action === 'restartNextDay') app = await restartAfterMinutes(app, 14 * 60, 0);
     timedSteps.push({ ...step, startMs, endMs: app.fakes.clock.getNowMs() });
   }
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
 
   const { timeline } = app.runtime.dutyLog.store.getState().log;
   return timedSteps.map(({ startMs, endMs, ...step }) => ({

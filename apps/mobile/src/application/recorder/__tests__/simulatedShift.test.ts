@@ -1,15 +1,14 @@
 import { TIME_ZONE_ROUTE } from '../../../../dev/fakes/timeZoneRoute';
-import { serveDutyLog } from '../../../test-utils/dutyLogServer';
+import { listEvents, listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listEvents,
-  listStatuses,
-  parkFor,
-  restartAfter,
+  driveMinutes,
+  parkMinutes,
+  restartAfterMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
+} from '../../../test-utils/scenarios/recorder';
+import { serveDutyLog } from '../../../test-utils/servers/dutyLogServer';
 import type { TestApp } from '../../../test-utils/testApp';
 
 let app: TestApp;
@@ -19,23 +18,23 @@ beforeAll(async () => {
   app.fakes.vehicle.store.setState({ route: TIME_ZONE_ROUTE });
 
   // Pre-trip inspection, then a drive to a dock, where the stop prompt goes unanswered.
-  await parkFor(app, 15);
-  await driveFor(app, 20);
-  await parkFor(app, 45);
+  await parkMinutes(app, 15);
+  await driveMinutes(app, 20);
+  await parkMinutes(app, 45);
 
   // A drive into Eastern time, with a Bluetooth drop and a process restart.
-  await driveFor(app, 10);
+  await driveMinutes(app, 10);
   await setRecorderInRange(app, false);
-  await driveFor(app, 10);
+  await driveMinutes(app, 10);
   await setRecorderInRange(app, true);
-  await driveFor(app, 19.5);
-  app = await restartAfter(app, 0.5, 60);
-  await driveFor(app, 30);
-  await parkFor(app, 2);
+  await driveMinutes(app, 19.5);
+  app = await restartAfterMinutes(app, 0.5, 60);
+  await driveMinutes(app, 30);
+  await parkMinutes(app, 2);
 
   await app.runtime.dutyLog.changeStatus({ status: 'OFF', specialCategory: 'PC', note: 'Motel' });
-  await driveFor(app, 10, 30);
-  await parkFor(app, 1);
+  await driveMinutes(app, 10, 30);
+  await parkMinutes(app, 1);
   await setEngineOn(app, false);
   await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
 });

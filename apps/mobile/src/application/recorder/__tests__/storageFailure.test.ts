@@ -1,17 +1,16 @@
+import { listEvents, listStatuses } from '../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listEvents,
-  listStatuses,
-  parkFor,
-} from '../../../test-utils/recorder';
+  driveMinutes,
+  parkMinutes,
+} from '../../../test-utils/scenarios/recorder';
 import { flushAsyncWork } from '../../../test-utils/testApp';
 
 async function driveWithReadOnlyStorage() {
   const app = await createConnectedApp();
   await flushAsyncWork();
   await app.database.run('PRAGMA query_only = ON');
-  await driveFor(app, 0.5);
+  await driveMinutes(app, 0.5);
   return app;
 }
 
@@ -23,10 +22,10 @@ it('shows the malfunction while nothing can be stored', async () => {
 
 async function restoreStorageAfterDrive() {
   const app = await driveWithReadOnlyStorage();
-  await driveFor(app, 9.5);
-  await parkFor(app, 10);
+  await driveMinutes(app, 9.5);
+  await parkMinutes(app, 10);
   await app.database.run('PRAGMA query_only = OFF');
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   return app;
 }
 
@@ -50,7 +49,7 @@ it('stores a buffered drive with its original odometer readings', async () => {
 
 it('stores a buffered drive before the status that the driver picks next', async () => {
   const app = await driveWithReadOnlyStorage();
-  await parkFor(app, 1.5);
+  await parkMinutes(app, 1.5);
 
   await app.database.run('PRAGMA query_only = OFF');
   await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
@@ -65,7 +64,7 @@ it('logs the malfunction once storage works again', async () => {
   const app = await driveWithReadOnlyStorage();
 
   await app.database.run('PRAGMA query_only = OFF');
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
 
   expect(listEvents(app, 'malfunction')).toMatchObject([
     { code: 'R', isActive: true },

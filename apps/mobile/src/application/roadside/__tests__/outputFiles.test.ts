@@ -1,9 +1,11 @@
 import { NetworkError } from '../../../api/errors';
 import { getRetentionRange, getRoadsideRange } from '../../../domain/eld/report/dateRanges';
-import { serveDutyLog } from '../../../test-utils/dutyLogServer';
-import { createRoadsideApp } from '../../../test-utils/roadside';
-import { simulateLog } from '../../../test-utils/simulatedLog';
+import { simulateLog } from '../../../test-utils/builders/simulatedLog';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
+import { createRoadsideApp } from '../../../test-utils/scenarios/roadside';
+import { serveDutyLog } from '../../../test-utils/servers/dutyLogServer';
 import type { TestApp } from '../../../test-utils/testApp';
+import { HOUR_MS } from '../../../test-utils/time';
 
 const TODAY = '2027-01-08';
 
@@ -22,7 +24,7 @@ async function shareContent(app: TestApp, range = getRetentionRange(TODAY)) {
 it("has the current position in header line 6 when the phone's clock is wrong", async () => {
   const app = await createRoadsideApp();
   await app.runtime.locationFeed.getCurrentFix();
-  app.runtime.logClock.setOffsetMs(-3_600_000);
+  app.runtime.logClock.setOffsetMs(-HOUR_MS);
 
   const content = await shareContent(app);
 
@@ -41,7 +43,7 @@ describe('after deleteLocalData', () => {
 
   it('builds the same 8-day file offline', async () => {
     const app = await createSyncedApp();
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
     const expected = await shareContent(app, getRoadsideRange(TODAY));
 
     await app.runtime.dutyLog.deleteLocalData();
@@ -51,7 +53,7 @@ describe('after deleteLocalData', () => {
 
   it('refuses a longer range offline', async () => {
     const app = await createSyncedApp();
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
 
     await app.runtime.dutyLog.deleteLocalData();
 

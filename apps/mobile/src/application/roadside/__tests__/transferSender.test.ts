@@ -1,7 +1,10 @@
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { createRoadsideApp, setTransferOutcome } from '../../../test-utils/roadside';
+import { advanceClock } from '../../../test-utils/scenarios/device';
+import { createRoadsideApp, setTransferOutcome } from '../../../test-utils/scenarios/roadside';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { createTestApp, flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+import { HOUR_MS } from '../../../test-utils/time';
 
+const POLL_INTERVAL_MS = 3000;
 const SIGN_ROUTE = 'POST /roadside/authentication-values';
 const UPLOAD_ROUTE = 'POST /roadside/transfer';
 const STATUS_ROUTE = 'GET /roadside/transfer/:id';
@@ -12,11 +15,6 @@ function loseResponse(): never {
 
 async function startTransfer(app: TestApp) {
   void app.runtime.roadside.transfers.send({ method: 'email', routingCode: 'IL4821' });
-  await flushAsyncWork();
-}
-
-async function runPoll(app: TestApp, elapsedMs = 3000) {
-  app.fakes.clock.advance(elapsedMs);
   await flushAsyncWork();
 }
 
@@ -44,7 +42,7 @@ it.each(['sending', 'sent', 'accepted', 'rejected', 'failed'] as const)(
     await startTransfer(app);
     setTransferOutcome(app.server, status);
 
-    await runPoll(app);
+    await advanceClock(app, POLL_INTERVAL_MS);
 
     expect(getTransfer(app)?.status).toBe(status);
   },
@@ -55,8 +53,8 @@ it('stops polling after a final status', async () => {
   setTransferOutcome(app.server, 'sent');
   await startTransfer(app);
 
-  await runPoll(app);
-  await runPoll(app);
+  await advanceClock(app, POLL_INTERVAL_MS);
+  await advanceClock(app, POLL_INTERVAL_MS);
 
   expect(app.server.getRequests(STATUS_ROUTE)).toHaveLength(1);
 });
@@ -65,7 +63,7 @@ it('reports unconfirmed when the server is still sending after 90 seconds', asyn
   const app = await createRoadsideApp();
   await startTransfer(app);
 
-  await runPoll(app, 90_000);
+  await advanceClock(app, 90_000);
 
   expect(getTransfer(app)?.status).toBe('unconfirmed');
 });
@@ -74,8 +72,8 @@ it('stops polling after an hour without a final status', async () => {
   const app = await createRoadsideApp();
   await startTransfer(app);
 
-  await runPoll(app, 3_600_000);
-  await runPoll(app);
+  await advanceClock(app, HOUR_MS);
+  await advanceClock(app, POLL_INTERVAL_MS);
 
   expect(app.server.getRequests(STATUS_ROUTE)).toHaveLength(1);
 });
@@ -109,7 +107,7 @@ it.each([
   app.server.route(STATUS_ROUTE, statusHandler);
   await startTransfer(app);
 
-  await runPoll(app);
+  await advanceClock(app, POLL_INTERVAL_MS);
 
   expect(getTransfer(app)?.status).toBe(expected);
 });
@@ -129,7 +127,7 @@ it('discards the transfer at sign-out', async () => {
   await startTransfer(app);
 
   await app.runtime.session.signOut();
-  await runPoll(app);
+  await advanceClock(app, POLL_INTERVAL_MS);
 
   expect(getTransfer(app)).toBeNull();
 });

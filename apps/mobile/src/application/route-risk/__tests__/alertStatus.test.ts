@@ -1,24 +1,25 @@
+import { buildHazard } from '../../../test-utils/builders/hazards';
+import {
+  advanceClock,
+  getNotificationTitles,
+  setNetworkMode,
+} from '../../../test-utils/scenarios/device';
 import {
   createDrivingApp,
   createRouteRiskApp,
   driveDistance,
   getDriveStatus,
-  getNotificationTitles,
   parkVehicle,
   startDrive,
-} from '../../../test-utils/driving';
-import { buildHazard } from '../../../test-utils/hazards';
-import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+} from '../../../test-utils/scenarios/routeRisk';
+import type { TestApp } from '../../../test-utils/testApp';
 
 const GPS_LOSS_PHRASE = 'Attention. No GPS signal. Hazard alerts are paused.';
 const DATA_LOSS_PHRASE = 'Attention. No hazard data for this area. Hazard alerts are paused.';
 const RECOVERY_PHRASE = 'Notice. Hazard alerts are back on.';
 
-async function interruptGps(app: TestApp, durationSec: number) {
-  for (let elapsedSec = 0; elapsedSec < durationSec; elapsedSec += 1) {
-    app.fakes.clock.advance(1000);
-    await flushAsyncWork();
-  }
+function interruptGps(app: TestApp, durationSec: number) {
+  return advanceClock(app, 1000, durationSec);
 }
 
 async function createBackgroundApp(hazards = [buildHazard({ northM: 1000 })]) {
@@ -142,7 +143,7 @@ describe('in the background', () => {
 
   it('announces missing hazard data in a dead zone that is longer than the cached area', async () => {
     const app = await createBackgroundApp([]);
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
 
     await driveDistance(app, 200_000);
 
@@ -197,7 +198,7 @@ describe('without a speech engine', () => {
 
   it('shows a loss that it cannot speak as a notification', async () => {
     const app = await createAppAfterFailedAlert();
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
     await app.runtime.routeRisk.hazardCache.clear();
 
     await parkVehicle(app, 35);

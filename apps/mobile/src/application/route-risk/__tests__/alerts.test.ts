@@ -1,3 +1,4 @@
+import { buildHazard, buildLocationFix } from '../../../test-utils/builders/hazards';
 import {
   createDrivingApp,
   driveDistance,
@@ -5,9 +6,9 @@ import {
   parkVehicle,
   resetVehiclePosition,
   startDrive,
-} from '../../../test-utils/driving';
-import { buildHazard, buildLocationFix } from '../../../test-utils/hazards';
+} from '../../../test-utils/scenarios/routeRisk';
 import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
+import { MINUTE_MS } from '../../../test-utils/time';
 
 const HAZARD = buildHazard({ northM: 1000 });
 const PHRASE = 'Caution. Rear-end crash area in a quarter mile.';
@@ -217,7 +218,7 @@ describe('failures', () => {
   it('speaks the alert while a hazard download is stalled', async () => {
     const app = await createDrivingApp([HAZARD]);
     app.server.route('GET /hazards', () => new Promise(() => undefined));
-    app.fakes.clock.advance(16 * 60_000);
+    app.fakes.clock.advance(16 * MINUTE_MS);
     await emitFixAt(app, 400);
 
     await emitFixAt(app, 600);

@@ -1,12 +1,13 @@
 import { BUNDLED_DISCLAIMER } from '../../../domain/hazards/disclaimer';
-import { buildDriver } from '../../../test-utils/builders';
+import { buildDriver } from '../../../test-utils/builders/driver';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
 import {
   createDrivingApp,
   createRouteRiskApp,
   getDriveStatus,
   parkVehicle,
-} from '../../../test-utils/driving';
-import { serveFlags } from '../../../test-utils/hazards';
+} from '../../../test-utils/scenarios/routeRisk';
+import { serveFlags } from '../../../test-utils/servers/routeRiskServer';
 import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 async function createAppWithAcceptance() {
@@ -30,7 +31,7 @@ describe('disclaimer', () => {
 
   it('can be accepted offline', async () => {
     const app = await createRouteRiskApp();
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
 
     await app.runtime.routeRisk.gate.acceptDisclaimer('1');
 
@@ -40,12 +41,11 @@ describe('disclaimer', () => {
   it('uploads an offline acceptance once the network reconnects', async () => {
     const app = await createRouteRiskApp();
     const acceptances = app.server.acceptBatches('POST /disclaimer-acceptances');
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
     await app.runtime.routeRisk.gate.acceptDisclaimer('1');
     await flushAsyncWork();
 
-    app.fakes.network.store.setState({ mode: 'online' });
-    await flushAsyncWork();
+    await setNetworkMode(app, 'online');
 
     expect(acceptances).toMatchObject([{ version: '1', acceptedAt: '2027-01-08T20:12:00.000Z' }]);
   });

@@ -1,14 +1,15 @@
 import { storedDrive } from '../../../db/repositories/routeRisk';
 import { DEVICE_OWNER_ID } from '../../../db/repositories/storedValues';
+import { buildHazard } from '../../../test-utils/builders/hazards';
+import { getNotificationTitles, setNetworkMode } from '../../../test-utils/scenarios/device';
 import {
   createDrivingApp,
   driveDistance,
   getDriveStatus,
-  getNotificationTitles,
   parkVehicle,
-} from '../../../test-utils/driving';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { buildHazard, serveFlags } from '../../../test-utils/hazards';
+} from '../../../test-utils/scenarios/routeRisk';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
+import { serveFlags } from '../../../test-utils/servers/routeRiskServer';
 import { flushAsyncWork, type TestApp } from '../../../test-utils/testApp';
 
 const HAZARD = buildHazard({ northM: 1000 });
@@ -202,7 +203,7 @@ describe('a withdrawn preview', () => {
     const app = await createDrivingApp();
     serveFlags(app.server, { previewWithdrawn: true });
     await app.runtime.routeRisk.preview.refresh();
-    app.fakes.network.store.setState({ mode: 'offline' });
+    await setNetworkMode(app, 'offline');
 
     const restartedApp = await app.restart();
 

@@ -1,4 +1,6 @@
 import { NetworkError } from '../../../api/errors';
+import { buildHazard, getTestPosition, TEST_ORIGIN } from '../../../test-utils/builders/hazards';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
 import {
   createDrivingApp,
   createRouteRiskApp,
@@ -6,13 +8,8 @@ import {
   getDriveStatus,
   parkVehicle,
   startDrive,
-} from '../../../test-utils/driving';
-import {
-  buildHazard,
-  getTestPosition,
-  serveHazards,
-  TEST_ORIGIN,
-} from '../../../test-utils/hazards';
+} from '../../../test-utils/scenarios/routeRisk';
+import { serveHazards } from '../../../test-utils/servers/routeRiskServer';
 
 const HAZARD = buildHazard({ northM: 1000 });
 const REFRESH_DELAY_SEC = 16 * 60;
@@ -20,7 +17,7 @@ const REFRESH_DELAY_SEC = 16 * 60;
 it('alerts on a drive that starts offline after a restart', async () => {
   const app = await createRouteRiskApp([HAZARD]);
   await app.runtime.routeRisk.hazardCache.refreshAround(TEST_ORIGIN);
-  app.fakes.network.store.setState({ mode: 'offline' });
+  await setNetworkMode(app, 'offline');
   const restartedApp = await app.restart();
 
   await startDrive(restartedApp);
@@ -55,7 +52,7 @@ it.each([
   { area: 'an area that was never downloaded', mode: 'offline', expectedStatus: 'noHazardData' },
 ] as const)('has the status $expectedStatus in $area', async ({ mode, expectedStatus }) => {
   const app = await createRouteRiskApp([]);
-  app.fakes.network.store.setState({ mode });
+  await setNetworkMode(app, mode);
 
   await startDrive(app);
 

@@ -1,5 +1,10 @@
-import { createDrivingApp, driveDistance, getDriveStatus } from '../../../test-utils/driving';
-import { buildHazard } from '../../../test-utils/hazards';
+import { buildHazard } from '../../../test-utils/builders/hazards';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
+import {
+  createDrivingApp,
+  driveDistance,
+  getDriveStatus,
+} from '../../../test-utils/scenarios/routeRisk';
 import type { TestApp } from '../../../test-utils/testApp';
 
 // 1,151 km at 65 mph take 11 hours. The type makes a hazard recognizable in its phrase.
@@ -42,11 +47,11 @@ beforeAll(async () => {
   recordAlerts();
 
   await driveToKm(250);
-  app.fakes.network.store.setState({ mode: 'offline' });
+  await setNetworkMode(app, 'offline');
   await driveToKm(281.8);
   await restartProcess();
   await driveToKm(310);
-  app.fakes.network.store.setState({ mode: 'online' });
+  await setNetworkMode(app, 'online');
 
   await driveToKm(TUNNEL_HAZARD_KM - 2);
   app.fakes.location.store.setState({ hasSignal: false });

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { ClockTime } from '../../../domain/eld/editTimes';
+import type { ClockTime } from '../../../domain/eld/changes/editTimes';
 import { ThemeContext } from '../../../theme/ThemeContext';
 import type { TimePickerProps } from '../timePicker';
 

@@ -1,6 +1,6 @@
-import { TEST_START_MS } from '../../../test-utils/builders';
-import { buildDutyRecord, buildLogEvent } from '../../../test-utils/logEvents';
-import { getDayIndex } from '../../hours/logDays';
+import { buildDutyRecord, buildLogEvent } from '../../../test-utils/builders/logEvents';
+import { TEST_START_MS } from '../../../test-utils/time';
+import { getDayIndex } from '../../logDays';
 import { getInstantMs } from '../../timeZone';
 import { findMissingTripFields, listCertificationDays } from '../certification';
 import type { LogEvent, TripDetails } from '../events';

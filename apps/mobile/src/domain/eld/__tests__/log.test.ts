@@ -1,4 +1,4 @@
-import { buildDutyRecord, buildLogEvent } from '../../../test-utils/logEvents';
+import { buildDutyRecord, buildLogEvent } from '../../../test-utils/builders/logEvents';
 import type { LogEvent } from '../events';
 import { getTripDetails, resolveLog } from '../log';
 

@@ -4,8 +4,8 @@ import {
   buildDutyHistory,
   buildDutyRecord,
   buildLogEvent,
-  HOUR_MS,
-} from '../../../test-utils/logEvents';
+} from '../../../test-utils/builders/logEvents';
+import { HOUR_MS } from '../../../test-utils/time';
 import { DUTY_STATUSES, type DutyRecord, type LogEvent } from '../events';
 import { resolveLog } from '../log';
 import { findEntryAt } from '../timeline';

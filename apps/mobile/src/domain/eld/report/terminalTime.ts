@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { getDayIndex, getDayStartMs } from '../../hours/logDays';
+import { getDayIndex, getDayStartMs } from '../../logDays';
 
 /** Negative west of Greenwich. It converts time zones only on the day of a daylight-saving change. */
 export function getUtcOffsetMs(instantMs: number, timezone: string): number {

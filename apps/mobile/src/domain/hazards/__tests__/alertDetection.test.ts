@@ -1,4 +1,4 @@
-import { buildHazard, buildLocationFix } from '../../../test-utils/hazards';
+import { buildHazard, buildLocationFix } from '../../../test-utils/builders/hazards';
 import type { LocationFix } from '../../location';
 import { createDetectionState, detectAlerts } from '../alertDetection';
 import type { Hazard } from '../hazard';

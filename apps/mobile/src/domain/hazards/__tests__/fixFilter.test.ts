@@ -1,5 +1,5 @@
-import { TEST_START_MS } from '../../../test-utils/builders';
-import { buildLocationFix } from '../../../test-utils/hazards';
+import { buildLocationFix } from '../../../test-utils/builders/hazards';
+import { TEST_START_MS } from '../../../test-utils/time';
 import { extendTrack } from '../fixFilter';
 
 const TRACK = extendTrack([], buildLocationFix(), TEST_START_MS)!;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { MINUTE_MS } from '../../../test-utils/time';
 import { DUTY_STATUSES } from '../../eld/events';
 import { calculateHoursOfService } from '../hoursOfService';
 import hoursCases from './hoursCases.json';
@@ -28,10 +29,10 @@ it.each(v.parse(v.array(caseSchema), hoursCases))(
     });
 
     expect({
-      driveRemainingMin: hours.driveRemainingMs / 60_000,
-      windowRemainingMin: hours.windowRemainingMs / 60_000,
-      cycleRemainingMin: hours.cycleRemainingMs / 60_000,
-      breakRemainingMin: hours.breakRemainingMs / 60_000,
+      driveRemainingMin: hours.driveRemainingMs / MINUTE_MS,
+      windowRemainingMin: hours.windowRemainingMs / MINUTE_MS,
+      cycleRemainingMin: hours.cycleRemainingMs / MINUTE_MS,
+      breakRemainingMin: hours.breakRemainingMs / MINUTE_MS,
       violations: hours.violations.map(({ rule, startAt }) => ({ rule, startAt })),
     }).toEqual(expected);
   },

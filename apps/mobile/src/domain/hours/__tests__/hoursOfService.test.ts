@@ -1,5 +1,5 @@
-import { buildHoursInput, buildHoursSnapshot } from '../../../test-utils/hours';
-import { HOUR_MS } from '../../../test-utils/logEvents';
+import { buildHoursInput, buildHoursSnapshot } from '../../../test-utils/builders/hours';
+import { HOUR_MS } from '../../../test-utils/time';
 import { canDeclareAdverseConditions } from '../adverseConditions';
 import { getDayLog } from '../dayLog';
 import { calculateHoursOfService, createHoursCalculator } from '../hoursOfService';

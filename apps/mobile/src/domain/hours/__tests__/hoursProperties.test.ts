@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { MINUTE_MS } from '../../../test-utils/time';
 import { DUTY_STATUSES } from '../../eld/events';
 import { addDaysToIsoDate } from '../../timeZone';
 import { getDayLog, roundDayTotals } from '../dayLog';
@@ -8,7 +9,6 @@ import { findFirstLimit } from '../firstLimit';
 import { calculateHoursOfService, createHoursCalculator } from '../hoursOfService';
 
 const PROPERTY_OPTIONS = { seed: 395, numRuns: 300 };
-const MINUTE_MS = 60_000;
 const THRESHOLDS_MIN = [0, 29, 30, 119, 120, 180, 420, 480, 599, 600, 2040];
 
 const durationArbitrary = fc.oneof(

@@ -1,6 +1,6 @@
-import { buildHoursInput, buildHoursSnapshot } from '../../../test-utils/hours';
-import { formatTimer } from '../durationText';
+import { buildHoursInput, buildHoursSnapshot } from '../../../test-utils/builders/hours';
 import { findRestShortfall, listRestMilestones } from '../restMilestones';
+import { formatTimer } from '../text/durationText';
 
 it.each([
   ['D 5', []],

@@ -1,4 +1,5 @@
-import { buildDefect, buildInspection } from '../../../test-utils/inspections';
+import { buildDefect, buildInspection } from '../../../test-utils/builders/inspections';
+import { HOUR_MS } from '../../../test-utils/time';
 import { getInspectionSyncState, predictInspectionType } from '../inspection';
 
 it.each([
@@ -7,7 +8,7 @@ it.each([
   ['post', 10, 'pre'],
 ] as const)('after a %s-trip %i hours ago, predicts a %s-trip', (type, hours, expectedType) => {
   const inspection = buildInspection({ type });
-  const nowMs = Date.parse(inspection.signedAt) + hours * 3_600_000;
+  const nowMs = Date.parse(inspection.signedAt) + hours * HOUR_MS;
 
   expect(predictInspectionType(inspection, nowMs)).toBe(expectedType);
 });

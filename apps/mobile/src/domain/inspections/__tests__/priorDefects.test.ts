@@ -1,4 +1,4 @@
-import { buildDefect, buildDraft, buildInspection } from '../../../test-utils/inspections';
+import { buildDefect, buildDraft, buildInspection } from '../../../test-utils/builders/inspections';
 import { listUnreviewedDefects, selectPriorDefects } from '../priorDefects';
 
 describe('listUnreviewedDefects', () => {

@@ -1,4 +1,4 @@
-import { buildLocationFix } from '../../../test-utils/hazards';
+import { buildLocationFix } from '../../../test-utils/builders/hazards';
 import { MPS_PER_MPH } from '../../units';
 import { getGpsSpeedMph } from '../motion';
 

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createSignedInApp, submitRecord } from '../../../test-utils/accountServer';
 import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { createSignedInApp, submitRecord } from '../../../test-utils/scenarios/account';
 
 async function renderWithRefusedToken({ isMoving = false } = {}) {
   const app = await createSignedInApp();

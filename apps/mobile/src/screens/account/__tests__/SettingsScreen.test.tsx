@@ -2,18 +2,17 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 
 import { getUnsentStates } from '../../../db/repositories/outbox';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
+import { FIRST_DRIVER, SECOND_DRIVER } from '../../../test-utils/builders/driver';
+import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
 import {
   createSignedInApp,
-  FIRST_DRIVER,
-  INVALID_TEXT,
-  SECOND_DRIVER,
-  setNetworkMode,
   signInDriver,
   signOutDriver,
   submitRecord,
-} from '../../../test-utils/accountServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
-import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+} from '../../../test-utils/scenarios/account';
+import { setNetworkMode } from '../../../test-utils/scenarios/device';
+import { INVALID_TEXT } from '../../../test-utils/servers/accountServer';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import type { TestApp } from '../../../test-utils/testApp';
 
 async function openSettings(app: TestApp) {

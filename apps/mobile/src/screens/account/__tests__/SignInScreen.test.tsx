@@ -1,9 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createSignedInApp, signOutDriver, submitRecord } from '../../../test-utils/accountServer';
-import { buildDriver } from '../../../test-utils/builders';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { buildDriver } from '../../../test-utils/builders/driver';
 import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import {
+  createSignedInApp,
+  signOutDriver,
+  submitRecord,
+} from '../../../test-utils/scenarios/account';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { createTestApp } from '../../../test-utils/testApp';
 
 async function submitCredentials() {

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createSignedInApp, signOutDriver } from '../../../test-utils/accountServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
 import { renderApp } from '../../../test-utils/renderApp';
+import { createSignedInApp, signOutDriver } from '../../../test-utils/scenarios/account';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 
 async function submitField(label: string, value: string, buttonName: string) {
   await userEvent.paste(await screen.findByLabelText(label), value);

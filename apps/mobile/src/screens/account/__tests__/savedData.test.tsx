@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { SECOND_DRIVER } from '../../../test-utils/accountServer';
-import { renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
-import { buildEvent } from '../../../test-utils/checkInServer';
-import { buildErrorResponse } from '../../../test-utils/fakeServer';
+import { SECOND_DRIVER } from '../../../test-utils/builders/driver';
 import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
+import { renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
+import { buildEvent } from '../../../test-utils/servers/checkInServer';
+import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 
 /** The server fails afterwards, so only saved data can show the event again. */
 async function renderHomeWithSavedEvent() {

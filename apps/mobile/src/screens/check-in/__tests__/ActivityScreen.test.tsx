@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openActivity, renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
-import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
 import { pressButton, pressControl, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { openActivity, renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
+import { buildEvent, serveCheckIn } from '../../../test-utils/servers/checkInServer';
 import { createTestApp } from '../../../test-utils/testApp';
 
 const VIEWED_EVENT = buildEvent({

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { openActivity } from '../../../test-utils/checkInScreens';
-import { buildEvent } from '../../../test-utils/checkInServer';
 import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
+import { openActivity } from '../../../test-utils/screens/checkIn';
+import { buildEvent } from '../../../test-utils/servers/checkInServer';
 
 async function openEvent({ events = [buildEvent()], isOffline = false } = {}) {
   const app = await openActivity({ events });

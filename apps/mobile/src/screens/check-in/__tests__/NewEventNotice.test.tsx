@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDriver } from '../../../test-utils/builders';
-import { renderHomeWithCheckIn } from '../../../test-utils/checkInScreens';
-import { buildEvent, serveCheckIn } from '../../../test-utils/checkInServer';
+import { buildDriver } from '../../../test-utils/builders/driver';
 import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
+import { buildEvent, serveCheckIn } from '../../../test-utils/servers/checkInServer';
 import { createTestApp, type TestApp } from '../../../test-utils/testApp';
 
 const MESSAGE = { title: 'New driving event', body: 'Watch the video.', eventId: 'event-1' };

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { openActivity } from '../../../test-utils/checkInScreens';
-import { buildEvent, type CheckInData } from '../../../test-utils/checkInServer';
 import { pressButton, pressControl, runAndSettle } from '../../../test-utils/renderApp';
+import { openActivity } from '../../../test-utils/screens/checkIn';
+import { buildEvent, type CheckInData } from '../../../test-utils/servers/checkInServer';
 
 const SCORES = [
   { date: '2027-01-05', score: 0, eventCount: 4 },

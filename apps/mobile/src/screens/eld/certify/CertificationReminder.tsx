@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { formatCount } from '../../../domain/text';
-import { useUncertifiedDays } from '../../../hooks/useCertification';
+import { useUncertifiedDays } from '../../../hooks/eld/useCertification';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../../theme/metrics';

@@ -15,13 +15,13 @@ import {
   type DayCertification,
   type TripField,
 } from '../../../domain/eld/certification';
-import { formatZonedTime } from '../../../domain/hours/clockText';
 import { clipViolationsToDay, getDayLog } from '../../../domain/hours/dayLog';
+import { formatZonedTime } from '../../../domain/hours/text/clockText';
 import type { Violation } from '../../../domain/hours/violation';
 import { formatCount } from '../../../domain/text';
 import { formatIsoDate } from '../../../domain/timeZone';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useDriver } from '../../../hooks/useDriver';
-import { useDutyLog } from '../../../hooks/useDutyLog';
 import { useLogNowMs } from '../../../hooks/useNowMs';
 import { ViolationList } from '../hours/ViolationList';
 import { DayRecordList } from '../log/DayRecordList';

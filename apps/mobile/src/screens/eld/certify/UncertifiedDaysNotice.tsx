@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { formatCount } from '../../../domain/text';
-import { useUncertifiedDays } from '../../../hooks/useCertification';
+import { useUncertifiedDays } from '../../../hooks/eld/useCertification';
 
 type Props = Readonly<{
   /** Called just before Certify Logs opens. */

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Pill } from '../../../components/Pill';
-import { formatSpokenDuration, formatTimer } from '../../../domain/hours/durationText';
 import { findFirstLimit, getTimerLevel } from '../../../domain/hours/firstLimit';
-import { TIMER_LABELS } from '../../../domain/hours/ruleText';
+import { formatSpokenDuration, formatTimer } from '../../../domain/hours/text/durationText';
+import { TIMER_LABELS } from '../../../domain/hours/text/ruleText';
+import { useHours } from '../../../hooks/eld/useHours';
 import { useEntitlement } from '../../../hooks/useEntitlement';
-import { useHours } from '../../../hooks/useHours';
 import { TIMER_STYLES } from './timerStyle';
 
 /** The time until the first limit, for Driving Mode. Absent without the ELD or a restored log. */

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { StatRow } from '../../../components/StatRow';
 import { findFirstLimit } from '../../../domain/hours/firstLimit';
-import { summarizeHours, type HoursSnapshot } from '../../../domain/hours/hoursSummary';
+import { summarizeHours, type HoursSnapshot } from '../../../domain/hours/text/hoursSummary';
 import { AppSizeContext, useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useWakeLock } from '../../../hooks/useWakeLock';
 import { CurrentStatus } from './CurrentStatus';

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 import { LogDownloadButton } from '../log/LogDownloadButton';
 import { CurrentStatus } from './CurrentStatus';

@@ -5,12 +5,12 @@ import { AppText } from '../../../components/AppText';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatCompletionTime } from '../../../domain/hours/clockText';
-import { formatDuration, roundUpToMinute } from '../../../domain/hours/durationText';
 import { isRestStatus } from '../../../domain/hours/dutyHistory';
-import type { HoursSnapshot } from '../../../domain/hours/hoursSummary';
 import { listRestMilestones, REST_MILESTONE_NAMES } from '../../../domain/hours/restMilestones';
-import { explainMilestone } from '../../../domain/hours/timerExplanations';
+import { formatCompletionTime } from '../../../domain/hours/text/clockText';
+import { formatDuration, roundUpToMinute } from '../../../domain/hours/text/durationText';
+import type { HoursSnapshot } from '../../../domain/hours/text/hoursSummary';
+import { explainMilestone } from '../../../domain/hours/text/timerExplanations';
 
 /** When each rest in progress completes, and the hours that the driver has then. */
 export function RestSection({ snapshot }: Readonly<{ snapshot: HoursSnapshot }>): ReactNode {

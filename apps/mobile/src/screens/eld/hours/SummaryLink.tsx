@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
-import type { HoursSummary } from '../../../domain/hours/hoursSummary';
+import type { HoursSummary } from '../../../domain/hours/text/hoursSummary';
 import { TONES } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/metrics';
 import { TIMER_STYLES } from './timerStyle';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Numeral } from '../../../components/Numeral';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { formatSpokenDuration, formatTimer } from '../../../domain/hours/durationText';
 import type { TimerLevel } from '../../../domain/hours/firstLimit';
+import { formatSpokenDuration, formatTimer } from '../../../domain/hours/text/durationText';
 import { SPACING } from '../../../theme/metrics';
 import { TIMER_STYLES } from './timerStyle';
 

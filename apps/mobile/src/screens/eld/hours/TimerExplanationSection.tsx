@@ -7,11 +7,11 @@ import { ListCard } from '../../../components/ListCard';
 import { Numeral } from '../../../components/Numeral';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { formatTimer } from '../../../domain/hours/durationText';
 import { findFirstLimit } from '../../../domain/hours/firstLimit';
-import type { HoursSnapshot } from '../../../domain/hours/hoursSummary';
-import { getLimitName } from '../../../domain/hours/ruleText';
-import { explainTimers } from '../../../domain/hours/timerExplanations';
+import { formatTimer } from '../../../domain/hours/text/durationText';
+import type { HoursSnapshot } from '../../../domain/hours/text/hoursSummary';
+import { getLimitName } from '../../../domain/hours/text/ruleText';
+import { explainTimers } from '../../../domain/hours/text/timerExplanations';
 import { ALL_RULES, getTimerStyle } from './timerStyle';
 
 type Props = Readonly<{ snapshot: HoursSnapshot }>;

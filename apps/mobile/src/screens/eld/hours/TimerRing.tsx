@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Numeral } from '../../../components/Numeral';
-import { formatSpokenDuration, formatTimer } from '../../../domain/hours/durationText';
 import { getTimerLevel } from '../../../domain/hours/firstLimit';
 import type { HoursTimer } from '../../../domain/hours/hoursOfService';
 import type { HoursRule } from '../../../domain/hours/limits';
-import { TIMER_LABELS } from '../../../domain/hours/ruleText';
+import { formatSpokenDuration, formatTimer } from '../../../domain/hours/text/durationText';
+import { TIMER_LABELS } from '../../../domain/hours/text/ruleText';
 import { RingArc } from './RingArc';
 import { TIMER_STYLES } from './timerStyle';
 

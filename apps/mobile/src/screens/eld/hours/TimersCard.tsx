@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
-import { roundUpToMinute } from '../../../domain/hours/durationText';
 import { isRestStatus } from '../../../domain/hours/dutyHistory';
 import { getTimerLevel } from '../../../domain/hours/firstLimit';
 import type { HoursOfService } from '../../../domain/hours/hoursOfService';
-import { summarizeHours, type HoursSnapshot } from '../../../domain/hours/hoursSummary';
 import { RESET_MS, RESTART_MS } from '../../../domain/hours/limits';
-import { TIMER_LABELS } from '../../../domain/hours/ruleText';
+import { roundUpToMinute } from '../../../domain/hours/text/durationText';
+import { summarizeHours, type HoursSnapshot } from '../../../domain/hours/text/hoursSummary';
+import { TIMER_LABELS } from '../../../domain/hours/text/ruleText';
 import { CurrentStatus } from './CurrentStatus';
 import { SummaryLink } from './SummaryLink';
 import { TimerBar } from './TimerBar';

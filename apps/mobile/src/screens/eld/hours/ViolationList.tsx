@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { VIOLATION_TITLES } from '../../../domain/hours/ruleText';
+import { VIOLATION_TITLES } from '../../../domain/hours/text/ruleText';
 import type { Violation } from '../../../domain/hours/violation';
 import { formatInstant } from '../../../domain/timeZone';
 import { SPACING } from '../../../theme/metrics';

@@ -1,9 +1,9 @@
 import type { IconName } from '../../../components/Icon';
-import { formatTimer } from '../../../domain/hours/durationText';
 import { getTimerLevel, type TimerLevel } from '../../../domain/hours/firstLimit';
 import type { HoursOfService } from '../../../domain/hours/hoursOfService';
 import type { HoursRule } from '../../../domain/hours/limits';
-import { TIMER_LABELS } from '../../../domain/hours/ruleText';
+import { formatTimer } from '../../../domain/hours/text/durationText';
+import { TIMER_LABELS } from '../../../domain/hours/text/ruleText';
 import type { ColorName } from '../../../theme/colors';
 
 export const MAIN_RULES: readonly HoursRule[] = ['DRIVE_11', 'WINDOW_14', 'CYCLE'];

@@ -21,8 +21,8 @@ import {
 } from '../../../domain/inspections/inspection';
 import { formatCount } from '../../../domain/text';
 import { formatInstant } from '../../../domain/timeZone';
+import { useIsDraftUnsaved } from '../../../hooks/eld/useInspections';
 import { useDriver } from '../../../hooks/useDriver';
-import { useIsDraftUnsaved } from '../../../hooks/useInspections';
 import { useSyncStates } from '../../../hooks/useSyncStates';
 
 const MIN_WIDTH_WITH_ICON = 360;

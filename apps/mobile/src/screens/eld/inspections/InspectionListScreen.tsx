@@ -12,8 +12,11 @@ import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
 import { formatRelativeDay } from '../../../domain/check-in/eventText';
 import { getIsoDate } from '../../../domain/timeZone';
+import {
+  useInspectionDownloadError,
+  useInspectionHistory,
+} from '../../../hooks/eld/useInspections';
 import { useDriver } from '../../../hooks/useDriver';
-import { useInspectionDownloadError, useInspectionHistory } from '../../../hooks/useInspections';
 import { useNowMs } from '../../../hooks/useNowMs';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { DraftCard, InspectionCard } from './InspectionCards';

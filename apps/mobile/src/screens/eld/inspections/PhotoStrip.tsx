@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
-import { useDefectPhotos, type DefectPhoto } from '../../../hooks/useInspections';
+import { useDefectPhotos, type DefectPhoto } from '../../../hooks/eld/useInspections';
 import { useSheetState } from '../../../hooks/useSheetState';
 import { RADIUS } from '../../../theme/metrics';
 import { useColors } from '../../../theme/ThemeContext';

@@ -7,8 +7,8 @@ import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { getErrorMessage } from '../../../components/errorMessage';
 import { Skeleton } from '../../../components/Skeleton';
+import { useServerSignature } from '../../../hooks/eld/useInspections';
 import { useDriver } from '../../../hooks/useDriver';
-import { useServerSignature } from '../../../hooks/useInspections';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { RADIUS } from '../../../theme/metrics';
 

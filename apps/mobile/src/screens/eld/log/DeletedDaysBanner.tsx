@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { getErrorMessage } from '../../../components/errorMessage';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** Offers the days that Delete local data removed. */

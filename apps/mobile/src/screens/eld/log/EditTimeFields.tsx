@@ -4,18 +4,18 @@ import { useController, type Control } from 'react-hook-form';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { ListCard } from '../../../components/ListCard';
 import { SwitchRow } from '../../../components/SwitchRow';
-import type { EditRefusal } from '../../../domain/eld/edits';
+import type { EditRefusal } from '../../../domain/eld/changes/edits';
 import {
   getClockTime,
   listReachableDates,
   resolveClockTime,
   restoreSeconds,
   suggestEndMs,
-} from '../../../domain/eld/editTimes';
+} from '../../../domain/eld/changes/editTimes';
 import type { TimelineEntry } from '../../../domain/eld/timeline';
 import { formatIsoDate, getIsoDate, type IsoDate } from '../../../domain/timeZone';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useDriver } from '../../../hooks/useDriver';
-import { useDutyLog } from '../../../hooks/useDutyLog';
 import type { RecordEditForm } from '../../../validation/dutyLog';
 import { EDIT_REFUSAL_MESSAGES } from './recordText';
 import { TimeField } from './TimeField';

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { listOpenProposals } from '../../../domain/eld/edits';
+import { listOpenProposals } from '../../../domain/eld/changes/edits';
 import { needsDeletedDays } from '../../../domain/eld/retention';
 import { formatCount } from '../../../domain/text';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 
 export function ProposedEditsBanner(): ReactNode {
   const navigation = useNavigation();

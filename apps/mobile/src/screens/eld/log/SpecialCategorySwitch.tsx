@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '../../../components/ListCard';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { getAllowedCategory } from '../../../domain/eld/changes/statusChange';
 import type { DutyStatus, SpecialCategory } from '../../../domain/eld/events';
 import { SPECIAL_CATEGORY_LABELS } from '../../../domain/eld/labels';
-import { getAllowedCategory } from '../../../domain/eld/statusChange';
 import { useDriver } from '../../../hooks/useDriver';
 
 const CATEGORY_DESCRIPTIONS: Record<SpecialCategory, string> = {

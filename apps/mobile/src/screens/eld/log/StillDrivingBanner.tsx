@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useIsMoving } from '../../../hooks/useIsMoving';
 

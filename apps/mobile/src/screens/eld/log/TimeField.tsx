@@ -6,7 +6,7 @@ import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { useNativeComponents } from '../../../components/native/NativeComponents';
 import { Touchable } from '../../../components/Touchable';
-import { getClockTime, resolveClockTime } from '../../../domain/eld/editTimes';
+import { getClockTime, resolveClockTime } from '../../../domain/eld/changes/editTimes';
 import { formatInstant, formatZoneName, getIsoDate } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';
 import { RADIUS } from '../../../theme/metrics';

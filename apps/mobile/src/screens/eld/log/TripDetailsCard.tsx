@@ -6,7 +6,7 @@ import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { getTripDetails } from '../../../domain/eld/log';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { formatUserName, joinDetails } from './recordText';
 

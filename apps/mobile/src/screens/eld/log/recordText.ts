@@ -1,4 +1,4 @@
-import type { EditRefusal } from '../../../domain/eld/edits';
+import type { EditRefusal } from '../../../domain/eld/changes/edits';
 import type { DutyRecord, LogUser } from '../../../domain/eld/events';
 import { formatInstant } from '../../../domain/timeZone';
 

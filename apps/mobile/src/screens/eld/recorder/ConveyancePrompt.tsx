@@ -4,7 +4,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSubmission } from '../../../hooks/useSubmission';
 

@@ -7,7 +7,7 @@ import { Card } from '../../../components/Card';
 import { StatRow } from '../../../components/StatRow';
 import { WrappingRow } from '../../../components/WrappingRow';
 import type { Vehicle } from '../../../domain/recorder/vehicle';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { CONNECTION_DISPLAY } from './connectionDisplay';
 
 const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };

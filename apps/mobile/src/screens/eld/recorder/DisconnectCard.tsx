@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { DISCONNECT_HELP } from './connectionDisplay';
 

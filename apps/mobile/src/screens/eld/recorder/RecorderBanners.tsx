@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FAULT_SUMMARIES, type FaultCode } from '../../../domain/recorder/faults';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useRecorder } from '../../../hooks/useRecorder';
 import { LocationAccessBanner } from './LocationAccessBanner';
 
 function summarizeFaults(codes: FaultCode[]): string {

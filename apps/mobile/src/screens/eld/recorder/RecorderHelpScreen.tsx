@@ -10,7 +10,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { StateView } from '../../../components/StateView';
 import { StepList } from '../../../components/StepList';
 import { FAULT_SUMMARIES, type FaultCode } from '../../../domain/recorder/faults';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import type { ColorName } from '../../../theme/colors';
 import { DisconnectCard } from './DisconnectCard';
 import { FAULT_REMEDIES, MALFUNCTION_STEPS } from './faultRemedies';

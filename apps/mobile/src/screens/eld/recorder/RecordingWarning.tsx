@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '../../../components/Banner';
 import { FAULT_SUMMARIES } from '../../../domain/recorder/faults';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useIsDriving } from '../../../hooks/useDrive';
 import { useDriver } from '../../../hooks/useDriver';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useRecorder } from '../../../hooks/useRecorder';
 
 /** The most serious fault of automatic logging, for the screens outside the ELD. */
 export function RecordingWarning(): ReactNode {

@@ -10,7 +10,7 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import type { Vehicle } from '../../../domain/recorder/vehicle';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { CurrentVehicleCard } from './CurrentVehicleCard';
 import { DisconnectCard } from './DisconnectCard';

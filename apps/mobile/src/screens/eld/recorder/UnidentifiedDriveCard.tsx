@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { Icon, type IconName } from '../../../components/Icon';
 import type { DutyRecord } from '../../../domain/eld/events';
-import { formatDuration, roundUpToMinute } from '../../../domain/hours/durationText';
+import { formatDuration, roundUpToMinute } from '../../../domain/hours/text/durationText';
 import type { UnidentifiedDrive } from '../../../domain/recorder/unidentifiedDriving';
 import { formatInstant } from '../../../domain/timeZone';
 import { useDriver } from '../../../hooks/useDriver';

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { Banner } from '../../../components/Banner';
 import { formatCount } from '../../../domain/text';
-import { useCanReviewDrives } from '../../../hooks/useCanReviewDrives';
-import { useRecorder } from '../../../hooks/useRecorder';
+import { useCanReviewDrives } from '../../../hooks/eld/useCanReviewDrives';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** Signed out, the warning of Appendix A 4.1.5. Signed in, the way back to a postponed review. */

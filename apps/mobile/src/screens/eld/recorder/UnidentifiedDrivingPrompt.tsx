@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { Sheet } from '../../../components/Sheet';
-import { useCanReviewDrives } from '../../../hooks/useCanReviewDrives';
+import { useCanReviewDrives } from '../../../hooks/eld/useCanReviewDrives';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSubmission } from '../../../hooks/useSubmission';
 import { UnidentifiedDriveCard, type DriveAnswer } from './UnidentifiedDriveCard';

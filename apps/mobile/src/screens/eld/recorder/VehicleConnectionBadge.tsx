@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Touchable } from '../../../components/Touchable';
+import { useRecorder } from '../../../hooks/eld/useRecorder';
 import { useIsMoving } from '../../../hooks/useIsMoving';
-import { useRecorder } from '../../../hooks/useRecorder';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { CONNECTION_DISPLAY } from './connectionDisplay';
 

@@ -11,7 +11,7 @@ import { StateView } from '../../../components/StateView';
 import { TextField } from '../../../components/TextField';
 import { searchVehicles, type Vehicle } from '../../../domain/recorder/vehicle';
 import { formatCount } from '../../../domain/text';
-import { useVehicles } from '../../../hooks/useVehicles';
+import { useVehicles } from '../../../hooks/eld/useVehicles';
 import { VehicleRow } from './VehicleRow';
 
 const MAX_COUNT_WITHOUT_SEARCH = 8;

@@ -8,8 +8,8 @@ import type { ReportProfile } from '../../../domain/eld/report/dayHeader';
 import type { ReportSource } from '../../../domain/eld/report/logReport';
 import { calculateMilesDriven } from '../../../domain/eld/report/milesDriven';
 import { getDayLog } from '../../../domain/hours/dayLog';
-import { formatTimer } from '../../../domain/hours/durationText';
-import { getDayIndex } from '../../../domain/hours/logDays';
+import { formatTimer } from '../../../domain/hours/text/durationText';
+import { getDayIndex } from '../../../domain/logDays';
 import type { IsoDate } from '../../../domain/timeZone';
 
 type Props = Readonly<{ source: ReportSource; date: IsoDate; profile: ReportProfile }>;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Skeleton } from '../../../components/Skeleton';
 import { StateView } from '../../../components/StateView';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { LogDownloadButton } from '../log/LogDownloadButton';
 
 /** Replaces a log that is not fully downloaded, whose grid would draw the missing part as off duty. */

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/eld/report/dayHeader';
 import { buildLogReport, type ReportSource } from '../../../domain/eld/report/logReport';
 import { getIsoDate, type IsoDate } from '../../../domain/timeZone';
-import { useDutyLog } from '../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 import { useEntitlement } from '../../../hooks/useEntitlement';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { DayGridCard } from './DayGridCard';

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '../../../test-utils/renderApp';
 import {
   createConnectedApp,
-  driveFor,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setEngineOn,
   setRecorderInRange,
-} from '../../../test-utils/recorder';
-import { renderApp } from '../../../test-utils/renderApp';
+} from '../../../test-utils/scenarios/recorder';
 
 it('names the home terminal’s time zone', async () => {
   await renderApp(await createConnectedApp());
@@ -17,9 +17,9 @@ it('names the home terminal’s time zone', async () => {
 
 it('shows a recorder disconnect during a drive', async () => {
   const app = await createConnectedApp();
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
   await setRecorderInRange(app, false);
-  await driveFor(app, 1);
+  await driveMinutes(app, 1);
 
   await renderApp(app);
 
@@ -28,11 +28,11 @@ it('shows a recorder disconnect during a drive', async () => {
 
 it('shows no disconnect to an off-duty driver who has left the vehicle', async () => {
   const app = await createConnectedApp();
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   await setEngineOn(app, false);
   await app.runtime.dutyLog.changeStatus({ status: 'OFF' });
   await setRecorderInRange(app, false);
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
 
   await renderApp(app);
 

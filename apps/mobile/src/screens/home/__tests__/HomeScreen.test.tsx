@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildDriver, TEST_START_MS } from '../../../test-utils/builders';
+import { buildDriver } from '../../../test-utils/builders/driver';
 import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
 import { createTestApp } from '../../../test-utils/testApp';
+import { TEST_START_MS } from '../../../test-utils/time';
 
 const LOCKED_MESSAGE = 'Ask your fleet to enable this';
 

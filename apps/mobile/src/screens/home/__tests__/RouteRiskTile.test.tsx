@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRouteRiskApp } from '../../../test-utils/driving';
-import { buildHazard, serveFlags } from '../../../test-utils/hazards';
+import { buildHazard } from '../../../test-utils/builders/hazards';
 import { renderApp } from '../../../test-utils/renderApp';
+import { createRouteRiskApp } from '../../../test-utils/scenarios/routeRisk';
+import { serveFlags } from '../../../test-utils/servers/routeRiskServer';
 
 it.each([
   { distancesM: [1000, 39_000, 42_000], expected: '2 crash areas' },

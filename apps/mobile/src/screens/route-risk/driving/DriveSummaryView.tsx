@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { StateView } from '../../../components/StateView';
 import { StatRow } from '../../../components/StatRow';
 import { STOP_EXPLANATIONS } from '../../../domain/hazards/drive';
-import { formatTimer } from '../../../domain/hours/durationText';
+import { formatTimer } from '../../../domain/hours/text/durationText';
 import { formatDistance } from '../../../domain/units';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useRuntime } from '../../../hooks/useRuntime';

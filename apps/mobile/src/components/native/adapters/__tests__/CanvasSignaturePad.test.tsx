@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { TEST_SIGNATURE } from '../../../../test-utils/builders';
+import { TEST_SIGNATURE } from '../../../../test-utils/builders/signature';
 import { CanvasSignaturePad } from '../CanvasSignaturePad';
 
 const mockInjectJavaScript = jest.fn();

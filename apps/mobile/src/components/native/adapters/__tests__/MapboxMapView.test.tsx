@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, type Ref } from 'react';
 
 import { RuntimeContext } from '../../../../hooks/useRuntime';
-import { buildHazard, TEST_ORIGIN } from '../../../../test-utils/hazards';
+import { buildHazard, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
 import { runAndSettle } from '../../../../test-utils/renderApp';
 import { createTestApp } from '../../../../test-utils/testApp';
 import { getSignRank, type MapViewHandle } from '../../mapView';

@@ -1,5 +1,5 @@
-import { buildDriver } from '../../../../test-utils/builders';
-import { TEST_VEHICLE } from '../../../../test-utils/logEvents';
+import { buildDriver } from '../../../../test-utils/builders/driver';
+import { TEST_VEHICLE } from '../../../../test-utils/builders/vehicle';
 import { EMPTY_LOCATION } from '../../eventLocation';
 import { formatDateTime, formatPosition, formatText, formatVehicle, sanitizeText } from '../fields';
 import { buildFileName } from '../fileName';

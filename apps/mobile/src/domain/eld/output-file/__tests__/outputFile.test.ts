@@ -4,16 +4,13 @@ import path from 'node:path';
 
 import fc from 'fast-check';
 
-import { buildDriver, TEST_START_MS } from '../../../../test-utils/builders';
-import {
-  buildDutyRecord,
-  buildLogEvent,
-  HOUR_MS,
-  TEST_VEHICLE,
-} from '../../../../test-utils/logEvents';
-import { createLogRecorder } from '../../../../test-utils/logRecorder';
-import { buildReportSource } from '../../../../test-utils/reportSource';
-import { simulateLog } from '../../../../test-utils/simulatedLog';
+import { buildDriver } from '../../../../test-utils/builders/driver';
+import { buildDutyRecord, buildLogEvent } from '../../../../test-utils/builders/logEvents';
+import { createLogRecorder } from '../../../../test-utils/builders/logRecorder';
+import { buildReportSource } from '../../../../test-utils/builders/reportSource';
+import { simulateLog } from '../../../../test-utils/builders/simulatedLog';
+import { TEST_VEHICLE } from '../../../../test-utils/builders/vehicle';
+import { DAY_MS, HOUR_MS, TEST_START_MS } from '../../../../test-utils/time';
 import type { LogEvent } from '../../events';
 import { getRoadsideRange } from '../../report/dateRanges';
 import type { ReportSource } from '../../report/logReport';
@@ -25,7 +22,6 @@ import {
 } from '../outputFile';
 
 const RANGE = getRoadsideRange('2027-01-08');
-const DAY_MS = 24 * HOUR_MS;
 const AUTHENTICATION = {
   registrationId: 'TEST',
   eldIdentifier: 'MWDEV1',

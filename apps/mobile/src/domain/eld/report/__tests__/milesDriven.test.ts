@@ -1,4 +1,6 @@
-import { buildDutyRecord, HOUR_MS, TEST_VEHICLE } from '../../../../test-utils/logEvents';
+import { buildDutyRecord } from '../../../../test-utils/builders/logEvents';
+import { TEST_VEHICLE } from '../../../../test-utils/builders/vehicle';
+import { HOUR_MS } from '../../../../test-utils/time';
 import type { DutyStatus } from '../../events';
 import { resolveLog } from '../../log';
 import { EMPTY_READING, EMPTY_VEHICLE_STATE } from '../../vehicleState';

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_SIGNATURE } from '../../../../test-utils/builders';
-import { serveDutyLog, signInWithLog } from '../../../../test-utils/dutyLogServer';
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
-import { buildDutyHistory } from '../../../../test-utils/logEvents';
+import { buildDutyHistory } from '../../../../test-utils/builders/logEvents';
+import { TEST_SIGNATURE } from '../../../../test-utils/builders/signature';
 import {
   pressButton,
   pressControl,
   renderApp,
   runAndSettle,
 } from '../../../../test-utils/renderApp';
-import { drawSignature } from '../../../../test-utils/signature';
+import { signInWithLog } from '../../../../test-utils/scenarios/dutyLog';
+import { drawSignature } from '../../../../test-utils/screens/signature';
+import { serveDutyLog } from '../../../../test-utils/servers/dutyLogServer';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
 import { createTestApp } from '../../../../test-utils/testApp';
 
 // Starts on Thursday at 6:12 AM, with 9 hours of driving and no break.

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { RuntimeContext } from '../../../../hooks/useRuntime';
-import { createAppWithSchedule } from '../../../../test-utils/hoursApp';
+import { createAppWithSchedule } from '../../../../test-utils/scenarios/dutyLog';
 import type { TestApp } from '../../../../test-utils/testApp';
 import { DriveTimePill } from '../DriveTimePill';
 

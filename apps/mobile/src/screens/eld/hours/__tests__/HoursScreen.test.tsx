@@ -1,7 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { createAppWithSchedule } from '../../../../test-utils/hoursApp';
 import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { createAppWithSchedule } from '../../../../test-utils/scenarios/dutyLog';
 import { createTestApp } from '../../../../test-utils/testApp';
 import { LIGHT_COLORS } from '../../../../theme/colors';
 

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildDefect } from '../../../../test-utils/inspections';
-import { openForm } from '../../../../test-utils/inspectionScreens';
+import { buildDefect } from '../../../../test-utils/builders/inspections';
 import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
+import { openForm } from '../../../../test-utils/screens/inspections';
 
 async function openTireDefect() {
   const app = await openForm();

@@ -1,15 +1,22 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { listDrafts } from '../../../../db/repositories/inspections';
-import { buildDefect, serveInspections } from '../../../../test-utils/inspections';
-import { openForm, openInspections, passAndSubmit } from '../../../../test-utils/inspectionScreens';
-import { driveFor, listEvents, parkFor, VEHICLE_214 } from '../../../../test-utils/recorder';
+import { buildDefect } from '../../../../test-utils/builders/inspections';
+import { VEHICLE_214 } from '../../../../test-utils/builders/vehicle';
 import {
   pressButton,
   pressControl,
   renderApp,
   runAndSettle,
 } from '../../../../test-utils/renderApp';
+import { listEvents } from '../../../../test-utils/scenarios/dutyLog';
+import { driveMinutes, parkMinutes } from '../../../../test-utils/scenarios/recorder';
+import {
+  openForm,
+  openInspections,
+  passAndSubmit,
+} from '../../../../test-utils/screens/inspections';
+import { serveInspections } from '../../../../test-utils/servers/inspectionServer';
 import { createTestApp } from '../../../../test-utils/testApp';
 
 it('lists the trucks without signal although ELD was never opened', async () => {
@@ -196,8 +203,8 @@ it.each([
 
 it('offers On Duty to a driver who has just parked in Driving', async () => {
   const app = await openInspections({});
-  await runAndSettle(() => driveFor(app, 1));
-  await runAndSettle(() => parkFor(app, 1));
+  await runAndSettle(() => driveMinutes(app, 1));
+  await runAndSettle(() => parkMinutes(app, 1));
   await pressButton('New inspection');
 
   await pressButton('Go On Duty');

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_SIGNATURE } from '../../../../test-utils/builders';
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
-import { buildDefect, buildInspection, serveInspections } from '../../../../test-utils/inspections';
-import { openForm, openInspections, passAndSubmit } from '../../../../test-utils/inspectionScreens';
+import { buildDefect, buildInspection } from '../../../../test-utils/builders/inspections';
+import { TEST_SIGNATURE } from '../../../../test-utils/builders/signature';
 import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import {
+  openForm,
+  openInspections,
+  passAndSubmit,
+} from '../../../../test-utils/screens/inspections';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
+import { serveInspections } from '../../../../test-utils/servers/inspectionServer';
 
 it('offers a retry when the first download fails', async () => {
   const app = await openInspections();

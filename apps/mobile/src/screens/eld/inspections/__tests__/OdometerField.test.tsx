@@ -1,9 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildInspection } from '../../../../test-utils/inspections';
-import { openForm, openInspections, passAndSubmit } from '../../../../test-utils/inspectionScreens';
-import { driveFor, parkFor, VEHICLE_214 } from '../../../../test-utils/recorder';
+import { buildInspection } from '../../../../test-utils/builders/inspections';
+import { VEHICLE_214 } from '../../../../test-utils/builders/vehicle';
 import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
+import { driveMinutes, parkMinutes } from '../../../../test-utils/scenarios/recorder';
+import {
+  openForm,
+  openInspections,
+  passAndSubmit,
+} from '../../../../test-utils/screens/inspections';
 import type { TestApp } from '../../../../test-utils/testApp';
 
 const MILES_LABEL = 'Odometer (miles)';
@@ -45,8 +50,8 @@ it('updates the odometer of a draft that is resumed after a drive', async () => 
   const app = await openForm();
   await pressControl('radio', 'Horn: OK');
   await pressButton('Close');
-  await runAndSettle(() => driveFor(app, 2.5));
-  await runAndSettle(() => parkFor(app, 1));
+  await runAndSettle(() => driveMinutes(app, 2.5));
+  await runAndSettle(() => parkMinutes(app, 1));
 
   await pressButton(/Draft/);
 

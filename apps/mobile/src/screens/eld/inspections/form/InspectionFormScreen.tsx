@@ -17,7 +17,7 @@ import {
   useInspectionDraft,
   useInspectionHistory,
   useIsDraftUnsaved,
-} from '../../../../hooks/useInspections';
+} from '../../../../hooks/eld/useInspections';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import { useScreenSubmission } from '../../../../hooks/useSubmission';
 import { SPACING } from '../../../../theme/metrics';

@@ -12,8 +12,8 @@ import {
   ODOMETER_UNITS,
 } from '../../../../domain/inspections/odometer';
 import { joinMeasurement } from '../../../../domain/units';
-import { useInspectionHistory } from '../../../../hooks/useInspections';
-import { useRecorder } from '../../../../hooks/useRecorder';
+import { useInspectionHistory } from '../../../../hooks/eld/useInspections';
+import { useRecorder } from '../../../../hooks/eld/useRecorder';
 import { useRuntime } from '../../../../hooks/useRuntime';
 import { parseOdometer } from '../../../../validation/odometer';
 import type { SectionProps } from './draftForm';

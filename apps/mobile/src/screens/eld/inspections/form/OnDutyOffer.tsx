@@ -6,7 +6,7 @@ import { Banner } from '../../../../components/Banner';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { getEventLocation } from '../../../../domain/eld/eventLocation';
-import { useDutyLog } from '../../../../hooks/useDutyLog';
+import { useDutyLog } from '../../../../hooks/eld/useDutyLog';
 import { useIsMoving } from '../../../../hooks/useIsMoving';
 import { useRuntime } from '../../../../hooks/useRuntime';
 

@@ -6,10 +6,10 @@ import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { IconButton } from '../../../../components/IconButton';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { TextField } from '../../../../components/TextField';
+import { MAX_TRAILER_COUNT } from '../../../../domain/eld/fieldLimits';
 import { formatTrailer } from '../../../../domain/inspections/checklist';
 import {
   addTrailer,
-  MAX_TRAILER_COUNT,
   normalizeTrailerNumber,
   removeTrailer,
   replaceTrailer,

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
-import { buildDutyHistory } from '../../../../test-utils/logEvents';
+import { buildDutyHistory } from '../../../../test-utils/builders/logEvents';
+import { pressButton } from '../../../../test-utils/renderApp';
+import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
 
 beforeEach(async () => {
   const app = await openDutyLog(

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { TEST_START_MS } from '../../../../test-utils/builders';
-import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
-import { buildDutyHistory, buildDutyRecord, HOUR_MS } from '../../../../test-utils/logEvents';
+import { buildDutyHistory, buildDutyRecord } from '../../../../test-utils/builders/logEvents';
+import { pressButton } from '../../../../test-utils/renderApp';
+import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
+import { HOUR_MS, TEST_START_MS } from '../../../../test-utils/time';
 
 // Driving from 8:12 AM and On Duty from 12:12 PM.
 const HISTORY = buildDutyHistory([

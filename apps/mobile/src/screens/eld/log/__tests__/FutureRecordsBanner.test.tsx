@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_START_MS } from '../../../../test-utils/builders';
-import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
-import { buildDutyRecord, HOUR_MS } from '../../../../test-utils/logEvents';
+import { buildDutyRecord } from '../../../../test-utils/builders/logEvents';
+import { pressButton } from '../../../../test-utils/renderApp';
+import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
+import { HOUR_MS, TEST_START_MS } from '../../../../test-utils/time';
 
 const startAt = TEST_START_MS + 72 * HOUR_MS;
 

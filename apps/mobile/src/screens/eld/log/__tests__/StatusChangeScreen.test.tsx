@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildDriver } from '../../../../test-utils/builders';
-import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
-import { buildDutyHistory } from '../../../../test-utils/logEvents';
-import { runAndSettle } from '../../../../test-utils/renderApp';
+import { buildDriver } from '../../../../test-utils/builders/driver';
+import { buildDutyHistory } from '../../../../test-utils/builders/logEvents';
+import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
 
 const ON_DUTY_HISTORY = buildDutyHistory([['ON', 1]]);
 

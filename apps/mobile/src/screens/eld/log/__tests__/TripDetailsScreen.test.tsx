@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openDutyLog, pressButton } from '../../../../test-utils/dutyLogScreens';
+import { pressButton } from '../../../../test-utils/renderApp';
+import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
 
 beforeEach(async () => {
   await openDutyLog([]);

@@ -1,7 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createConnectedApp, parkFor, setRecorderInRange } from '../../../../test-utils/recorder';
 import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import {
+  createConnectedApp,
+  parkMinutes,
+  setRecorderInRange,
+} from '../../../../test-utils/scenarios/recorder';
 import type { TestApp } from '../../../../test-utils/testApp';
 
 async function openHours(app: TestApp) {
@@ -21,7 +25,7 @@ it('shows a disconnect at once', async () => {
 it('gives the required steps for a malfunction', async () => {
   const app = await createConnectedApp();
   app.fakes.clock.shiftWallClock(3_600_000);
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   await openHours(app);
 
   await userEvent.press(screen.getByText('What to do'));

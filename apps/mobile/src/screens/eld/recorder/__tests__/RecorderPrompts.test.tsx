@@ -1,20 +1,20 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { serveDutyLog } from '../../../../test-utils/dutyLogServer';
+import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { listStatuses } from '../../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listStatuses,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setEngineOn,
-} from '../../../../test-utils/recorder';
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+} from '../../../../test-utils/scenarios/recorder';
+import { serveDutyLog } from '../../../../test-utils/servers/dutyLogServer';
 
 describe('stop prompt', () => {
   async function renderStoppedApp() {
     const app = await createConnectedApp();
-    await driveFor(app, 10);
-    await parkFor(app, 5);
+    await driveMinutes(app, 10);
+    await parkMinutes(app, 5);
     await renderApp(app);
     return app;
   }
@@ -22,20 +22,20 @@ describe('stop prompt', () => {
   it('counts down to On Duty', async () => {
     const app = await renderStoppedApp();
 
-    await runAndSettle(() => parkFor(app, 0.5));
+    await runAndSettle(() => parkMinutes(app, 0.5));
 
     expect(screen.getByRole('timer')).toHaveTextContent(/30 sec/);
   });
 
   it('replaces a sheet that is already open', async () => {
     const app = await createConnectedApp();
-    await driveFor(app, 10);
-    await parkFor(app, 4);
+    await driveMinutes(app, 10);
+    await parkMinutes(app, 4);
     await renderApp(app);
     await pressButton('Settings');
     await pressButton(/Sign out/);
 
-    await runAndSettle(() => parkFor(app, 1));
+    await runAndSettle(() => parkMinutes(app, 1));
 
     expect(await screen.findByText('Are you still driving?')).toBeOnTheScreen();
     expect(screen.queryByText('Sign out?')).toBeNull();
@@ -50,7 +50,7 @@ describe('stop prompt', () => {
     const app = await renderStoppedApp();
 
     await pressButton(label);
-    await runAndSettle(() => parkFor(app, 2));
+    await runAndSettle(() => parkMinutes(app, 2));
 
     expect(listStatuses(app).at(-1)).toEqual(expectedStatus);
   });
@@ -59,13 +59,13 @@ describe('stop prompt', () => {
 it('keeps personal conveyance that the driver confirms after a power cycle', async () => {
   const app = await createConnectedApp();
   await app.runtime.dutyLog.changeStatus({ status: 'OFF', specialCategory: 'PC', note: 'Motel' });
-  await parkFor(app, 1);
+  await parkMinutes(app, 1);
   await setEngineOn(app, false);
   await setEngineOn(app, true);
   await renderApp(app);
 
   await pressButton('Keep personal conveyance');
-  await runAndSettle(() => driveFor(app, 1));
+  await runAndSettle(() => driveMinutes(app, 1));
 
   expect(listStatuses(app)).toEqual([['PC', 0]]);
 });
@@ -74,14 +74,14 @@ describe('unidentified driving', () => {
   async function driveSignedOut() {
     const app = await createConnectedApp();
     await app.runtime.session.signOut();
-    await parkFor(app, 1);
-    await driveFor(app, 10);
+    await parkMinutes(app, 1);
+    await driveMinutes(app, 10);
     return app;
   }
 
   async function renderAfterSignIn() {
     const app = await driveSignedOut();
-    await parkFor(app, 1);
+    await parkMinutes(app, 1);
     serveDutyLog(app.server);
     await app.signIn();
     await renderApp(app);

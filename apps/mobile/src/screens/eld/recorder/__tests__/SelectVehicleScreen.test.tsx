@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Vehicle } from '../../../../domain/recorder/vehicle';
-import { signInWithLog } from '../../../../test-utils/dutyLogServer';
-import { VEHICLE_214 } from '../../../../test-utils/recorder';
+import { VEHICLE_214 } from '../../../../test-utils/builders/vehicle';
 import { renderApp } from '../../../../test-utils/renderApp';
+import { signInWithLog } from '../../../../test-utils/scenarios/dutyLog';
 import { createTestApp } from '../../../../test-utils/testApp';
 
 async function openVehicleList(vehicles: Vehicle[] = [VEHICLE_214]) {

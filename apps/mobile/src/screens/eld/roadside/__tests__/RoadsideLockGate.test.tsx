@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { buildEvent, serveCheckIn } from '../../../../test-utils/checkInServer';
-import { startDrive } from '../../../../test-utils/driving';
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
-import { serveFlags, serveHazards } from '../../../../test-utils/hazards';
-import { createConnectedApp, driveFor, parkFor } from '../../../../test-utils/recorder';
 import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
-import { openRoadside } from '../../../../test-utils/roadsideScreens';
+import {
+  createConnectedApp,
+  driveMinutes,
+  parkMinutes,
+} from '../../../../test-utils/scenarios/recorder';
+import { startDrive } from '../../../../test-utils/scenarios/routeRisk';
+import { openRoadside } from '../../../../test-utils/screens/roadside';
+import { buildEvent, serveCheckIn } from '../../../../test-utils/servers/checkInServer';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
+import { serveFlags, serveHazards } from '../../../../test-utils/servers/routeRiskServer';
 import { flushAsyncWork, type TestApp } from '../../../../test-utils/testApp';
 
 it('removes every way out of Roadside View', async () => {
@@ -68,8 +72,8 @@ describe('an interruption', () => {
   }
 
   async function triggerStopPrompt(app: TestApp) {
-    await driveFor(app, 1);
-    await parkFor(app, 5);
+    await driveMinutes(app, 1);
+    await parkMinutes(app, 5);
   }
 
   const INTERRUPTIONS = [

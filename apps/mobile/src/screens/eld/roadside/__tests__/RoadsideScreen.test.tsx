@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
+import { simulateLog } from '../../../../test-utils/builders/simulatedLog';
 import {
   pressButton,
   pressControl,
@@ -11,9 +11,9 @@ import {
   createRoadsideApp,
   EXPIRED_DRIVER,
   setTransferOutcome,
-} from '../../../../test-utils/roadside';
-import { openRoadside } from '../../../../test-utils/roadsideScreens';
-import { simulateLog } from '../../../../test-utils/simulatedLog';
+} from '../../../../test-utils/scenarios/roadside';
+import { openRoadside } from '../../../../test-utils/screens/roadside';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
 import { createTestApp, type TestApp } from '../../../../test-utils/testApp';
 
 function disconnectNetwork(app: TestApp) {

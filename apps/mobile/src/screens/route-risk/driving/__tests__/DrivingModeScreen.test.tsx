@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDrivingApp, driveDistance, getDriveStatus } from '../../../../test-utils/driving';
-import { buildHazard, serveFlags } from '../../../../test-utils/hazards';
+import { buildHazard } from '../../../../test-utils/builders/hazards';
 import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import {
+  createDrivingApp,
+  driveDistance,
+  getDriveStatus,
+} from '../../../../test-utils/scenarios/routeRisk';
+import { serveFlags } from '../../../../test-utils/servers/routeRiskServer';
 import type { TestApp } from '../../../../test-utils/testApp';
 
 async function openDrivingMode() {

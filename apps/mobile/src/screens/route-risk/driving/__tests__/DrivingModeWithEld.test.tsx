@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDriver } from '../../../../test-utils/builders';
-import { startDrive } from '../../../../test-utils/driving';
-import { serveFlags, serveHazards } from '../../../../test-utils/hazards';
+import { buildDriver } from '../../../../test-utils/builders/driver';
+import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { listEvents } from '../../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
-  driveFor,
-  listEvents,
-  parkFor,
+  driveMinutes,
+  parkMinutes,
   setRecorderInRange,
-} from '../../../../test-utils/recorder';
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+} from '../../../../test-utils/scenarios/recorder';
+import { startDrive } from '../../../../test-utils/scenarios/routeRisk';
+import { serveFlags, serveHazards } from '../../../../test-utils/servers/routeRiskServer';
 import { DARK_COLORS } from '../../../../theme/colors';
 
 async function openDrivingMode(driver = buildDriver()) {
@@ -35,7 +35,7 @@ it('shows a malfunction', async () => {
   const app = await openDrivingMode();
 
   app.fakes.clock.shiftWallClock(15 * 60_000);
-  await runAndSettle(() => parkFor(app, 1));
+  await runAndSettle(() => parkMinutes(app, 1));
 
   expect(screen.getByText('ELD malfunction')).toBeOnTheScreen();
 });
@@ -57,9 +57,9 @@ it.each([
 
 it('shows the stop prompt in the dark theme', async () => {
   const app = await openDrivingMode();
-  await runAndSettle(() => driveFor(app, 1));
+  await runAndSettle(() => driveMinutes(app, 1));
 
-  await runAndSettle(() => parkFor(app, 5.5));
+  await runAndSettle(() => parkMinutes(app, 5.5));
 
   expect(await screen.findByTestId('sheet')).toHaveStyle({
     backgroundColor: DARK_COLORS.background,
@@ -68,8 +68,8 @@ it('shows the stop prompt in the dark theme', async () => {
 
 it('offers a status change after Stop while the status is Driving', async () => {
   const app = await openDrivingMode();
-  await runAndSettle(() => driveFor(app, 1));
-  await runAndSettle(() => parkFor(app, 1));
+  await runAndSettle(() => driveMinutes(app, 1));
+  await runAndSettle(() => parkMinutes(app, 1));
 
   await pressButton('Stop');
   await pressButton('Change status');

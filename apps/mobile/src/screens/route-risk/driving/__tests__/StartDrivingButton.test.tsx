@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../../../domain/location';
-import { createRouteRiskApp, getDriveStatus } from '../../../../test-utils/driving';
-import { serveFlags } from '../../../../test-utils/hazards';
 import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { createRouteRiskApp, getDriveStatus } from '../../../../test-utils/scenarios/routeRisk';
+import { serveFlags } from '../../../../test-utils/servers/routeRiskServer';
 import type { TestApp } from '../../../../test-utils/testApp';
 
 async function pressStart(app: TestApp) {

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createRouteRiskApp } from '../../../../test-utils/driving';
-import { openRoadConditions } from '../../../../test-utils/hazardMap';
 import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
+import { openRoadConditions } from '../../../../test-utils/screens/hazardMap';
 
 const COMMENT_LABEL = 'Comment (optional)';
 

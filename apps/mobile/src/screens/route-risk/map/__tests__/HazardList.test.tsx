@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import type { MapViewProps } from '../../../../components/native/mapView';
-import { createRouteRiskApp } from '../../../../test-utils/driving';
-import { openHazardMap } from '../../../../test-utils/hazardMap';
-import { buildHazard } from '../../../../test-utils/hazards';
-import { ListMapView } from '../../../../test-utils/ListMapView';
+import { buildHazard } from '../../../../test-utils/builders/hazards';
 import { pressButton } from '../../../../test-utils/renderApp';
+import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
+import { openHazardMap } from '../../../../test-utils/screens/hazardMap';
+import { ListMapView } from '../../../../test-utils/screens/ListMapView';
 
 const HAZARDS = [
   buildHazard({ northM: 30_000, type: 'ramp' }),

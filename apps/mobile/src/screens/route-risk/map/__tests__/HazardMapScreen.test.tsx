@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../../../domain/location';
-import { createRouteRiskApp } from '../../../../test-utils/driving';
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
-import { moveMap, openHazardMap, toggleRoadConditions } from '../../../../test-utils/hazardMap';
-import { buildHazard, serveFlags, TEST_ORIGIN } from '../../../../test-utils/hazards';
+import { buildHazard, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
 import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
+import {
+  moveMap,
+  openHazardMap,
+  toggleRoadConditions,
+} from '../../../../test-utils/screens/hazardMap';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
+import { serveFlags } from '../../../../test-utils/servers/routeRiskServer';
 
 const DENVER = { lat: 39.74, lon: -104.99 };
 const DENVER_CAMERA = { center: DENVER, zoom: 11 };

@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { RoadSegment } from '../../../../domain/roadConditions';
-import { createRouteRiskApp } from '../../../../test-utils/driving';
-import { buildErrorResponse } from '../../../../test-utils/fakeServer';
+import { getTestPosition, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
+import { buildRoadSegment } from '../../../../test-utils/builders/roadSegments';
+import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
 import {
   moveMap,
   openHazardMap,
   openRoadConditions,
   toggleRoadConditions,
-} from '../../../../test-utils/hazardMap';
-import { getTestPosition, serveFlags, TEST_ORIGIN } from '../../../../test-utils/hazards';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
-import { buildRoadSegment } from '../../../../test-utils/roadSegments';
+} from '../../../../test-utils/screens/hazardMap';
+import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
+import { serveFlags } from '../../../../test-utils/servers/routeRiskServer';
 
 const ROUTE = 'GET /road-conditions';
 
