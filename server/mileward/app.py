@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -18,14 +19,23 @@ from mileward.routes import router
 
 API_TITLE = "Mileward API"
 MAX_BODY_BYTES = 1024 * 1024
+# A session holds no connection while its request hashes a password or waits for storage.
+SESSIONS_PER_CONNECTION = 4
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[dict[str, object]]:
         engine = create_pooled_engine(settings)
+        max_session_count = settings.database_pool_size * SESSIONS_PER_CONNECTION
         async with run_update_hub(settings.database_url) as hub:
-            yield {"settings": settings, "adapters": adapters, "engine": engine, "update_hub": hub}
+            yield {
+                "settings": settings,
+                "adapters": adapters,
+                "engine": engine,
+                "session_semaphore": asyncio.Semaphore(max_session_count),
+                "update_hub": hub,
+            }
         await engine.dispose()
 
     app = FastAPI(title=API_TITLE, lifespan=lifespan)

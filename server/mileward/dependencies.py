@@ -23,7 +23,8 @@ async def get_adapters(connection: HTTPConnection) -> Adapters:
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with open_session(connection.state.engine) as session:
+    # The semaphore is FIFO. The pool is not, so under overload it can starve a waiting request.
+    async with connection.state.session_semaphore, open_session(connection.state.engine) as session:
         yield session
 
 
