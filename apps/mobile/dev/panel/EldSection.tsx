@@ -10,7 +10,10 @@ export function EldSection({ runtime }: DevControls): ReactNode {
 
   async function proposeEdit(): Promise<void> {
     const { driverId, log } = runtime.dutyLog.store.getState();
-    const entry = log.timeline.filter(({ status }) => status === 'ON').at(-1);
+    // The server rejects a future `startAt`, and the fake clock can be ahead of the real one.
+    const entry = log.timeline
+      .filter(({ status, startAt }) => status === 'ON' && startAt <= Date.now())
+      .at(-1);
     if (!entry) throw new Error('The log has no On Duty record');
     await postDevRoute(runtime, `/drivers/${driverId}/log-proposals`, {
       id: runtime.services.generateId(),
