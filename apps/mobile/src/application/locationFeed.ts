@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { canTrackLocation, type LocationAccess, type LocationFix } from '../domain/location';
 import type { FixHandler } from '../platform/location';
-import { resolveWithin } from '../platform/timeout';
+import { applyTimeout } from '../platform/timeout';
 import { createAsyncListeners } from './listeners';
 import type { Services } from './services';
 
@@ -108,11 +108,9 @@ export function createLocationFeed(
       }
       if (!canTrackLocation(await location.getAccess())) return null;
       // The provider rejects when the receiver has no position, which is an ordinary outcome.
-      const fix = await resolveWithin(
-        clock,
-        CURRENT_FIX_TIMEOUT_MS,
-        location.getCurrentFix(),
-      ).catch(() => null);
+      const fix = await applyTimeout(clock, CURRENT_FIX_TIMEOUT_MS, location.getCurrentFix()).catch(
+        () => null,
+      );
       if (fix) store.setState({ lastFix: fix });
       return fix;
     },

@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 
 /** Settles as `promise` does, or resolves to null after `timeoutMs`. */
-export function resolveWithin<T>(
+export function applyTimeout<T>(
   clock: Clock,
   timeoutMs: number,
   promise: Promise<T>,

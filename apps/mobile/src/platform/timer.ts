@@ -1,7 +1,7 @@
 import type { Clock } from './clock';
 
 /** A timer with at most one pending callback. */
-export interface RestartableTimer {
+interface RestartableTimer {
   /** Cancels the pending callback, and schedules `callback` after `delayMs`. */
   restart(callback: () => void, delayMs: number): void;
   cancel(): void;

@@ -12,6 +12,7 @@ import {
 } from '../db/repositories/outbox';
 import type { Driver } from '../domain/driver';
 import type { Clock } from '../platform/clock';
+import { createRestartableTimer } from '../platform/timer';
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from './backoff';
 import { limitBatchLength, uploadBatch, type RecordResult, type Uploader } from './uploadBatch';
 
@@ -37,8 +38,8 @@ export function createUploadQueue(
   onRetryDue: () => void,
 ): UploadQueue {
   const mutex = new Mutex();
+  const retryTimer = createRestartableTimer(clock);
   let nextAttemptAtMs: number | null = null;
-  let cancelRetryTimer: (() => void) | undefined;
 
   function storeResults(
     entries: OutboxEntry[],
@@ -94,11 +95,11 @@ export function createUploadQueue(
     nextAttemptAtMs = await getNextAttemptAtMs(database, uploader.kind, fleetId);
     if (nextAttemptAtMs === null) return;
     const delayMs = Math.min(nextAttemptAtMs - clock.getNowMs(), MAX_RETRY_DELAY_MS);
-    cancelRetryTimer = clock.startTimer(onRetryDue, delayMs);
+    retryTimer.restart(onRetryDue, delayMs);
   }
 
   async function sendDueEntries(): Promise<number> {
-    cancelRetryTimer?.();
+    retryTimer.cancel();
     nextAttemptAtMs = null;
     let batchCount = 0;
     while (await sendNextBatch()) batchCount += 1;

@@ -3,7 +3,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { storedPreferences, storedQueryCache } from '../../db/repositories/account';
 import { clearRejections } from '../../db/repositories/outbox';
 import { buildAlertPhrase } from '../../domain/hazards/alertPhrase';
-import { resolveWithin } from '../../platform/timeout';
+import { applyTimeout } from '../../platform/timeout';
 import type { Core, Feature } from '../core';
 import { VOICE_PRIORITIES, type AnnouncementOutcome } from '../voiceQueue';
 import { startPushRegistration } from './pushRegistration';
@@ -35,7 +35,7 @@ export function createAccountFeature(core: Core, tools: Feature[]): AccountFeatu
   }
 
   async function uploadPendingRecords(): Promise<void> {
-    await resolveWithin(clock, UPLOAD_WAIT_TIMEOUT_MS, outbox.retryNow());
+    await applyTimeout(clock, UPLOAD_WAIT_TIMEOUT_MS, outbox.retryNow());
   }
 
   liveUpdates.subscribe('driver', () => void session.tokens.renewIfDue().catch(reportError));

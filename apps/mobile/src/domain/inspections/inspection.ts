@@ -36,12 +36,17 @@ export interface Inspection {
   state: 'submitted' | 'synced' | null;
 }
 
-export const TYPE_LABELS: Record<InspectionType, string> = { pre: 'Pre-trip', post: 'Post-trip' };
+export const INSPECTION_TYPE_LABELS: Record<InspectionType, string> = {
+  pre: 'Pre-trip',
+  post: 'Post-trip',
+};
 
 const MAX_SHIFT_MS = hoursToMilliseconds(16);
 
 export function formatInspectionTitle(type: InspectionType, unitNumber?: string): string {
-  return unitNumber ? `${TYPE_LABELS[type]} · Unit ${unitNumber}` : TYPE_LABELS[type];
+  return unitNumber
+    ? `${INSPECTION_TYPE_LABELS[type]} · Unit ${unitNumber}`
+    : INSPECTION_TYPE_LABELS[type];
 }
 
 export function predictInspectionType(

@@ -8,7 +8,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { SpeechOutcome, TextToSpeech, Utterance } from '../textToSpeech';
-import { resolveWithin } from '../timeout';
+import { applyTimeout } from '../timeout';
 import { systemClock } from './systemClock';
 
 const ENGINE_START_TIMEOUT_MS = 3000;
@@ -20,7 +20,7 @@ const CHIME_DURATION_MS = 600;
 /** A native call that stayed pending would block the voice queue for the rest of the drive. */
 async function limitNativeCall(name: string, call: Promise<void>): Promise<void> {
   const hasCompleted = call.then(() => true);
-  if (!(await resolveWithin(systemClock, NATIVE_CALL_TIMEOUT_MS, hasCompleted))) {
+  if (!(await applyTimeout(systemClock, NATIVE_CALL_TIMEOUT_MS, hasCompleted))) {
     throw new Error(`${name} timed out after ${NATIVE_CALL_TIMEOUT_MS} ms`);
   }
 }
@@ -99,7 +99,7 @@ export function createExpoTextToSpeech(): TextToSpeech {
   return {
     async prepareEngine() {
       await getChimePlayer();
-      const voices = await resolveWithin(
+      const voices = await applyTimeout(
         systemClock,
         ENGINE_START_TIMEOUT_MS,
         Speech.getAvailableVoicesAsync(),

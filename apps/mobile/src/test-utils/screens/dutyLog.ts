@@ -1,14 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { Driver } from '../../domain/driver';
 import type { LogEvent } from '../../domain/eld/events';
-import { renderApp } from '../renderApp';
+import { pressButton, renderApp } from '../renderApp';
 import { serveDutyLog } from '../servers/dutyLogServer';
 import { createTestApp, type TestApp } from '../testApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens Hours of Service on a phone that has downloaded `events`. */
 export async function openDutyLog(events: readonly LogEvent[], driver?: Driver): Promise<TestApp> {

@@ -34,12 +34,19 @@ it('renews an old token when the network reconnects', async () => {
   expect(await app.runtime.session.tokens.read(FIRST_DRIVER.id)).toBe('token-2');
 });
 
-it('revokes and deletes the token on sign-out', async () => {
+it('revokes the token on sign-out', async () => {
   const app = await createSignedInApp();
 
   await signOutDriver(app);
 
   expect(app.server.sessionsByToken.size).toBe(0);
+});
+
+it('deletes the token from secure storage on sign-out', async () => {
+  const app = await createSignedInApp();
+
+  await signOutDriver(app);
+
   expect(await app.runtime.session.tokens.read(FIRST_DRIVER.id)).toBeNull();
 });
 

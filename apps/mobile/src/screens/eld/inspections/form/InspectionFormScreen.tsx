@@ -10,7 +10,10 @@ import { Screen } from '../../../../components/Screen';
 import { ScreenHeader } from '../../../../components/ScreenHeader';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { countAnsweredItems, type InspectionDraft } from '../../../../domain/inspections/draft';
-import { formatInspectionTitle, TYPE_LABELS } from '../../../../domain/inspections/inspection';
+import {
+  formatInspectionTitle,
+  INSPECTION_TYPE_LABELS,
+} from '../../../../domain/inspections/inspection';
 import { selectPriorDefects } from '../../../../domain/inspections/priorDefects';
 import { formatCount } from '../../../../domain/text';
 import {
@@ -145,7 +148,7 @@ export function InspectionFormScreen({ route }: StaticScreenProps<{ draftId: str
         <SignOffSection form={form} onDrawingChange={setIsDrawing} />
         {draft.editedAtMs !== null && <DiscardDraftButton draftId={draft.id} />}
       </View>
-      <OnDutyOffer note={`${TYPE_LABELS[draft.type]} inspection`} />
+      <OnDutyOffer note={`${INSPECTION_TYPE_LABELS[draft.type]} inspection`} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { Chip } from '../../../../components/Chip';
-import { TYPE_LABELS } from '../../../../domain/inspections/inspection';
+import { INSPECTION_TYPE_LABELS } from '../../../../domain/inspections/inspection';
 import type { SectionProps } from './draftForm';
 
 const INSPECTION_TYPES = ['pre', 'post'] as const;
@@ -16,7 +16,7 @@ export function TypeChoice({ form }: SectionProps): ReactNode {
           <Chip
             isLarge
             key={type}
-            label={TYPE_LABELS[type]}
+            label={INSPECTION_TYPE_LABELS[type]}
             icon={type === 'pre' ? 'road-variant' : 'flag-checkered'}
             isSelected={type === form.draft.type}
             onPress={() => form.changeDraft((draft) => ({ ...draft, type }))}
