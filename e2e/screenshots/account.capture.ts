@@ -1,13 +1,7 @@
 import { resetPasswordElsewhere, updateDriver, waitForResetCode } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
-import {
-  controlApp,
-  DEMO_CREDENTIALS,
-  pressButton,
-  setNetworkMode,
-  signIn,
-  test,
-} from '../support/fixtures';
+import { signInAsDemoDriver } from '../support/demoDriver';
+import { controlApp, pressButton, setNetworkMode, signIn, test } from '../support/fixtures';
 
 test('sign-in and password reset', async ({ page, request, createAccount }) => {
   const { email } = await createAccount([]);
@@ -34,7 +28,7 @@ test('sign-in and password reset', async ({ page, request, createAccount }) => {
 });
 
 test('Settings', async ({ page }) => {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await controlApp(page, ({ runtime }) => runtime.preferences.update({ voiceVolume: 0.8 }));
   await pressButton(page, 'Settings');
   await page.getByText('All synced').waitFor();

@@ -1,20 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
-import {
-  controlApp,
-  DEMO_CREDENTIALS,
-  pressButton,
-  setNetworkMode,
-  signIn,
-  test,
-} from '../support/fixtures';
+import { signInAsDemoDriver } from '../support/demoDriver';
+import { controlApp, pressButton, setNetworkMode, signIn, test } from '../support/fixtures';
 import { openInspections, reportWornTire, selectRadio } from '../support/inspections';
 import { connectVehicle } from '../support/recorder';
 import { drawSignature } from '../support/signature';
 
 async function openDemoInspections(page: Page) {
-  await signIn(page, DEMO_CREDENTIALS);
+  await signInAsDemoDriver(page);
   await openInspections(page);
   await expect(page.getByRole('button', { name: /1 defect/ })).toBeVisible();
 }
@@ -35,8 +29,6 @@ test('Inspection Detail', async ({ page }) => {
 });
 
 test('Inspection List and a pre-trip with an earlier defect', async ({ page }) => {
-  // No record may reach the shared demo driver.
-  await page.route('**/duty', (route) => route.fulfill({ status: 500 }));
   await openDemoInspections(page);
   await connectVehicle(page);
   await pressButton(page, 'New inspection');

@@ -13,7 +13,8 @@ from dev.log_builder import HOME_TERMINAL, Location, LogBuilder
 from dev.seeds.accounts import DemoFleet
 from mileward.duty.events import LogEvent
 from mileward.duty.models import StoredLogEvent
-from mileward.duty.storage import append_events
+from mileward.duty.schemas import MAX_PAGE_SIZE, LogPage, LogPageQuery
+from mileward.duty.storage import append_events, read_log_page_json
 from mileward.fleets.models import Driver, Vehicle
 
 # Road miles from the terminal. Neighbors are about one hour apart, like intermediate logs.
@@ -62,6 +63,12 @@ async def find_seed_time(session: AsyncSession) -> datetime | None:
         select(StoredLogEvent.start_at).order_by(col(StoredLogEvent.server_sequence)).limit(1)
     )
     return first_start_at + HISTORY_DURATION + CURRENT_SHIFT_DURATION if first_start_at else None
+
+
+async def read_demo_log(session: AsyncSession, driver: Driver) -> list[LogEvent]:
+    query = LogPageQuery(after=0, limit=MAX_PAGE_SIZE)
+    page_json = await read_log_page_json(session, driver.fleet_id, driver.id, query)
+    return LogPage.model_validate_json(page_json).events
 
 
 def build_demo_log(

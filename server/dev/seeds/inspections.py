@@ -8,9 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dev.inspection_builder import build_defect, build_inspection
 from dev.inspection_images import draw_lamp_photo, draw_tire_photo
 from dev.seeds.accounts import DemoFleet
+from dev.seeds.duty import read_demo_log
 from mileward.adapters.storage import ObjectStorage
-from mileward.duty.schemas import MAX_PAGE_SIZE, LogPage, LogPageQuery
-from mileward.duty.storage import read_log_page_json
 from mileward.fleets.models import Driver, Vehicle
 from mileward.inspections.defects import store_certification
 from mileward.inspections.models import Inspection
@@ -55,11 +54,9 @@ def build_records(vehicle: Vehicle, shift_fields: list[dict[str, Any]]) -> list[
 
 async def list_shift_fields(session: AsyncSession, driver: Driver) -> list[dict[str, Any]]:
     """Read the type, time, odometer and trailer of each inspection from the driver's log."""
-    query = LogPageQuery(after=0, limit=MAX_PAGE_SIZE)
-    page_json = await read_log_page_json(session, driver.fleet_id, driver.id, query)
     shift_fields = []
     trailer_numbers: list[str] = []
-    for event in LogPage.model_validate_json(page_json).events:
+    for event in await read_demo_log(session, driver):
         # A shift's trip details are entered at the start of its pre-trip inspection.
         if event.type == "tripDetails":
             trailer_numbers = event.trailer_numbers

@@ -16,7 +16,8 @@ const SPARKLINE = { width: 160, height: 44, margin: 4, dayCount: 14, scorePaddin
 export function CheckInTile({ onPress }: Readonly<{ onPress: () => void }>): ReactNode {
   const newCount = useNewEvents().count;
   const { days = [] } = useScoreTrend();
-  const latestDay = days.filter(hasScore).at(-1);
+  const scoredDays = days.filter(hasScore);
+  const latestDay = scoredDays.at(-1);
   // Prefetches the statistics, so that Performance opens without signal on its first use too.
   useBehaviourStats();
 
@@ -30,9 +31,7 @@ export function CheckInTile({ onPress }: Readonly<{ onPress: () => void }>): Rea
       {latestDay && (
         <WrappingRow>
           <StatRow stats={[{ label: 'Latest score', value: formatScore(latestDay.score) }]} />
-          <Sparkline
-            days={days.filter(({ date }) => date <= latestDay.date).slice(-SPARKLINE.dayCount)}
-          />
+          <Sparkline days={scoredDays.slice(-SPARKLINE.dayCount)} />
         </WrappingRow>
       )}
     </ToolTile>
