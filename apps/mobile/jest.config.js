@@ -17,6 +17,7 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedConfig,

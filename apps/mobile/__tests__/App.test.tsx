@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHazard } from '../src/test-utils/builders/hazards';
-import { pressButton, runAndSettle } from '../src/test-utils/renderApp';
+import { pressButton, runAndFlush } from '../src/test-utils/renderApp';
 import {
   createDrivingApp,
   createRouteRiskApp,
@@ -39,7 +39,7 @@ describe('after a screen fails to render', () => {
     const app = await createDrivingApp([buildHazard({ northM: 1000 })]);
     await openFailingScreen(app);
 
-    await runAndSettle(() => driveDistance(app, 1000));
+    await runAndFlush(() => driveDistance(app, 1000));
 
     expect(app.fakes.textToSpeech.getSpokenTexts()).toEqual([
       'Caution. Rear-end crash area in a quarter mile.',

@@ -20,13 +20,19 @@ type Props = Readonly<{
 }>;
 
 function createQueryClient(reportError: (error: unknown) => void): QueryClient {
+  // A settled mutation is removed at once, because its variables can hold a password. A `gcTime` of
+  // 0 would do that too, but polls without pause while an unmounted screen's mutation is pending.
+  const mutationCache: MutationCache = new MutationCache({
+    onError: reportError,
+    onSettled: (_data, _error, _variables, _context, mutation) => mutationCache.remove(mutation),
+  });
   return new QueryClient({
     queryCache: new QueryCache({ onError: reportError }),
-    mutationCache: new MutationCache({ onError: reportError }),
+    mutationCache,
     // With `always`, an offline call fails and is shown, where the default would pause it.
     defaultOptions: {
       queries: { networkMode: 'always', gcTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
 }

@@ -27,7 +27,7 @@ export async function renderApp(
 }
 
 /** Runs `operation` on the fakes or the runtime while the app is rendered. */
-export async function runAndSettle(operation: () => unknown): Promise<void> {
+export async function runAndFlush(operation: () => unknown): Promise<void> {
   await act(async () => {
     await operation();
     await flushAsyncWork();

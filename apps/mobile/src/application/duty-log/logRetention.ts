@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import {
   deleteSyncedEventsBefore,
   listDriverEvents,
-  storedKeptFromMs,
+  storedRetentionStartMs,
   upsertLogEvents,
 } from '../../db/repositories/logEvents';
 import { resolveLog } from '../../domain/eld/log';
@@ -28,20 +28,20 @@ export function createLogRetention(core: Core, storage: LogStorage): LogRetentio
 
   function downloadDeletedDays(): Promise<void> {
     return mutex.runExclusive(async () => {
-      if (storage.store.getState().keptFromMs === null) return;
+      if (storage.store.getState().retentionStartMs === null) return;
       const { id, fleetId } = session.requireDriver();
       // All pages are stored immediately, because a status would extend over a missing page.
       const pages = await fetchAllPages((after) => fetchLogPage(session.getApiClient(id), after));
       await storage.runTransaction(async (transaction) => {
         for (const { events } of pages) await upsertLogEvents(transaction, fleetId, events);
-        await storedKeptFromMs.delete(transaction, id);
+        await storedRetentionStartMs.delete(transaction, id);
       });
     });
   }
 
   function downloadNeededDays(): void {
-    const { log, keptFromMs } = storage.store.getState();
-    if (needsDeletedDays(log, keptFromMs) && !mutex.isLocked()) {
+    const { log, retentionStartMs } = storage.store.getState();
+    if (needsDeletedDays(log, retentionStartMs) && !mutex.isLocked()) {
       downloadDeletedDays().catch(reportError);
     }
   }
@@ -55,13 +55,13 @@ export function createLogRetention(core: Core, storage: LogStorage): LogRetentio
     deleteLocalData() {
       const { id, timezone } = session.requireDriver();
       const fromDate = getRoadsideRange(getIsoDate(logClock.getNowMs(), timezone)).from;
-      const keptFromMs = getInstantMs(fromDate, timezone);
+      const retentionStartMs = getInstantMs(fromDate, timezone);
       return storage.runTransaction(async (transaction) => {
         const log = resolveLog(await listDriverEvents(transaction, id, 0));
-        const boundaryMs = findDeletionBoundaryMs(log, keptFromMs);
+        const boundaryMs = findDeletionBoundaryMs(log, retentionStartMs);
         if (boundaryMs === null) return;
         await deleteSyncedEventsBefore(transaction, id, boundaryMs);
-        await storedKeptFromMs.write(transaction, id, keptFromMs);
+        await storedRetentionStartMs.write(transaction, id, retentionStartMs);
       });
     },
   };

@@ -7,7 +7,7 @@ import {
   listDeviceEvents,
   listDriverEvents,
   storedEldDevice,
-  storedKeptFromMs,
+  storedRetentionStartMs,
   storedLogDownload,
   upsertLogEvents,
 } from '../../db/repositories/logEvents';
@@ -36,7 +36,7 @@ export interface DutyLogState {
   /** Until it is `restored`, `log` can lack records, so no timer may be derived from it. */
   history: 'restored' | 'downloading' | 'unknown';
   /** The start of the first log day that `deleteLocalData` kept. Null if no day is missing. */
-  keptFromMs: number | null;
+  retentionStartMs: number | null;
 }
 
 /** Drafts, or a function that derives them from the profile's log just before they are stored. */
@@ -72,7 +72,7 @@ export function createLogStorage(core: Core): LogStorage {
     driverId: null,
     log: resolveLog([]),
     history: 'downloading',
-    keptFromMs: null,
+    retentionStartMs: null,
   }));
   const writer = createEventWriter(core);
   const mutex = new Mutex();
@@ -114,10 +114,10 @@ export function createLogStorage(core: Core): LogStorage {
     if (!driverId) return;
     const log = await readLog(driverId, getHistoryStartMs());
     const download = await storedLogDownload.read(database, driverId);
-    const keptFromMs = await storedKeptFromMs.read(database, driverId);
+    const retentionStartMs = await storedRetentionStartMs.read(database, driverId);
     if (session.getDriver()?.id !== driverId) return;
     const history = download?.isComplete ? 'restored' : store.getState().history;
-    store.setState({ driverId, log, history, keptFromMs });
+    store.setState({ driverId, log, history, retentionStartMs });
   }
 
   async function storePage(driver: Driver, page: LogPage): Promise<void> {

@@ -33,7 +33,7 @@ export function createOutputFiles(core: Core, dutyLog: DutyLogFeature): OutputFi
   /** A file made from part of the log would look complete. */
   async function requireCompleteLog(fromMs: number): Promise<void> {
     const isRestored = (): boolean => dutyLog.store.getState().history === 'restored';
-    const hasDeletedDays = (): boolean => fromMs < (dutyLog.store.getState().keptFromMs ?? 0);
+    const hasDeletedDays = (): boolean => fromMs < (dutyLog.store.getState().retentionStartMs ?? 0);
     if (entitlements.get().includes('eld')) {
       if (!isRestored()) await dutyLog.download();
       if (hasDeletedDays()) await dutyLog.downloadDeletedDays();

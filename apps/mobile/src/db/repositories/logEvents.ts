@@ -19,7 +19,7 @@ export const storedLogDownload = defineStoredValue<{ serverSequence: number; isC
 );
 
 /** Set while the log days before this instant are deleted from the phone. */
-export const storedKeptFromMs = defineStoredValue<number>('logKeptFromMs');
+export const storedRetentionStartMs = defineStoredValue<number>('logRetentionStartMs');
 
 /** A downloaded copy replaces the local one, from which it differs only in `serverSequence`. */
 export function upsertLogEvents(

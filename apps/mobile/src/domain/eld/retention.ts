@@ -28,12 +28,12 @@ export function findDeletionBoundaryMs(log: ResolvedLog, fromMs: number): number
   return log.events.some(({ startAt }) => startAt < boundaryMs) ? boundaryMs : null;
 }
 
-/** Whether another phone's edit, or a proposal, reaches into the days before `keptFromMs`. */
-export function needsDeletedDays(log: ResolvedLog, keptFromMs: number | null): boolean {
-  if (keptFromMs === null) return false;
+/** Whether another phone's edit, or a proposal, reaches into the days before `retentionStartMs`. */
+export function needsDeletedDays(log: ResolvedLog, retentionStartMs: number | null): boolean {
+  if (retentionStartMs === null) return false;
   return (
-    !findEntryAt(log.timeline, keptFromMs) ||
+    !findEntryAt(log.timeline, retentionStartMs) ||
     // A proposal moves a record by up to one day.
-    listOpenProposals(log).some(({ startAt }) => startAt < keptFromMs + millisecondsInDay)
+    listOpenProposals(log).some(({ startAt }) => startAt < retentionStartMs + millisecondsInDay)
   );
 }

@@ -72,11 +72,11 @@ export function findRestShortfall(
 ): RestShortfall | undefined {
   const { nowMs, timezone } = input;
   const dutyRecords = [...input.dutyRecords, { status: nextStatus, startAt: nowMs }];
-  const keptMilestones = listRestMilestones(calculateHoursOfService({ ...input, dutyRecords }));
+  const retainedMilestones = listRestMilestones(calculateHoursOfService({ ...input, dutyRecords }));
   const lostMilestone = listRestMilestones(calculateHoursOfService(input)).find(
     ({ kind, completesAtMs }) =>
       completesAtMs - nowMs <= SHORTFALL_THRESHOLDS_MS[kind] &&
-      !keptMilestones.some((kept) => kept.completesAtMs === completesAtMs),
+      !retainedMilestones.some((retained) => retained.completesAtMs === completesAtMs),
   );
   if (!lostMilestone) return undefined;
 

@@ -10,13 +10,13 @@ import { useDutyLog } from './useDutyLog';
 /** Oldest first, ending with today. Empty while the log may be incomplete or the tool is locked. */
 export function useCertificationDays(): DayCertification[] {
   const { timezone } = useDriver();
-  const { log, history, keptFromMs } = useDutyLog();
+  const { log, history, retentionStartMs } = useDutyLog();
   const canCertify = useEntitlement('eld') && history === 'restored';
   const todayIndex = getDayIndex(useLogNowMs(60_000), timezone);
   return useMemo(() => {
     const days = canCertify ? listCertificationDays(log, todayIndex, timezone) : [];
-    return days.filter(({ startMs }) => startMs >= (keptFromMs ?? 0));
-  }, [canCertify, log, todayIndex, timezone, keptFromMs]);
+    return days.filter(({ startMs }) => startMs >= (retentionStartMs ?? 0));
+  }, [canCertify, log, todayIndex, timezone, retentionStartMs]);
 }
 
 /** The finished days that await a signature, oldest first. */

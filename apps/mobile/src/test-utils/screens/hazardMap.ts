@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { MapCamera } from '../../components/native/mapView';
 import type { NativeComponents } from '../../components/native/NativeComponents';
-import { pressButton, renderApp, runAndSettle } from '../renderApp';
+import { pressButton, renderApp, runAndFlush } from '../renderApp';
 import { flushAsyncWork, type TestApp } from '../testApp';
 
 export async function openHazardMap(
@@ -21,10 +21,10 @@ export async function openRoadConditions(app: TestApp): Promise<void> {
 
 export async function moveMap(camera: MapCamera): Promise<void> {
   await fireEvent(screen.getByTestId('map-center'), 'move', camera);
-  await runAndSettle(flushAsyncWork);
+  await runAndFlush(flushAsyncWork);
 }
 
 export async function toggleRoadConditions(): Promise<void> {
   await fireEvent.press(screen.getByRole('switch', { name: 'Road conditions, preview' }));
-  await runAndSettle(flushAsyncWork);
+  await runAndFlush(flushAsyncWork);
 }

@@ -7,20 +7,20 @@ import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
 import { createTestApp, flushAsyncWork } from '../../../test-utils/testApp';
 import { HOUR_MS, TEST_START_MS } from '../../../test-utils/time';
 
-const KEPT_FROM_MS = getInstantMs('2027-01-01', buildDriver().timezone);
+const RETENTION_START_MS = getInstantMs('2027-01-01', buildDriver().timezone);
 const PAGE_SIZE = 20;
 
 /** `hours` is relative to the start of the oldest of the 8 log days. */
 function buildRecordAt(hours: number, overrides = {}) {
-  return buildDutyRecord({ startAt: KEPT_FROM_MS + hours * HOUR_MS, ...overrides });
+  return buildDutyRecord({ startAt: RETENTION_START_MS + hours * HOUR_MS, ...overrides });
 }
 
-const [oldRecord, carriedRecord, keptRecord] = [
+const [oldRecord, carriedRecord, retainedRecord] = [
   buildRecordAt(-9),
   buildRecordAt(-2),
   buildRecordAt(5),
 ];
-const records = [oldRecord, carriedRecord, keptRecord];
+const records = [oldRecord, carriedRecord, retainedRecord];
 
 async function restoreLog(events: LogEvent[]) {
   const app = await createTestApp();
@@ -38,7 +38,7 @@ describe('deleteLocalData', () => {
 
     await dutyLog.deleteLocalData();
 
-    expect(listRecordIds()).toEqual([carriedRecord.id, keptRecord.id]);
+    expect(listRecordIds()).toEqual([carriedRecord.id, retainedRecord.id]);
   });
 
   it('does not reactivate a record whose edit is older', async () => {
@@ -89,7 +89,7 @@ describe('the deleted days', () => {
     await dutyLog.downloadDeletedDays();
 
     expect(listRecordIds()).toContain(oldRecord.id);
-    expect(dutyLog.store.getState().keptFromMs).toBeNull();
+    expect(dutyLog.store.getState().retentionStartMs).toBeNull();
   });
 
   it('stay deleted after a restart and an ordinary download', async () => {
@@ -99,7 +99,7 @@ describe('the deleted days', () => {
     const { runtime } = await app.restart();
     await runtime.dutyLog.download();
 
-    expect(runtime.dutyLog.store.getState().keptFromMs).toBe(KEPT_FROM_MS);
+    expect(runtime.dutyLog.store.getState().retentionStartMs).toBe(RETENTION_START_MS);
   });
 
   it.each([

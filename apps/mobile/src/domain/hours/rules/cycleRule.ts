@@ -62,16 +62,16 @@ export function rollCycleDays(
   if (days && instantMs < days.dayEndMs) return days;
 
   const dayIndex = getDayIndex(instantMs, timezone);
-  const keptDaysMs = days
+  const retainedDaysMs = days
     ? [...days.previousDaysMs, days.todayMs].slice(dayIndex - days.dayIndex)
     : [];
-  const idleDayCount = CYCLES[cycleRule].dayCount - 1 - keptDaysMs.length;
+  const idleDayCount = CYCLES[cycleRule].dayCount - 1 - retainedDaysMs.length;
   return {
     dayIndex,
     dayEndMs: getDayStartMs(dayIndex + 1, timezone),
-    previousDaysMs: keptDaysMs.concat(new Array<number>(idleDayCount).fill(0)),
+    previousDaysMs: retainedDaysMs.concat(new Array<number>(idleDayCount).fill(0)),
     todayMs: 0,
-    totalMs: keptDaysMs.reduce((totalMs, dayMs) => totalMs + dayMs, 0),
+    totalMs: retainedDaysMs.reduce((totalMs, dayMs) => totalMs + dayMs, 0),
   };
 }
 

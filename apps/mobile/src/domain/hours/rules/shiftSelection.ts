@@ -8,13 +8,13 @@ import type { ShiftState } from './shiftRules';
  * cost of a log is linear in its length.
  */
 export function removeDominatedShifts(states: ShiftState[]): ShiftState[] {
-  let keptStates: ShiftState[] = [];
+  let retainedStates: ShiftState[] = [];
   for (const state of states) {
-    if (keptStates.some((kept) => dominatesShift(kept, state))) continue;
-    keptStates = keptStates.filter((kept) => !dominatesShift(state, kept));
-    keptStates.push(state);
+    if (retainedStates.some((retained) => dominatesShift(retained, state))) continue;
+    retainedStates = retainedStates.filter((retained) => !dominatesShift(state, retained));
+    retainedStates.push(state);
   }
-  return keptStates;
+  return retainedStates;
 }
 
 /** FMCSA's order: the fewest and least severe violations, then the most time left. */

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import { createSignedInApp, submitRecord } from '../../../test-utils/scenarios/account';
 
 async function renderWithRefusedToken({ isMoving = false } = {}) {
@@ -21,7 +21,7 @@ it('does not ask for the password while the vehicle moves', async () => {
 it('asks for the password when the vehicle stops', async () => {
   const app = await renderWithRefusedToken({ isMoving: true });
 
-  await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', false));
+  await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', false));
 
   expect(screen.getByText('Sign in again')).toBeOnTheScreen();
 });
@@ -48,7 +48,7 @@ it('explains a deactivation instead of asking for the password', async () => {
   await renderApp(app);
   app.server.route('GET /me', () => Response.json({ code: 'driver_deactivated' }, { status: 401 }));
 
-  await runAndSettle(() => app.server.sockets.closeConnections(4401));
+  await runAndFlush(() => app.server.sockets.closeConnections(4401));
 
   expect(screen.getByText('Your fleet turned off this account')).toBeOnTheScreen();
   expect(screen.queryByText('Sign in again')).not.toBeOnTheScreen();

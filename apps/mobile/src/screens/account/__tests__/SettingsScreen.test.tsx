@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent, within } from '@testing-library/react-nat
 import { getUnsentStates } from '../../../db/repositories/outbox';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
 import { FIRST_DRIVER, SECOND_DRIVER } from '../../../test-utils/builders/driver';
-import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import {
   createSignedInApp,
   signInDriver,
@@ -98,7 +98,7 @@ describe('unsent records', () => {
     const app = await createSignedInApp();
     await openSettings(app);
     app.server.sessionsByToken.clear();
-    await runAndSettle(() => submitRecord(app));
+    await runAndFlush(() => submitRecord(app));
     await pressButton('Later');
 
     await pressButton(/Sign out/);
@@ -151,7 +151,7 @@ describe.each([
     await openSettings(app);
     await pressButton(rowName);
 
-    await runAndSettle(() => app.fakes.clock.advance(5000));
+    await runAndFlush(() => app.fakes.clock.advance(5000));
 
     expect(screen.getByText('1 record not sent yet')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildDriver } from '../../../test-utils/builders/driver';
-import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import {
   createSignedInApp,
   signOutDriver,
@@ -54,7 +54,7 @@ it('offers a retry when the call times out after 15 seconds', async () => {
   await renderApp(app);
   await submitCredentials();
 
-  await runAndSettle(() => timeout.abort());
+  await runAndFlush(() => timeout.abort());
 
   expect(createTimeoutSignal).toHaveBeenCalledWith(15_000);
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { SECOND_DRIVER } from '../../../test-utils/builders/driver';
-import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../test-utils/renderApp';
 import { renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
 import { buildEvent } from '../../../test-utils/servers/checkInServer';
 import { buildErrorResponse } from '../../../test-utils/servers/fakeServer';
@@ -17,8 +17,8 @@ async function renderHomeWithSavedEvent() {
 it('shows the next driver none of the previous driver’s saved events', async () => {
   const app = await renderHomeWithSavedEvent();
 
-  await runAndSettle(app.runtime.session.signOut);
-  await runAndSettle(() => app.signIn(SECOND_DRIVER));
+  await runAndFlush(app.runtime.session.signOut);
+  await runAndFlush(() => app.signIn(SECOND_DRIVER));
 
   expect(await screen.findByText('Check-in')).toBeOnTheScreen();
   expect(screen.queryByText('1 new')).not.toBeOnTheScreen();

@@ -10,8 +10,8 @@ import { useDeleteLocalData } from '../../../hooks/useDeleteLocalData';
 import { useDriver } from '../../../hooks/useDriver';
 import { UploadStatusBanner } from './UploadStatusBanner';
 
-const KEPT_DATA = 'Records that aren’t sent yet.';
-const KEPT_ELD_DATA =
+const RETAINED_DATA = 'Records that aren’t sent yet.';
+const RETAINED_ELD_DATA =
   'Unsent records, inspection drafts and their photos, this phone’s ELD data, and the 8 days of logs you must carry.';
 
 type Props = Readonly<{
@@ -49,7 +49,7 @@ export function DeleteLocalDataSheet({
         />
         <ListRow
           title="Kept"
-          subtitle={hasLogs ? KEPT_ELD_DATA : KEPT_DATA}
+          subtitle={hasLogs ? RETAINED_ELD_DATA : RETAINED_DATA}
           leading={<Icon name="shield-check-outline" color="accent" />}
         />
       </ListCard>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, pressControl, renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import { openActivity, renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
 import { buildEvent, serveCheckIn } from '../../../test-utils/servers/checkInServer';
 import { createTestApp } from '../../../test-utils/testApp';
@@ -12,7 +12,7 @@ const VIEWED_EVENT = buildEvent({
 });
 
 function scrollToEnd() {
-  return runAndSettle(() => fireEvent(screen.getByTestId('event-list'), 'endReached'));
+  return runAndFlush(() => fireEvent(screen.getByTestId('event-list'), 'endReached'));
 }
 
 it('groups events by day in the driver’s time zone', async () => {
@@ -28,7 +28,7 @@ it('groups events by day in the driver’s time zone', async () => {
 
 it.each(['online', 'offline'] as const)('the New filter omits viewed events %s', async (mode) => {
   const app = await openActivity({ events: [buildEvent(), VIEWED_EVENT] });
-  await runAndSettle(() => app.fakes.network.store.setState({ mode }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode }));
 
   await pressControl('radio', 'New · 1');
 
@@ -53,14 +53,14 @@ it('refetches at most 4 pages after a long list is closed', async () => {
   await pressButton('Back');
   const initialRequestCount = app.server.getRequests('GET /events').length;
 
-  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+  await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
   expect(app.server.getRequests('GET /events')).toHaveLength(initialRequestCount + 4);
 });
 
 it('shows an error offline when the only new event is on an unsaved page', async () => {
   const app = await openActivity({ events: [VIEWED_EVENT, buildEvent()], pageSize: 1 });
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
   await pressControl('radio', 'New · 1');
 
@@ -72,14 +72,14 @@ it('refetches the list when it is pulled down', async () => {
   await openActivity({ events });
   events.push(VIEWED_EVENT);
 
-  await runAndSettle(screen.getByTestId('event-list').props.refreshControl.props.onRefresh);
+  await runAndFlush(screen.getByTestId('event-list').props.refreshControl.props.onRefresh);
 
   expect(await screen.findByText('Speeding')).toBeOnTheScreen();
 });
 
 it('shows the saved list under a banner when offline', async () => {
   const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
   await pressButton(/Check-in/);
 
@@ -105,7 +105,7 @@ describe('the cache key of a thumbnail', () => {
     const app = await openActivity({ events });
     events[0] = buildEvent(overrides);
 
-    await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+    await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
     expect(getCacheKey()).toBe(expectedKey);
   });
@@ -128,7 +128,7 @@ it('updates the count on Home after a live update', async () => {
   const app = await renderHomeWithCheckIn({ events });
   events.push(buildEvent({ id: 'event-2' }));
 
-  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+  await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
   expect(screen.getByText('2 new')).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../test-utils/renderApp';
 import { openActivity } from '../../../test-utils/screens/checkIn';
 import { buildEvent } from '../../../test-utils/servers/checkInServer';
 
 async function openEvent({ events = [buildEvent()], isOffline = false } = {}) {
   const app = await openActivity({ events });
-  if (isOffline) await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  if (isOffline) await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
   await pressButton(/Hard braking/);
   return app;
 }
@@ -17,7 +17,7 @@ it.each([
 ] as const)('shows speed and location in $units units', async ({ units, speed, location }) => {
   const app = await openEvent();
 
-  await runAndSettle(() => app.runtime.preferences.store.setState({ units }));
+  await runAndFlush(() => app.runtime.preferences.store.setState({ units }));
 
   expect(screen.getByText(speed)).toBeOnTheScreen();
   expect(screen.getByText(location)).toBeOnTheScreen();
@@ -28,7 +28,7 @@ it('says that the event was removed when the fleet retracts it', async () => {
   const app = await openEvent({ events });
   events.pop();
 
-  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+  await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
   expect(screen.getByText('This event was removed')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ describe('the viewed mark', () => {
     const app = await openEvent();
     await pressButton('Back');
 
-    await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'events' }));
+    await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'events' }));
 
     expect(screen.queryByText('New')).toBeNull();
     expect(screen.getByText('New · 0')).toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('the video', () => {
     const app = await openEvent();
     await pressButton('Play video');
 
-    await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
+    await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
     expect(screen.queryByTestId('video-player')).toBeNull();
     expect(screen.getByText('Video is off while you’re driving')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('the video', () => {
 
   it('is off at speed without Driving Mode or a recorder', async () => {
     const app = await openActivity({ events: [buildEvent()] });
-    await runAndSettle(() => app.fakes.vehicle.drive({ speedMph: 55, durationSec: 20 }));
+    await runAndFlush(() => app.fakes.vehicle.drive({ speedMph: 55, durationSec: 20 }));
 
     await pressButton(/Hard braking/);
 
@@ -101,9 +101,9 @@ describe('the video', () => {
   it('does not resume when the vehicle stops', async () => {
     const app = await openEvent();
     await pressButton('Play video');
-    await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
+    await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
-    await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', false));
+    await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', false));
 
     expect(screen.getByRole('button', { name: 'Play video' })).toBeOnTheScreen();
   });

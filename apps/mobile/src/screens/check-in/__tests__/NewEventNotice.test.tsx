@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDriver } from '../../../test-utils/builders/driver';
-import { pressButton, renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import { renderHomeWithCheckIn } from '../../../test-utils/screens/checkIn';
 import { buildEvent, serveCheckIn } from '../../../test-utils/servers/checkInServer';
 import { createTestApp, type TestApp } from '../../../test-utils/testApp';
@@ -26,7 +26,7 @@ function pressNotification({ fakes: { notifications } }: TestApp) {
 
 it('opens the event of a tapped banner', async () => {
   const app = await renderHomeWithCheckIn({ events: [buildEvent()] });
-  await runAndSettle(() => app.fakes.push.emitMessage(MESSAGE));
+  await runAndFlush(() => app.fakes.push.emitMessage(MESSAGE));
 
   await pressButton(/New driving event/);
 
@@ -37,7 +37,7 @@ it('opens the event of a tapped notification', async () => {
   const app = await createAppWithNotification();
   await renderApp(app);
 
-  await runAndSettle(() => pressNotification(app));
+  await runAndFlush(() => pressNotification(app));
 
   expect(screen.getByRole('heading', { name: EVENT_TITLE })).toBeOnTheScreen();
 });
@@ -60,7 +60,7 @@ it('stays on Home when the notification of the previous driver is tapped', async
   await app.signIn(buildDriver({ id: 'driver-2', entitlements: ['checkin'] }));
   await renderApp(app);
 
-  await runAndSettle(() => pressNotification(app));
+  await runAndFlush(() => pressNotification(app));
 
   expect(screen.getByRole('button', { name: /Check-in/ })).toBeOnTheScreen();
 });

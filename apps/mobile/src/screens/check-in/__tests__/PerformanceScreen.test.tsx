@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { pressButton, pressControl, runAndSettle } from '../../../test-utils/renderApp';
+import { pressButton, pressControl, runAndFlush } from '../../../test-utils/renderApp';
 import { openActivity } from '../../../test-utils/screens/checkIn';
 import { buildEvent, type CheckInData } from '../../../test-utils/servers/checkInServer';
 
@@ -47,9 +47,9 @@ function selectPreviousDay() {
 it('moves the requested range at midnight in the driver’s time zone', async () => {
   const app = await openPerformance({ scores: SCORES });
   const midnightMs = Date.parse('2027-01-09T00:00:00-06:00');
-  await runAndSettle(() => app.fakes.clock.advance(midnightMs - app.fakes.clock.getNowMs()));
+  await runAndFlush(() => app.fakes.clock.advance(midnightMs - app.fakes.clock.getNowMs()));
 
-  await runAndSettle(app.runtime.liveUpdates.catchUp);
+  await runAndFlush(app.runtime.liveUpdates.catchUp);
 
   expect(app.server.getRequests('GET /scores').at(-1)?.url.search).toBe(
     '?from=2026-10-12&to=2027-01-09',
@@ -91,7 +91,7 @@ it.each(['online', 'offline'] as const)(
   'Behaviour Detail agrees with Performance %s',
   async (mode) => {
     const app = await openPerformance(BEHAVIOUR_DATA);
-    await runAndSettle(() => app.fakes.network.store.setState({ mode }));
+    await runAndFlush(() => app.fakes.network.store.setState({ mode }));
 
     await pressButton('Wide turn, 2 events, 32 sec');
 

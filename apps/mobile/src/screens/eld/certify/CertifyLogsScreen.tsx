@@ -46,7 +46,7 @@ export function CertifyLogsScreen(): ReactNode {
 }
 
 function UncertifiedDayList(): ReactNode {
-  const { log, keptFromMs } = useDutyLog();
+  const { log, retentionStartMs } = useDutyLog();
   const currentEntry = log.timeline.at(-1);
   const violations = useHours()?.hours.violations ?? [];
   const [requestedDate, setRequestedDate] = useState<string>();
@@ -89,7 +89,7 @@ function UncertifiedDayList(): ReactNode {
         ListEmptyComponent={
           <StateView
             icon="check-decagram-outline"
-            title={keptFromMs === null ? 'All days are signed' : 'Recent days are signed'}
+            title={retentionStartMs === null ? 'All days are signed' : 'Recent days are signed'}
             message={
               today || !currentEntry
                 ? 'Today’s log will be ready to sign at the end of the day.'

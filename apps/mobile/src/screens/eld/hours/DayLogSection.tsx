@@ -25,12 +25,12 @@ const MemoizedRecordList = memo(DayRecordList);
 export function DayLogSection({ snapshot }: Readonly<{ snapshot: HoursSnapshot }>): ReactNode {
   const { hours, timezone } = snapshot;
   const { nowMs, violations } = hours;
-  const { log, keptFromMs } = useDutyLog();
+  const { log, retentionStartMs } = useDutyLog();
   const { timeline } = log;
   const [daysBack, setDaysBack] = useState(0);
 
   const todayIndex = getDayIndex(nowMs, timezone);
-  const logStartMs = keptFromMs ?? timeline[0]?.startAt ?? nowMs;
+  const logStartMs = retentionStartMs ?? timeline[0]?.startAt ?? nowMs;
   const loggedDaysBack = todayIndex - getDayIndex(logStartMs, timezone);
   const date = getDateOfDay(todayIndex - daysBack);
   const day = getDayLog({ dutyRecords: timeline, date, timezone, nowMs });

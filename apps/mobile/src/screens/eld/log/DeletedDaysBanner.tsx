@@ -9,11 +9,11 @@ import { useRuntime } from '../../../hooks/useRuntime';
 /** Offers the days that Delete local data removed. */
 export function DeletedDaysBanner(): ReactNode {
   const { dutyLog } = useRuntime();
-  const { keptFromMs } = useDutyLog();
+  const { retentionStartMs } = useDutyLog();
   const { error, isPending, mutate } = useMutation({
     mutationFn: () => dutyLog.downloadDeletedDays(),
   });
-  if (keptFromMs === null) return null;
+  if (retentionStartMs === null) return null;
   if (isPending) return <Banner icon="cloud-download-outline" title="Downloading earlier days…" />;
   return (
     <Banner

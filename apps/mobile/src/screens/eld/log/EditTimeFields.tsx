@@ -30,12 +30,14 @@ type Props = Readonly<{
 
 export function EditTimeFields({ control, original, refusal, nowMs }: Props): ReactNode {
   const { timezone } = useDriver();
-  const { log, keptFromMs } = useDutyLog();
+  const { log, retentionStartMs } = useDutyLog();
   const { field: start } = useController({ control, name: 'startAt' });
   const { field: end } = useController({ control, name: 'endAt' });
   const startDate = getIsoDate(start.value, timezone);
   const reachableDates = original ? listReachableDates(log, original, timezone, nowMs) : [];
-  const dates = reachableDates.filter((date) => date >= getIsoDate(keptFromMs ?? 0, timezone));
+  const dates = reachableDates.filter(
+    (date) => date >= getIsoDate(retentionStartMs ?? 0, timezone),
+  );
   const refusalMessage = refusal ? EDIT_REFUSAL_MESSAGES[refusal] : undefined;
   const changeStart = (pickedMs: number): void =>
     start.onChange(restoreSeconds(pickedMs, log, original));

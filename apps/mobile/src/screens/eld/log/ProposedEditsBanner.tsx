@@ -9,10 +9,10 @@ import { useDutyLog } from '../../../hooks/eld/useDutyLog';
 
 export function ProposedEditsBanner(): ReactNode {
   const navigation = useNavigation();
-  const { log, history, keptFromMs } = useDutyLog();
+  const { log, history, retentionStartMs } = useDutyLog();
   const proposalCount = listOpenProposals(log).length;
   if (proposalCount === 0 || history !== 'restored') return null;
-  if (needsDeletedDays(log, keptFromMs)) return null;
+  if (needsDeletedDays(log, retentionStartMs)) return null;
   return (
     <Banner
       tone="warning"

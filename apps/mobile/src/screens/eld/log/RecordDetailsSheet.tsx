@@ -39,10 +39,10 @@ function formatDetails({ record, startAt, endAt }: DayRecord): Record<string, st
 
 export function RecordDetailsSheet({ dayRecord, isVisible, onClose, onEdit }: Props): ReactNode {
   const { timezone } = useDriver();
-  const { log, history, keptFromMs } = useDutyLog();
+  const { log, history, retentionStartMs } = useDutyLog();
   const { record, startAt, isConflict } = dayRecord;
   const earlierVersions = listEarlierVersions(log, record);
-  const hasKnownNeighbors = history === 'restored' && startAt > (keptFromMs ?? -Infinity);
+  const hasKnownNeighbors = history === 'restored' && startAt > (retentionStartMs ?? -Infinity);
   const canEdit = hasKnownNeighbors && !isConflict && !isAutomaticDriving(record);
 
   function startEdit(): void {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildDriver } from '../../../test-utils/builders/driver';
-import { renderApp, runAndSettle } from '../../../test-utils/renderApp';
+import { renderApp, runAndFlush } from '../../../test-utils/renderApp';
 import { createTestApp } from '../../../test-utils/testApp';
 import { TEST_START_MS } from '../../../test-utils/time';
 
@@ -40,7 +40,7 @@ it('locks a tile when its entitlement expires without signal', async () => {
   app.fakes.network.store.setState({ mode: 'offline' });
   await renderApp(app);
 
-  await runAndSettle(() => app.fakes.clock.advance(60_000));
+  await runAndFlush(() => app.fakes.clock.advance(60_000));
 
   expect(screen.getByText(LOCKED_MESSAGE)).toBeOnTheScreen();
 });

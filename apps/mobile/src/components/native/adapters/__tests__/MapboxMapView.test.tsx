@@ -4,7 +4,7 @@ import { createRef, type Ref } from 'react';
 
 import { RuntimeContext } from '../../../../hooks/useRuntime';
 import { buildHazard, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
-import { runAndSettle } from '../../../../test-utils/renderApp';
+import { runAndFlush } from '../../../../test-utils/renderApp';
 import { createTestApp } from '../../../../test-utils/testApp';
 import { getSignRank, type MapViewHandle } from '../../mapView';
 import { MapboxMapView } from '../MapboxMapView';
@@ -102,7 +102,7 @@ it('disables telemetry', async () => {
 it('reports a failure when loading times out', async () => {
   const { app, onLoadFailure } = await renderMap();
 
-  await runAndSettle(() => app.fakes.clock.advance(10_000));
+  await runAndFlush(() => app.fakes.clock.advance(10_000));
 
   expect(onLoadFailure).toHaveBeenCalledTimes(1);
 });
@@ -111,7 +111,7 @@ it('cancels the timeout once the map has loaded', async () => {
   const { app, onLoadFailure } = await renderMap();
 
   await fireEvent(screen.getByTestId('mapbox'), 'didFinishLoadingMap');
-  await runAndSettle(() => app.fakes.clock.advance(10_000));
+  await runAndFlush(() => app.fakes.clock.advance(10_000));
 
   expect(onLoadFailure).not.toHaveBeenCalled();
 });

@@ -6,7 +6,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  runAndSettle,
+  runAndFlush,
 } from '../../../../test-utils/renderApp';
 import { signInWithLog } from '../../../../test-utils/scenarios/dutyLog';
 import { drawSignature } from '../../../../test-utils/screens/signature';
@@ -94,10 +94,10 @@ it('leaves the day uncertified after Not ready', async () => {
 
 it('uploads an offline certification when signal returns', async () => {
   const { app, dutyServer } = await openCertifyLogs();
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
   await signDay();
 
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'online' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'online' }));
 
   expect(dutyServer.events).toContainEqual(
     expect.objectContaining({ date: '2027-01-07', signature: TEST_SIGNATURE }),
@@ -109,7 +109,7 @@ it('asks for recertification after an edit', async () => {
   await signDay();
   const { id: editedFrom, startAt } = HISTORY[0]!;
 
-  await runAndSettle(() =>
+  await runAndFlush(() =>
     app.runtime.dutyLog.append(driver, [
       { type: 'status', status: 'OFF', origin: 'driver', isBackdated: true, editedFrom, startAt },
     ]),

@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import { createAppWithSchedule } from '../../../../test-utils/scenarios/dutyLog';
 import { createTestApp } from '../../../../test-utils/testApp';
 import { LIGHT_COLORS } from '../../../../theme/colors';
@@ -23,7 +23,7 @@ it('shows live hours on the Home tile', async () => {
   const app = await createAppWithSchedule(WORKDAY);
   await renderApp(app);
 
-  await runAndSettle(() => app.fakes.clock.advance(60_000));
+  await runAndFlush(() => app.fakes.clock.advance(60_000));
 
   expect(screen.getByRole('button', { name: /ELD/ })).toHaveTextContent(
     /On Duty since 1:30 PM.*4:15Drive left5:17Window left62:02Cycle left/u,
@@ -83,7 +83,7 @@ it('does not page to a day before the first record', async () => {
 it('reduces to the first limit, with no controls, while the vehicle moves', async () => {
   const app = await openHours('ON 9, D 3');
 
-  await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
+  await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
   expect(screen.getByRole('timer')).toHaveAccessibleName('Window left 2 hours');
   expect(screen.queryByRole('button', { name: 'Change status' })).toBeNull();

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildDefect } from '../../../../test-utils/builders/inspections';
-import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, pressControl, runAndFlush } from '../../../../test-utils/renderApp';
 import { openForm } from '../../../../test-utils/screens/inspections';
 
 async function openTireDefect() {
@@ -67,7 +67,7 @@ it('disables the submission until a photo is saved', async () => {
 
   await pressButton('Tires: take a photo');
   const pendingButton = screen.queryByRole('button', { name: 'Adding photos…', disabled: true });
-  await runAndSettle(finishSaving);
+  await runAndFlush(finishSaving);
 
   expect(pendingButton).not.toBeNull();
   expect(screen.getByRole('button', { name: 'Submit inspection' })).toBeEnabled();

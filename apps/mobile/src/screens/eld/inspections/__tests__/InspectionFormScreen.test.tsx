@@ -7,7 +7,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  runAndSettle,
+  runAndFlush,
 } from '../../../../test-utils/renderApp';
 import { listEvents } from '../../../../test-utils/scenarios/dutyLog';
 import { driveMinutes, parkMinutes } from '../../../../test-utils/scenarios/recorder';
@@ -24,7 +24,7 @@ it('lists the trucks without signal although ELD was never opened', async () => 
   app.server.route('GET /vehicles', () => [VEHICLE_214]);
   await app.signIn();
   await renderApp(app);
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
   await pressButton(/ELD/);
   await pressControl('tab', /Inspections/);
   await pressButton('New inspection');
@@ -37,7 +37,7 @@ it('lists the trucks without signal although ELD was never opened', async () => 
 it('adds the items of the trailer in the trip details', async () => {
   const app = await openInspections({});
   const details = { trailerNumbers: ['5310'], shippingDocument: '', coDriver: null };
-  await runAndSettle(() => app.runtime.dutyLog.saveTripDetails(details));
+  await runAndFlush(() => app.runtime.dutyLog.saveTripDetails(details));
 
   await pressButton('New inspection');
 
@@ -193,7 +193,7 @@ it.each([
   ['Not now', { status: 'OFF' }],
 ])('offers On Duty to an Off Duty driver, who answers "%s"', async (answer, expectedRecord) => {
   const app = await openInspections({});
-  await runAndSettle(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
+  await runAndFlush(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
   await pressButton('New inspection');
 
   await pressButton(answer);
@@ -203,8 +203,8 @@ it.each([
 
 it('offers On Duty to a driver who has just parked in Driving', async () => {
   const app = await openInspections({});
-  await runAndSettle(() => driveMinutes(app, 1));
-  await runAndSettle(() => parkMinutes(app, 1));
+  await runAndFlush(() => driveMinutes(app, 1));
+  await runAndFlush(() => parkMinutes(app, 1));
   await pressButton('New inspection');
 
   await pressButton('Go On Duty');
@@ -214,9 +214,9 @@ it('offers On Duty to a driver who has just parked in Driving', async () => {
 
 it('asks for a location before On Duty when there is no position', async () => {
   const app = await openInspections({});
-  await runAndSettle(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
+  await runAndFlush(() => app.runtime.dutyLog.changeStatus({ status: 'OFF' }));
   await pressButton('New inspection');
-  await runAndSettle(() => app.runtime.locationFeed.store.setState({ lastFix: null }));
+  await runAndFlush(() => app.runtime.locationFeed.store.setState({ lastFix: null }));
 
   await pressButton('Go On Duty');
 

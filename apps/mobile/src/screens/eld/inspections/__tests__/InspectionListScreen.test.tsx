@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDefect, buildInspection } from '../../../../test-utils/builders/inspections';
 import { TEST_SIGNATURE } from '../../../../test-utils/builders/signature';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../../test-utils/renderApp';
 import {
   openForm,
   openInspections,
@@ -24,7 +24,7 @@ it('offers a retry when the first download fails', async () => {
 it('keeps the list under a banner when a later download fails', async () => {
   const app = await openInspections({ inspections: [buildInspection()] });
 
-  await runAndSettle(() => {
+  await runAndFlush(() => {
     app.fakes.network.store.setState({ mode: 'offline' });
     app.runtime.liveUpdates.catchUp();
   });
@@ -37,7 +37,7 @@ it('does not call a server error offline', async () => {
   const app = await openInspections({ inspections: [buildInspection()] });
   app.server.route('GET /inspections', () => buildErrorResponse(500));
 
-  await runAndSettle(app.runtime.liveUpdates.catchUp);
+  await runAndFlush(app.runtime.liveUpdates.catchUp);
 
   expect(screen.getByText('This may be out of date')).toBeOnTheScreen();
 });

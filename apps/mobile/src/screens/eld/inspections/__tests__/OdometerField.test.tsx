@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildInspection } from '../../../../test-utils/builders/inspections';
 import { VEHICLE_214 } from '../../../../test-utils/builders/vehicle';
-import { pressButton, pressControl, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, pressControl, runAndFlush } from '../../../../test-utils/renderApp';
 import { driveMinutes, parkMinutes } from '../../../../test-utils/scenarios/recorder';
 import {
   openForm,
@@ -17,7 +17,7 @@ const VEHICLE_307 = { ...VEHICLE_214, id: 'other', unitNumber: '307', recorderId
 
 async function openMetricForm() {
   const app = await openInspections({});
-  await runAndSettle(() => app.runtime.preferences.update({ units: 'metric' }));
+  await runAndFlush(() => app.runtime.preferences.update({ units: 'metric' }));
   await pressButton('New inspection');
   return app;
 }
@@ -37,11 +37,11 @@ it('takes the truck and odometer from the recorder', async () => {
 
 it('takes the odometer from a recorder that connects later', async () => {
   const app = await openInspections({});
-  await runAndSettle(() => app.runtime.recorder.store.setState({ reading: null }));
+  await runAndFlush(() => app.runtime.recorder.store.setState({ reading: null }));
   await pressButton('New inspection');
   expect(screen.getByLabelText(MILES_LABEL)).toHaveDisplayValue('');
 
-  await runAndSettle(() => app.fakes.vehicle.tick(1000));
+  await runAndFlush(() => app.fakes.vehicle.tick(1000));
 
   expect(screen.getByLabelText(MILES_LABEL)).toHaveDisplayValue('412,078');
 });
@@ -50,8 +50,8 @@ it('updates the odometer of a draft that is resumed after a drive', async () => 
   const app = await openForm();
   await pressControl('radio', 'Horn: OK');
   await pressButton('Close');
-  await runAndSettle(() => driveMinutes(app, 2.5));
-  await runAndSettle(() => parkMinutes(app, 1));
+  await runAndFlush(() => driveMinutes(app, 2.5));
+  await runAndFlush(() => parkMinutes(app, 1));
 
   await pressButton(/Draft/);
 

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildDriver } from '../../../../test-utils/builders/driver';
 import { buildDutyHistory } from '../../../../test-utils/builders/logEvents';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../../test-utils/renderApp';
 import { openDutyLog } from '../../../../test-utils/screens/dutyLog';
 
 const ON_DUTY_HISTORY = buildDutyHistory([['ON', 1]]);
@@ -36,7 +36,7 @@ describe('without a position', () => {
   beforeEach(async () => {
     const app = await openDutyLog(ON_DUTY_HISTORY);
     app.fakes.location.store.setState({ hasSignal: false });
-    await runAndSettle(() => app.fakes.clock.advance(5 * 60_000));
+    await runAndFlush(() => app.fakes.clock.advance(5 * 60_000));
     await pressButton('Change status');
   });
 
@@ -87,7 +87,7 @@ it('disables Driving while the vehicle moves', async () => {
   const app = await openDutyLog(ON_DUTY_HISTORY);
   await pressButton('Change status');
 
-  await runAndSettle(() => app.runtime.vehicleMotion.reportMotion('gps', true));
+  await runAndFlush(() => app.runtime.vehicleMotion.reportMotion('gps', true));
 
   expect(screen.getByRole('radio', { name: 'Driving' })).toBeDisabled();
 });

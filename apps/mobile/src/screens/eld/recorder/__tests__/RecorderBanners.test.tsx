@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import {
   createConnectedApp,
   parkMinutes,
@@ -17,7 +17,7 @@ it('shows a disconnect at once', async () => {
   const app = await createConnectedApp();
   await openHours(app);
 
-  await runAndSettle(() => setRecorderInRange(app, false));
+  await runAndFlush(() => setRecorderInRange(app, false));
 
   expect(screen.getAllByText('Vehicle unit disconnected')[0]).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import { listStatuses } from '../../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
@@ -22,7 +22,7 @@ describe('stop prompt', () => {
   it('counts down to On Duty', async () => {
     const app = await renderStoppedApp();
 
-    await runAndSettle(() => parkMinutes(app, 0.5));
+    await runAndFlush(() => parkMinutes(app, 0.5));
 
     expect(screen.getByRole('timer')).toHaveTextContent(/30 sec/);
   });
@@ -35,7 +35,7 @@ describe('stop prompt', () => {
     await pressButton('Settings');
     await pressButton(/Sign out/);
 
-    await runAndSettle(() => parkMinutes(app, 1));
+    await runAndFlush(() => parkMinutes(app, 1));
 
     expect(await screen.findByText('Are you still driving?')).toBeOnTheScreen();
     expect(screen.queryByText('Sign out?')).toBeNull();
@@ -50,7 +50,7 @@ describe('stop prompt', () => {
     const app = await renderStoppedApp();
 
     await pressButton(label);
-    await runAndSettle(() => parkMinutes(app, 2));
+    await runAndFlush(() => parkMinutes(app, 2));
 
     expect(listStatuses(app).at(-1)).toEqual(expectedStatus);
   });
@@ -65,7 +65,7 @@ it('keeps personal conveyance that the driver confirms after a power cycle', asy
   await renderApp(app);
 
   await pressButton('Keep personal conveyance');
-  await runAndSettle(() => driveMinutes(app, 1));
+  await runAndFlush(() => driveMinutes(app, 1));
 
   expect(listStatuses(app)).toEqual([['PC', 0]]);
 });

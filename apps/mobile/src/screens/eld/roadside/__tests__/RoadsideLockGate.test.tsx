@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import {
   createConnectedApp,
   driveMinutes,
@@ -96,7 +96,7 @@ describe('an interruption', () => {
   it('by a tapped notification opens no other screen', async () => {
     const app = await renderLockedApp();
 
-    await runAndSettle(() => pressEventNotification(app));
+    await runAndFlush(() => pressEventNotification(app));
 
     expect(screen.getByText('Locked')).toBeOnTheScreen();
     expect(screen.queryByText('Today, 9:14 AM')).not.toBeOnTheScreen();
@@ -105,7 +105,7 @@ describe('an interruption', () => {
   it.each(INTERRUPTIONS)('by $name waits for the unlock', async ({ interrupt, text }) => {
     const app = await renderLockedApp();
 
-    await runAndSettle(() => interrupt(app));
+    await runAndFlush(() => interrupt(app));
     const elementsWhileLocked = screen.queryAllByText(text);
     await pressButton('Unlock');
 

@@ -5,7 +5,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  runAndSettle,
+  runAndFlush,
 } from '../../../../test-utils/renderApp';
 import {
   createRoadsideApp,
@@ -17,7 +17,7 @@ import { buildErrorResponse } from '../../../../test-utils/servers/fakeServer';
 import { createTestApp, type TestApp } from '../../../../test-utils/testApp';
 
 function disconnectNetwork(app: TestApp) {
-  return runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  return runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
 }
 
 describe('display', () => {
@@ -136,8 +136,8 @@ describe('transfer', () => {
   async function sendLogs(app: TestApp) {
     await enterRoutingCode('IL4821');
     await pressButton('Send logs');
-    await runAndSettle(() => undefined);
-    await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'transfers' }));
+    await runAndFlush(() => undefined);
+    await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'transfers' }));
   }
 
   it('shows the reason of a rejection', async () => {

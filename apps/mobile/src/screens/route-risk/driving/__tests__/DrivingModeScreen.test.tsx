@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHazard } from '../../../../test-utils/builders/hazards';
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import {
   createDrivingApp,
   driveDistance,
@@ -20,7 +20,7 @@ async function openDrivingMode() {
 it('shows the speed', async () => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => driveDistance(app, 60));
+  await runAndFlush(() => driveDistance(app, 60));
 
   expect(screen.getByLabelText('Speed 65 mph')).toBeOnTheScreen();
 });
@@ -28,7 +28,7 @@ it('shows the speed', async () => {
 it('shows the next hazard and its distance', async () => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => driveDistance(app, 60));
+  await runAndFlush(() => driveDistance(app, 60));
 
   expect(screen.getByTestId('next-hazard')).toHaveTextContent(
     /1\.2 miRear-end crash areaMedium · 14 crashes/,
@@ -38,7 +38,7 @@ it('shows the next hazard and its distance', async () => {
 it('shows the alert card inside the warning distance', async () => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => driveDistance(app, 1600));
+  await runAndFlush(() => driveDistance(app, 1600));
 
   expect(screen.getByTestId('hazard-alert')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ it.each([
 ])('warns "$warning" on return from Settings', async ({ warning, changeSetting }) => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => {
+  await runAndFlush(() => {
     app.fakes.appLifecycle.store.setState({ isInForeground: false });
     changeSetting(app);
     app.fakes.appLifecycle.store.setState({ isInForeground: true });
@@ -102,7 +102,7 @@ it('says that only a chime sounds when the voice fails', async () => {
   const app = await openDrivingMode();
   app.fakes.textToSpeech.store.setState({ isEngineAvailable: false });
 
-  await runAndSettle(() => driveDistance(app, 1700));
+  await runAndFlush(() => driveDistance(app, 1700));
 
   expect(screen.getByText('You’ll hear only a chime.')).toBeOnTheScreen();
 });
@@ -110,7 +110,7 @@ it('says that only a chime sounds when the voice fails', async () => {
 it('keeps the voice warning after Try again until something is spoken', async () => {
   const app = await openDrivingMode();
   jest.spyOn(app.fakes.textToSpeech, 'speak').mockResolvedValue('failed');
-  await runAndSettle(() => driveDistance(app, 1700));
+  await runAndFlush(() => driveDistance(app, 1700));
 
   await pressButton('Retry');
 
@@ -130,14 +130,14 @@ it('plays a test alert, because the app cannot tell whether the speaker is audib
 it('warns that downloads have stopped when the server refuses the sign-in', async () => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => app.runtime.session.store.setState({ tokenStatus: 'refused' }));
+  await runAndFlush(() => app.runtime.session.store.setState({ tokenStatus: 'refused' }));
 
   expect(screen.getByText('New areas can’t download')).toBeOnTheScreen();
 });
 
 it('summarizes the drive after Stop', async () => {
   const app = await openDrivingMode();
-  await runAndSettle(() => driveDistance(app, 3250));
+  await runAndFlush(() => driveDistance(app, 3250));
 
   await pressButton('Stop');
 
@@ -157,7 +157,7 @@ it('shows "This preview has ended" when the preview is withdrawn during a drive'
   const app = await openDrivingMode();
   serveFlags(app.server, { previewWithdrawn: true });
 
-  await runAndSettle(() => app.server.sockets.sendUpdate({ topic: 'flags' }));
+  await runAndFlush(() => app.server.sockets.sendUpdate({ topic: 'flags' }));
 
   expect(screen.getByRole('heading', { name: 'This preview has ended' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDriver } from '../../../../test-utils/builders/driver';
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import { listEvents } from '../../../../test-utils/scenarios/dutyLog';
 import {
   createConnectedApp,
@@ -26,7 +26,7 @@ async function openDrivingMode(driver = buildDriver()) {
 it('shows a recorder disconnect', async () => {
   const app = await openDrivingMode();
 
-  await runAndSettle(() => setRecorderInRange(app, false));
+  await runAndFlush(() => setRecorderInRange(app, false));
 
   expect(screen.getByText('Vehicle unit disconnected')).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ it('shows a malfunction', async () => {
   const app = await openDrivingMode();
 
   app.fakes.clock.shiftWallClock(15 * 60_000);
-  await runAndSettle(() => parkMinutes(app, 1));
+  await runAndFlush(() => parkMinutes(app, 1));
 
   expect(screen.getByText('ELD malfunction')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ it.each([
     const eldProfile = { ...buildDriver().eldProfile, isExempt };
     const app = await openDrivingMode(buildDriver({ eldProfile }));
 
-    await runAndSettle(() => app.runtime.recorder.selectVehicle(null));
+    await runAndFlush(() => app.runtime.recorder.selectVehicle(null));
 
     expect(screen.queryAllByText('ELD isn’t logging this drive')).toHaveLength(expectedCount);
   },
@@ -57,9 +57,9 @@ it.each([
 
 it('shows the stop prompt in the dark theme', async () => {
   const app = await openDrivingMode();
-  await runAndSettle(() => driveMinutes(app, 1));
+  await runAndFlush(() => driveMinutes(app, 1));
 
-  await runAndSettle(() => parkMinutes(app, 5.5));
+  await runAndFlush(() => parkMinutes(app, 5.5));
 
   expect(await screen.findByTestId('sheet')).toHaveStyle({
     backgroundColor: DARK_COLORS.background,
@@ -68,8 +68,8 @@ it('shows the stop prompt in the dark theme', async () => {
 
 it('offers a status change after Stop while the status is Driving', async () => {
   const app = await openDrivingMode();
-  await runAndSettle(() => driveMinutes(app, 1));
-  await runAndSettle(() => parkMinutes(app, 1));
+  await runAndFlush(() => driveMinutes(app, 1));
+  await runAndFlush(() => parkMinutes(app, 1));
 
   await pressButton('Stop');
   await pressButton('Change status');

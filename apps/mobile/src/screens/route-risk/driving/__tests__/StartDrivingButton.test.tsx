@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../../../domain/location';
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import { createRouteRiskApp, getDriveStatus } from '../../../../test-utils/scenarios/routeRisk';
 import { serveFlags } from '../../../../test-utils/servers/routeRiskServer';
 import type { TestApp } from '../../../../test-utils/testApp';
@@ -73,7 +73,7 @@ it('checks the permission again when the driver returns from Settings', async ()
   const app = await createAppWithAccess('denied');
   await pressStart(app);
 
-  await runAndSettle(() => {
+  await runAndFlush(() => {
     app.fakes.appLifecycle.store.setState({ isInForeground: false });
     app.fakes.location.store.setState({ access: 'background' });
     app.fakes.appLifecycle.store.setState({ isInForeground: true });

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, renderApp, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, renderApp, runAndFlush } from '../../../../test-utils/renderApp';
 import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
 import { openRoadConditions } from '../../../../test-utils/screens/hazardMap';
 
@@ -61,7 +61,7 @@ it('rejects a comment over the length limit', async () => {
 
 it('shows feedback as saved while there is no signal', async () => {
   const { app } = await openFeedback();
-  await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+  await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
   await sendRating();
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { LocationAccess } from '../../../../domain/location';
 import { buildHazard, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../../test-utils/renderApp';
 import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
 import {
   moveMap,
@@ -183,7 +183,7 @@ describe('without signal', () => {
     const app = await openOfflineMap([buildHazard(DENVER)]);
     await moveMap(DENVER_CAMERA);
 
-    await runAndSettle(() => app.fakes.network.store.setState({ mode: 'online' }));
+    await runAndFlush(() => app.fakes.network.store.setState({ mode: 'online' }));
 
     expect(screen.getByText('1 crash area in view')).toBeOnTheScreen();
   });

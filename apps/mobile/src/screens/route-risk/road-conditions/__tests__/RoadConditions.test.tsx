@@ -4,7 +4,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import type { RoadSegment } from '../../../../domain/roadConditions';
 import { getTestPosition, TEST_ORIGIN } from '../../../../test-utils/builders/hazards';
 import { buildRoadSegment } from '../../../../test-utils/builders/roadSegments';
-import { pressButton, runAndSettle } from '../../../../test-utils/renderApp';
+import { pressButton, runAndFlush } from '../../../../test-utils/renderApp';
 import { createRouteRiskApp } from '../../../../test-utils/scenarios/routeRisk';
 import {
   moveMap,
@@ -92,7 +92,7 @@ describe('screen', () => {
     const app = await createAppWithSegments([buildRoadSegment({ condition: 'dry' })]);
     await openRoadConditions(app);
 
-    await runAndSettle(() => app.fakes.clock.advance(hoursToMilliseconds(2)));
+    await runAndFlush(() => app.fakes.clock.advance(hoursToMilliseconds(2)));
 
     expect(screen.getByTestId('segment-row')).toHaveTextContent(/Unknown/);
   });
@@ -120,7 +120,7 @@ describe('screen', () => {
     const app = await createAppWithSegments([buildRoadSegment()]);
     await openRoadConditions(app);
     await pressButton('Back');
-    await runAndSettle(() => app.fakes.network.store.setState({ mode: 'offline' }));
+    await runAndFlush(() => app.fakes.network.store.setState({ mode: 'offline' }));
 
     await pressButton(/Road conditions/);
 
