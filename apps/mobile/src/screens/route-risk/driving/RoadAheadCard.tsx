@@ -31,8 +31,8 @@ const OUTAGE_NOTICES: Partial<Record<AlertStatus, Notice>> = {
   waitingForGps: {
     icon: 'satellite-variant',
     color: 'danger',
-    title: 'Finding your position',
-    message: 'No alerts until GPS has a signal.',
+    title: 'Waiting for GPS',
+    message: 'No alerts until your phone has a position.',
   },
   noHazardData: {
     icon: 'cloud-off-outline',
