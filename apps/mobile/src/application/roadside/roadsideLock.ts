@@ -39,9 +39,10 @@ export function createRoadsideLock({ database, deviceAuthentication }: Services)
         !(await deviceAuthentication.isEnrolled()) ||
         (await deviceAuthentication.authenticate('Unlock Mileward'));
       if (!isOwner) return false;
-      // The state changes first, so that a failed write cannot keep the driver out.
-      store.setState({ isLocked: false });
-      await storedRoadsideLock.delete(database, DEVICE_OWNER_ID);
+      // In `finally`, so that a failed write cannot keep the driver out.
+      await storedRoadsideLock
+        .delete(database, DEVICE_OWNER_ID)
+        .finally(() => store.setState({ isLocked: false }));
       return true;
     },
   };

@@ -44,6 +44,19 @@ it('returns to the Roadside tab after unlocking', async () => {
   expect(await screen.findByRole('tab', { name: /Roadside/ })).toBeSelected();
 });
 
+it('shows no tab until a slow unlock has finished, so that its navigation undoes no tap', async () => {
+  const app = await openRoadside();
+  await pressButton('Lock');
+  let finishWrite!: () => void;
+  void app.database.runTransaction(() => new Promise<void>((resolve) => (finishWrite = resolve)));
+
+  await pressButton('Unlock');
+
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+  await runAndFlush(finishWrite);
+  expect(screen.getByRole('tab', { name: /Roadside/ })).toBeSelected();
+});
+
 it('does not lock a phone without a passcode', async () => {
   const app = await openRoadside();
   app.fakes.deviceAuthentication.store.setState({ passcode: 'none' });
